@@ -1,0 +1,83 @@
+const light = {
+  background: '#F2F2F7',
+  card: '#FFFFFF',
+  raised: '#FFFFFF',
+  well: '#F2F2F7',
+  text: '#1C1C1E',
+  secondary: '#636366',
+  primary: '#0056CC',
+  accent: '#4F46E5',
+  success: '#1E7B34',
+  warning: '#9A5B00',
+  error: '#D70015',
+  onFilled: '#FFFFFF',
+  hairline: '#D8D8DD',
+  outline: '#8A8A8E',
+  glass: '#FFFFFFD9',
+  scrim: '#00000080',
+  pro: '#FFD700',
+  onPro: '#000000',
+  paper: '#FFFFFF',
+  ink: '#0B1533',
+  paperHint: '#636366',
+};
+
+export type Palette = typeof light;
+export type Tone = 'text' | 'secondary' | 'primary' | 'accent' | 'success' | 'warning' | 'error';
+
+const dark: Palette = {
+  ...light,
+  background: '#000000',
+  card: '#1C1C1E',
+  raised: '#2C2C2E',
+  well: '#2C2C2E',
+  text: '#FFFFFF',
+  secondary: '#AEAEB2',
+  primary: '#409CFF',
+  accent: '#A78BFA',
+  success: '#32D74B',
+  warning: '#FF9F0A',
+  error: '#FF6961',
+  onFilled: '#000000',
+  hairline: '#38383A',
+  outline: '#7C7C80',
+  glass: '#1C1C1ED9',
+  scrim: '#000000B3',
+};
+
+export const PALETTES = { light, dark };
+
+/** A wash of a colour, faint enough for text in that colour to keep its contrast. */
+export const tint = (color: string) => `${color}1A`;
+
+export const FONTS = { regular: 'Inter-Regular', semibold: 'Inter-SemiBold', bold: 'Inter-Bold' } as const;
+
+export const TYPE_SCALE = {
+  display: { fontFamily: FONTS.bold, fontSize: 34, lineHeight: 41 },
+  figure: { fontFamily: FONTS.bold, fontSize: 28, lineHeight: 34 },
+  title: { fontFamily: FONTS.semibold, fontSize: 22, lineHeight: 28 },
+  heading: { fontFamily: FONTS.semibold, fontSize: 20, lineHeight: 25 },
+  strong: { fontFamily: FONTS.semibold, fontSize: 17, lineHeight: 22 },
+  body: { fontFamily: FONTS.regular, fontSize: 17, lineHeight: 22 },
+  label: { fontFamily: FONTS.semibold, fontSize: 15, lineHeight: 20 },
+  detail: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 20 },
+  tag: { fontFamily: FONTS.semibold, fontSize: 13, lineHeight: 18 },
+  small: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
+} as const;
+
+export const SPACE = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
+export const RADIUS = { control: 12, card: 16, dialog: 24, pill: 999 } as const;
+export const TARGET = { min: 48, main: 56 } as const;
+export const CONTENT_WIDTH = 680;
+export const TAB_BAR_HEIGHT = 72;
+export const SOFT_SHADOW = '0 2px 8px rgba(0, 0, 0, 0.06)';
+export const LIFTED_SHADOW = '0 6px 20px rgba(0, 0, 0, 0.22)';
+
+export const PDF_ACCENTS = {
+  blue: '#0056CC',
+  green: '#1E7B34',
+  red: '#C1121F',
+  orange: '#E8590C',
+  violet: '#4F46E5',
+  black: '#1C1C1E',
+} as const;

@@ -1,0 +1,74 @@
+import { isBlank, printNumber } from './formats';
+import { isEmptyMaterial, isUnfinishedMaterial, tidyQuantity } from './material';
+import type { Report } from './schemas';
+import { tickedSlotIds } from './slots';
+import { isEmptyEntry, isUnfinishedEntry, tidyTimes } from './timeEntry';
+
+/** The number of a report that has not been stored yet. */
+export const UNNUMBERED = 0;
+
+export const isSigned = (report: Report) => report.signedAt !== undefined;
+
+type Origin = Pick<Report, 'id' | 'companyId' | 'type' | 'date' | 'technicianIds'>;
+
+export const blankReport = (origin: Origin, now: Date): Report => ({
+  ...origin,
+  number: UNNUMBERED,
+  clientName: '',
+  siteAddress: '',
+  notes: '',
+  status: 'draft',
+  revision: 1,
+  createdAt: now.toISOString(),
+  updatedAt: now.toISOString(),
+  timeEntries: [],
+  materials: [],
+  checks: [],
+});
+
+export const withoutEmptyRows = (report: Report): Report => ({
+  ...report,
+  timeEntries: report.timeEntries.filter((entry) => !isEmptyEntry(entry)),
+  materials: report.materials.filter((line) => !isEmptyMaterial(line)),
+});
+
+/** Without empty rows, and with every readable number in its standard spelling. */
+export function tidied(report: Report): Report {
+  const { timeEntries, materials } = withoutEmptyRows(report);
+  return {
+    ...report,
+    timeEntries: timeEntries.map((entry) => ({ ...entry, ...tidyTimes(entry) })),
+    materials: materials.map((line) => ({ ...line, qty: tidyQuantity(line.qty) })),
+  };
+}
+
+const recordsWork = (report: Report) =>
+  !report.timeEntries.every(isEmptyEntry) ||
+  !report.materials.every(isEmptyMaterial) ||
+  tickedSlotIds(report.checks).length > 0 ||
+  !isBlank(report.notes);
+
+/** Until this holds, a new report is not stored and takes no number. */
+export const isWorthStoring = (report: Report) =>
+  recordsWork(report) || !isBlank(report.clientName) || !isBlank(report.siteAddress);
+
+export const lacksClient = (report: Report) => report.type === 'site' && isBlank(report.clientName);
+
+export interface Obstacle {
+  kind: 'client' | 'time' | 'material' | 'content';
+  rowId?: string;
+}
+
+/** The first thing, from the top, that keeps a report from being signed or printed. */
+export function findObstacle(report: Report): Obstacle | undefined {
+  if (lacksClient(report)) return { kind: 'client' };
+  const entry = report.timeEntries.find(isUnfinishedEntry);
+  if (entry) return { kind: 'time', rowId: entry.id };
+  const line = report.materials.find(isUnfinishedMaterial);
+  if (line) return { kind: 'material', rowId: line.id };
+  return recordsWork(report) ? undefined : { kind: 'content' };
+}
+
+/** How lists, dialogs and mail subjects name a report. */
+export const reportCaption = (report: Report) =>
+  [printNumber(report.number), report.clientName.trim()].filter(Boolean).join(' – ');

@@ -1,0 +1,31 @@
+import sortBy from 'lodash/sortBy';
+
+import { allowance } from './limits';
+import type { Report, Slot } from './schemas';
+import { SECTIONS, type Section } from './vocabulary';
+
+const inOrder = (slots: Slot[]) => sortBy(slots, [(slot) => SECTIONS.indexOf(slot.section), 'order']);
+
+export const enabledSlots = (slots: Slot[]) => inOrder(slots.filter((slot) => slot.enabled));
+
+/** The slots that this tier can tick. */
+export const usableSlots = (slots: Slot[], pro: boolean) =>
+  enabledSlots(slots).slice(0, allowance('tasks', pro));
+
+export const tickedSlotIds = (checks: Report['checks']) =>
+  checks.filter((check) => check.checked).map((check) => check.slotId);
+
+export function groupBySection(slots: Slot[]): { section: Section; slots: Slot[] }[] {
+  const ordered = inOrder(slots);
+  return SECTIONS.map((section) => ({
+    section,
+    slots: ordered.filter((slot) => slot.section === section),
+  })).filter((group) => group.slots.length > 0);
+}
+
+/** Gives the slots of one section the order of `sequence`. */
+export const reorderSlots = (slots: Slot[], sequence: Slot[]) =>
+  slots.map((slot) => {
+    const order = sequence.findIndex(({ id }) => id === slot.id);
+    return order < 0 ? slot : { ...slot, order };
+  });

@@ -1,0 +1,64 @@
+import { isBlank, printClock } from './formats';
+import { MINUTES_PER_DAY, readBreak, readClock } from './parsing';
+import type { TimeEntry } from './schemas';
+
+export type TimeField = 'start' | 'end' | 'breakMin';
+export type TimeProblem = 'missingStart' | 'missingEnd' | 'badClock' | 'badBreak' | 'sameClock' | 'longBreak';
+type TimeProblems = Partial<Record<TimeField, TimeProblem>>;
+type TypedTimes = Pick<TimeEntry, TimeField>;
+
+export interface Span {
+  /** Minutes from the midnight that begins the report's day; `to` may lie in the next day. */
+  from: number;
+  to: number;
+  breakMin: number;
+  minutes: number;
+}
+
+/** A row's span, or what is wrong with it. Arithmetic is by the clock, whatever summer time does. */
+export function assessEntry(entry: TypedTimes): { span?: Span; problems: TimeProblems } {
+  const from = readClock(entry.start);
+  const end = readClock(entry.end);
+  const breakMin = readBreak(entry.breakMin);
+  const problems: TimeProblems = {};
+  if (from === undefined || from === MINUTES_PER_DAY) {
+    problems.start = isBlank(entry.start) ? 'missingStart' : 'badClock';
+  }
+  if (end === undefined) problems.end = isBlank(entry.end) ? 'missingEnd' : 'badClock';
+  if (breakMin === undefined) problems.breakMin = 'badBreak';
+  if (problems.start || from === undefined || end === undefined || breakMin === undefined)
+    return { problems };
+
+  if (end === from) return { problems: { end: 'sameClock' } };
+  const to = end < from ? end + MINUTES_PER_DAY : end;
+  if (breakMin >= to - from) return { problems: { breakMin: 'longBreak' } };
+  return { span: { from, to, breakMin, minutes: to - from - breakMin }, problems };
+}
+
+export const spanOf = (entry: TypedTimes) => assessEntry(entry).span;
+
+export const isEmptyEntry = (entry: TypedTimes) =>
+  isBlank(entry.start) && isBlank(entry.end) && readBreak(entry.breakMin) === 0;
+
+export const isUnfinishedEntry = (entry: TypedTimes) => !isEmptyEntry(entry) && !spanOf(entry);
+
+export const endsNextDay = (entry: TypedTimes) => (readClock(entry.end) ?? 0) < (readClock(entry.start) ?? 0);
+
+function tidyClock(text: string): string {
+  const minutes = readClock(text);
+  return minutes === undefined ? text : printClock(minutes);
+}
+
+/** Readable fields in their standard spelling; the others stay as typed. */
+export const tidyTimes = (entry: TypedTimes): TypedTimes => ({
+  start: tidyClock(entry.start),
+  end: tidyClock(entry.end),
+  breakMin: readBreak(entry.breakMin) ?? entry.breakMin,
+});
+
+/** Where a further entry of this technician starts. */
+export function nextStart(entries: TimeEntry[], technicianId: string): string {
+  const last = entries.filter((entry) => entry.technicianId === technicianId).at(-1);
+  const end = last && readClock(last.end);
+  return end === undefined ? '' : printClock(end % MINUTES_PER_DAY);
+}

@@ -1,0 +1,30 @@
+import type { Translate } from '@/locales';
+
+import { weekdayOf } from './calendar';
+import { printDay } from './formats';
+import type { MonthSheet } from './month';
+import { isSigned } from './report';
+import type { Report } from './schemas';
+
+// Phrases that screens and PDFs share.
+
+const listItem = (list: string, index: number) => list.split(',')[index] ?? '';
+
+export const monthName = (month: string, t: Translate) =>
+  listItem(t('calendar.months'), Number(month.slice(5)) - 1);
+export const monthTitle = (month: string, t: Translate) => `${monthName(month, t)} ${month.slice(0, 4)}`;
+export const dayTitle = (day: string, t: Translate) =>
+  `${listItem(t('calendar.weekdays'), weekdayOf(day))} ${printDay(day)}`;
+
+export function statusTitle(report: Report, t: Translate): string {
+  if (report.status !== 'exported') return t(`status.${report.status}`);
+  return `${t('status.exported')} · ${t(isSigned(report) ? 'status.signed' : 'status.unsigned')}`;
+}
+
+/** Why a month's total is partial, or undefined where it is whole. */
+export function incompleteNotice({ gaps }: MonthSheet, t: Translate): string | undefined {
+  const reasons = (['hidden', 'unfinished', 'unreadable'] as const)
+    .filter((gap) => gaps[gap] > 0)
+    .map((gap) => t(`month.${gap}`, { count: gaps[gap] }));
+  return reasons.length > 0 ? t('month.incomplete', { reasons: reasons.join(' ') }) : undefined;
+}

@@ -1,0 +1,32 @@
+import { getDocumentAsync } from 'expo-document-picker';
+
+import type { BackupFiles } from './contracts';
+
+const PIECE_BYTES = 512 * 1024;
+const DOWNLOAD_GRACE_MS = 60_000;
+
+export const backupFiles: BackupFiles = {
+  async pick() {
+    const file = (await getDocumentAsync({ type: '*/*', base64: false })).assets?.[0]?.file;
+    if (!file) return undefined;
+    return {
+      size: file.size,
+      async *pieces() {
+        for (let start = 0; start < file.size; start += PIECE_BYTES) {
+          yield new Uint8Array(await file.slice(start, start + PIECE_BYTES).arrayBuffer());
+        }
+      },
+    };
+  },
+  async create(name) {
+    const parts: Blob[] = [];
+    return {
+      append: async (text) => void parts.push(new Blob([text])),
+      async handOver() {
+        const href = URL.createObjectURL(new Blob(parts, { type: 'application/json' }));
+        Object.assign(document.createElement('a'), { href, download: name }).click();
+        setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_GRACE_MS);
+      },
+    };
+  },
+};

@@ -1,0 +1,59 @@
+// What the app asks of each device feature that has a browser twin.
+
+export interface KeyValueStore {
+  /** False while another instance of the app, such as a second tab, uses the store. */
+  claim(): Promise<boolean>;
+  get(key: string): Promise<string | undefined>;
+  /** Only each single entry is atomic. */
+  set(entries: [string, string][]): Promise<void>;
+  remove(keys: string[]): Promise<void>;
+  keys(): Promise<readonly string[]>;
+}
+
+/** Base64 PNG files by name. */
+export interface LogoFolder {
+  read(name: string): Promise<string | undefined>;
+  add(name: string, png: string): Promise<void>;
+  keepOnly(names: string[]): Promise<void>;
+}
+
+export interface IncomingFile {
+  size: number;
+  pieces(): AsyncIterable<Uint8Array>;
+}
+
+export interface OutgoingFile {
+  append(text: string): Promise<void>;
+  handOver(): Promise<void>;
+}
+
+export interface BackupFiles {
+  pick(): Promise<IncomingFile | undefined>;
+  create(name: string): Promise<OutgoingFile>;
+}
+
+export interface PdfHandle {
+  share(): Promise<void>;
+  mail(subject: string): Promise<void>;
+}
+
+export type MakePdf = (html: string, fileName: string) => Promise<PdfHandle>;
+
+export type DictationFailure = 'denied' | 'unavailable' | 'needsFullBuild' | 'failed';
+
+export interface DictationListener {
+  onHeard(text: string): void;
+  /** Called once, also when dictation could not start. */
+  onEnd(failure?: DictationFailure): void;
+  onPartial(text: string): void;
+}
+
+export interface DictationRun {
+  locale: string;
+  stop(): void;
+}
+
+export type StartDictation = (
+  language: string,
+  listener: DictationListener,
+) => Promise<DictationRun | undefined>;

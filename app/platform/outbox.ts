@@ -1,0 +1,25 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync, type SharingOptions } from 'expo-sharing';
+
+import { newId } from './ids';
+
+/** A mail app may read its attachment well after the share sheet has closed. */
+const KEEP_MS = 24 * 60 * 60 * 1000;
+
+/** A fresh place for a file that leaves the app. In the cache, which no cloud backs up. */
+export function outboxFile(name: string): File {
+  const outbox = new Directory(Paths.cache, 'outbox');
+  outbox.create({ idempotent: true });
+  for (const old of outbox.list()) if (Date.now() - parseInt(old.name, 10) > KEEP_MS) old.delete();
+  const folder = new Directory(outbox, `${Date.now()}-${newId()}`);
+  folder.create();
+  return new File(folder, name);
+}
+
+let openSheet: Promise<void> | undefined;
+
+/** Android rejects a second call while a sheet is open, so that call joins the first. */
+export function shareFile(file: File, options: SharingOptions): Promise<void> {
+  openSheet ??= shareAsync(file.uri, options).finally(() => (openSheet = undefined));
+  return openSheet;
+}

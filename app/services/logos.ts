@@ -1,0 +1,17 @@
+import { pngSchema } from '@/domain/schemas';
+import { fingerprint } from '@/platform/ids';
+import { logoFolder } from '@/platform/logoFolder';
+
+/** Named after its bytes, so that a logo that a signed report uses is never overwritten. */
+export const logoName = async (png: string) => `${await fingerprint(png)}.png`;
+
+export async function keepLogo(png: string): Promise<string> {
+  const name = await logoName(png);
+  await logoFolder.add(name, png);
+  return name;
+}
+
+/** Undefined where there is none or it is damaged; the PDF then has the company's name alone. */
+export async function loadLogo(name: string | undefined): Promise<string | undefined> {
+  return name ? pngSchema.safeParse(await logoFolder.read(name)).data : undefined;
+}

@@ -1,0 +1,92 @@
+import range from 'lodash/range';
+import { z } from 'zod';
+
+import type { KeyValueStore } from '@/platform/contracts';
+
+/** At three bytes a character this stays under 500 KB. Some Android phones cannot read 1 MB back. */
+const PIECE_LENGTH = 150_000;
+
+const splitSchema = z.object({ splitInto: z.int().min(1).max(1000), side: z.enum(['a', 'b']) });
+type Split = z.infer<typeof splitSchema>;
+
+const pieceKeys = (key: string, { splitInto, side }: Split) =>
+  range(splitInto).map((n) => `${key}#${side}${n}`);
+
+/** The store answered, but not with what was written. */
+export class DamagedValue extends Error {}
+
+function decode<Value>(key: string, text: string, schema: z.ZodType<Value>): Value {
+  try {
+    return schema.parse(JSON.parse(text));
+  } catch (cause) {
+    throw new DamagedValue(key, { cause });
+  }
+}
+
+function cut(json: string): string[] {
+  // Escaped, so that no cut falls between the two halves of an emoji.
+  const safe = json.replace(/[\ud800-\udfff]/g, (half) => `\\u${half.charCodeAt(0).toString(16)}`);
+  return range(0, safe.length, PIECE_LENGTH).map((start) => safe.slice(start, start + PIECE_LENGTH));
+}
+
+/**
+ * JSON values of any size, each replaced atomically. A long one is written in pieces beside the old
+ * pieces, and its own key, written last, switches over. A key is read before it is replaced.
+ */
+export class Values {
+  private splits = new Map<string, Split>();
+
+  constructor(private store: KeyValueStore) {}
+
+  async read<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | undefined> {
+    let text = await this.store.get(key);
+    if (text === undefined) return undefined;
+    if (text.startsWith('{"splitInto"')) {
+      const split = decode(key, text, splitSchema);
+      this.splits.set(key, split);
+      text = (await Promise.all(pieceKeys(key, split).map((piece) => this.store.get(piece)))).join('');
+    }
+    return decode(key, text, schema);
+  }
+
+  async write(key: string, value: unknown): Promise<void> {
+    const old = this.splits.get(key);
+    const { entries, split } = this.encode(key, value);
+    if (split) await this.store.set(entries.slice(0, -1));
+    await this.store.set(entries.slice(-1));
+    if (split) this.splits.set(key, split);
+    else this.splits.delete(key);
+    if (old) await this.discard(pieceKeys(key, old));
+  }
+
+  /** In one batch, which is not atomic: only for keys that nothing points to yet. */
+  async writeUnseen(values: [string, unknown][]): Promise<void> {
+    if (values.length > 0)
+      await this.store.set(values.flatMap(([key, value]) => this.encode(key, value).entries));
+  }
+
+  /** For values that nothing points to any more, so a failure only leaves litter. */
+  async discard(keys: string[]): Promise<void> {
+    const pieces = keys.flatMap((key) => {
+      const split = this.splits.get(key);
+      this.splits.delete(key);
+      return split ? pieceKeys(key, split) : [];
+    });
+    if (keys.length > 0) await this.store.remove([...keys, ...pieces]).catch(() => {});
+  }
+
+  private encode(key: string, value: unknown): { entries: [string, string][]; split?: Split } {
+    const json = JSON.stringify(value);
+    if (json.length <= PIECE_LENGTH) return { entries: [[key, json]] };
+    const pieces = cut(json);
+    const split: Split = { splitInto: pieces.length, side: this.splits.get(key)?.side === 'a' ? 'b' : 'a' };
+    const entries = pieceKeys(key, split).map((name, n): [string, string] => [name, pieces[n] ?? '']);
+    return { entries: [...entries, [key, JSON.stringify(split)]], split };
+  }
+}
+
+/** For `.catch`: damage becomes a result, while a failed read stays an error. */
+export function asDamaged(error: unknown): 'damaged' {
+  if (error instanceof DamagedValue) return 'damaged';
+  throw error;
+}

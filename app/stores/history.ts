@@ -1,0 +1,49 @@
+import uniq from 'lodash/uniq';
+
+import { monthOf } from '@/domain/calendar';
+import { allowance } from '@/domain/limits';
+import { recall } from '@/domain/suggestions';
+import { surroundingDays } from '@/domain/timeHints';
+import { newestFirst } from '@/services/storage/reportShelf';
+
+import { isPro, repository } from './session';
+
+/** Suggestions come from this many of the latest reports, so their cost never grows. */
+const REMEMBERED_REPORTS = 150;
+
+/** The reports that the free tier shows; undefined with Pro, which shows all. */
+export async function freeHistory() {
+  const most = allowance('history', isPro());
+  return most === Infinity ? undefined : repository().reports.lastCreated(most);
+}
+
+export async function loadHistory(wanted: number) {
+  const shelf = repository().reports;
+  const limited = await freeHistory();
+  const reports = limited ? newestFirst(limited) : await shelf.latestDated(wanted);
+  const damage = shelf.damage();
+  return {
+    reports,
+    damage,
+    hasMore: !limited && reports.length === wanted,
+    /** Undefined until the free history is full. */
+    hidden:
+      reports.length === allowance('history', !limited)
+        ? shelf.count - reports.length - (damage?.reports ?? 0)
+        : undefined,
+  };
+}
+
+export async function loadMemory(openReportId: string) {
+  const recent = await repository().reports.lastCreated(REMEMBERED_REPORTS);
+  return recall(recent.filter(({ id }) => id !== openReportId));
+}
+
+/** The other reports whose hours can overlap those of a report on `day`. */
+export async function loadNeighbours(openReportId: string, day: string) {
+  const days = surroundingDays(day);
+  const months = await Promise.all(
+    uniq(days.map(monthOf)).map((month) => repository().reports.inMonth(month)),
+  );
+  return months.flat().filter(({ id, date }) => id !== openReportId && days.includes(date));
+}

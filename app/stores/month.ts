@@ -1,0 +1,36 @@
+import { create } from 'zustand';
+
+import { monthOf } from '@/domain/calendar';
+import { summariseMonth, type MonthChoice, type MonthSheet } from '@/domain/month';
+
+import { freeHistory } from './history';
+import { currentSetup, refreshToday, repository } from './session';
+import { withinLimit } from './upgrade';
+
+/** Without a month, Monthly follows the calendar. */
+export const useMonthChoice = create<Partial<MonthChoice>>(() => ({}));
+
+export function chooseMonth(month: string): void {
+  const isCurrent = month === monthOf(refreshToday());
+  withinLimit('otherMonths', isCurrent ? 0 : 1, () =>
+    useMonthChoice.setState({ month: isCurrent ? undefined : month }),
+  );
+}
+
+export const narrowMonth = (narrowing: Omit<MonthChoice, 'month'>) => useMonthChoice.setState(narrowing);
+
+export async function loadMonth(choice: MonthChoice): Promise<MonthSheet> {
+  const shelf = repository().reports;
+  const reports = await shelf.inMonth(choice.month);
+  const visible = await freeHistory();
+  // The chosen company may have been deleted since.
+  const companyId = currentSetup().companies.find(({ id }) => id === choice.companyId)?.id;
+  return summariseMonth(
+    { ...choice, companyId },
+    {
+      reports,
+      isVisible: (report) => visible?.some(({ id }) => id === report.id) ?? true,
+      unreadable: shelf.damage(choice.month)?.reports ?? 0,
+    },
+  );
+}

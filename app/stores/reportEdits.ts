@@ -1,0 +1,70 @@
+import isMatch from 'lodash/isMatch';
+
+import { CEILINGS } from '@/constants/ceilings';
+import { isBlank } from '@/domain/formats';
+import { Refusal } from '@/domain/refusal';
+import type { Report } from '@/domain/schemas';
+import { enabledSlots, tickedSlotIds } from '@/domain/slots';
+import { findClient, type Memory } from '@/domain/suggestions';
+
+import { currentReport, editReport } from './draft';
+import { askToDiscard } from './feedback';
+import { currentSetup, currentTranslator } from './session';
+import { withinLimit } from './upgrade';
+
+type Details = Pick<
+  Report,
+  'type' | 'date' | 'companyId' | 'clientName' | 'siteAddress' | 'notes' | 'language'
+>;
+
+export function setDetails(details: Partial<Details>): void {
+  if (!isMatch(currentReport(), details)) editReport(() => details);
+}
+
+/** Brings the client's last site and language along, but never replaces a typed address. */
+export function chooseClient(memory: Memory, clientName: string): void {
+  const client = findClient(memory, clientName);
+  editReport(({ siteAddress, language }) => ({
+    clientName,
+    siteAddress: isBlank(siteAddress) ? (client?.sites[0]?.name ?? '') : siteAddress,
+    language: language ?? client?.language,
+  }));
+}
+
+export function appendToNotes(text: string): void {
+  editReport(({ notes }) => {
+    const longer = `${notes}${notes === '' || /\s$/.test(notes) ? '' : ' '}${text}`;
+    if (longer.length > CEILINGS.notes) throw new Refusal('notesFull');
+    return { notes: longer };
+  });
+}
+
+export function toggleTask(slotId: string): void {
+  const others = (report: Report) => report.checks.filter((check) => check.slotId !== slotId);
+  if (tickedSlotIds(currentReport().checks).includes(slotId)) {
+    return editReport((report) => ({ checks: others(report) }));
+  }
+  const position = enabledSlots(currentSetup().slots).findIndex(({ id }) => id === slotId) + 1;
+  if (position === 0) return;
+  withinLimit('tasks', position, () =>
+    editReport((report) => ({ checks: [...others(report), { slotId, checked: true }] })),
+  );
+}
+
+/** Adds a person, or takes one off along with their hours. The last one stays. */
+export async function toggleTechnician(id: string): Promise<void> {
+  const { technicianIds, timeEntries } = currentReport();
+  if (!technicianIds.includes(id)) {
+    return withinLimit('technicians', technicianIds.length + 1, () =>
+      editReport((report) => ({ technicianIds: [...report.technicianIds, id] })),
+    );
+  }
+  if (technicianIds.length === 1) return;
+  const t = currentTranslator();
+  const hasHours = timeEntries.some((entry) => entry.technicianId === id);
+  if (hasHours && !(await askToDiscard(t, 'discard.hours'))) return;
+  editReport((report) => ({
+    technicianIds: report.technicianIds.filter((other) => other !== id),
+    timeEntries: report.timeEntries.filter((entry) => entry.technicianId !== id),
+  }));
+}

@@ -1,0 +1,114 @@
+import isMatch from 'lodash/isMatch';
+import union from 'lodash/union';
+
+import { CEILINGS } from '@/constants/ceilings';
+import { isEmptyMaterial, STARTING_QUANTITY } from '@/domain/material';
+import { Refusal } from '@/domain/refusal';
+import type { MaterialLine, Report, TimeEntry } from '@/domain/schemas';
+import type { SpanSuggestion } from '@/domain/suggestions';
+import { isEmptyEntry, nextStart, spanOf } from '@/domain/timeEntry';
+import { newId } from '@/platform/ids';
+
+import { attempt } from './attempt';
+import { currentReport, editReport, useDraft } from './draft';
+import { showToast } from './feedback';
+import { currentTranslator } from './session';
+import { withinLimit } from './upgrade';
+
+type RowList = 'timeEntries' | 'materials';
+type Row<List extends RowList> = Report[List][number];
+
+const rowsOf = <List extends RowList>(report: Report, list: List): Row<List>[] => report[list];
+
+function insertRows<List extends RowList>(list: List, added: Row<List>[], position = Infinity): void {
+  editReport((report) => {
+    if (report.timeEntries.length + report.materials.length + added.length > CEILINGS.rows) {
+      throw new Refusal('tooManyRows');
+    }
+    const rows = rowsOf(report, list);
+    return { [list]: [...rows.slice(0, position), ...added, ...rows.slice(position)] };
+  });
+}
+
+/** A change that changes nothing leaves an exported report exported. */
+export function updateRow<List extends RowList>(list: List, id: string, patch: Partial<Row<List>>): void {
+  const rows = rowsOf(currentReport(), list);
+  if (!rows.some((row) => row.id === id && !isMatch(row, patch))) return;
+  editReport(() => ({ [list]: rows.map((row) => (row.id === id ? { ...row, ...patch } : row)) }));
+}
+
+function removeRow<List extends RowList>(
+  list: List,
+  id: string,
+  restore: (row: Row<List>, position: number) => void,
+) {
+  const report = currentReport();
+  const position = rowsOf(report, list).findIndex((row) => row.id === id);
+  const row = rowsOf(report, list)[position];
+  if (!row) return;
+  editReport(() => ({ [list]: rowsOf(report, list).filter((other) => other !== row) }));
+  const undo = () => void attempt(() => currentReport().id === report.id && restore(row, position));
+  showToast({ message: currentTranslator()('editor.rowRemoved'), tone: 'secondary', undo });
+}
+
+export const activateRow = (activeRowId: string) => useDraft.setState({ activeRowId, freshRowId: undefined });
+
+/** With a suggestion the entry is complete; without one it starts where the last one ended. */
+export function addTimeEntry(span?: SpanSuggestion): void {
+  const { timeEntries, technicianIds } = currentReport();
+  const last = timeEntries.at(-1);
+  if (span && last && isEmptyEntry(last)) return updateRow('timeEntries', last.id, span);
+  const technicianId = last?.technicianId ?? technicianIds[0];
+  if (!technicianId) throw new Refusal('noTechnician');
+  const id = newId();
+  const times = span ?? { start: nextStart(timeEntries, technicianId), end: '', breakMin: 0, rate: 100 };
+  useDraft.setState({ activeRowId: id, freshRowId: span ? undefined : id });
+  insertRows('timeEntries', [{ id, technicianId, ...times }]);
+}
+
+/** The entries that "Same times for the others" would add: the first worker's, for all who have none. */
+export function missingCrewEntries({ timeEntries, technicianIds }: Report): TimeEntry[] {
+  const idle = technicianIds.filter((id) => !timeEntries.some((entry) => entry.technicianId === id));
+  if (idle.length === 0) return [];
+  const model = timeEntries.filter(
+    (entry) => entry.technicianId === timeEntries[0]?.technicianId && spanOf(entry),
+  );
+  return idle.flatMap((technicianId) => model.map((entry) => ({ ...entry, technicianId })));
+}
+
+export const copyTimesToCrew = () =>
+  insertRows(
+    'timeEntries',
+    missingCrewEntries(currentReport()).map((entry) => ({ ...entry, id: newId() })),
+  );
+
+export const removeTimeEntry = (id: string) =>
+  removeRow('timeEntries', id, (entry, position) => {
+    // The entry's technician may have been taken off the report since.
+    const crew = () => union(currentReport().technicianIds, [entry.technicianId]);
+    const added = crew().length > currentReport().technicianIds.length;
+    withinLimit('technicians', added ? crew().length : 0, () => {
+      insertRows('timeEntries', [entry], position);
+      editReport(() => ({ technicianIds: crew() }));
+    });
+  });
+
+export function addMaterial(known?: Pick<MaterialLine, 'name' | 'unit'>): void {
+  const { materials } = currentReport();
+  const last = materials.at(-1);
+  if (known && last && isEmptyMaterial(last)) return updateRow('materials', last.id, known);
+  withinLimit('materials', materials.length + 1, () => {
+    const id = newId();
+    useDraft.setState({ activeRowId: id, freshRowId: known ? undefined : id });
+    insertRows('materials', [{ id, name: '', qty: STARTING_QUANTITY, unit: '', ...known }]);
+  });
+}
+
+export function removeMaterial(id: string): void {
+  const before = currentReport().materials.length;
+  removeRow('materials', id, (line, position) => {
+    // Going back to as many lines as there were is not adding.
+    const after = currentReport().materials.length + 1;
+    withinLimit('materials', after > before ? after : 0, () => insertRows('materials', [line], position));
+  });
+}

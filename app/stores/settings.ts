@@ -1,0 +1,59 @@
+import isEqual from 'lodash/isEqual';
+
+import type { Language } from '@/constants/languages';
+import { Refusal } from '@/domain/refusal';
+import type { Company, Setup, Technician } from '@/domain/schemas';
+import { activeTechnicians, upsert } from '@/domain/setup';
+import { keepLogo } from '@/services/logos';
+
+import { flushDraft } from './draft';
+import { currentSetup, repository, useSession } from './session';
+import { withinLimit } from './upgrade';
+
+export async function changeSetup(change: (setup: Setup) => Partial<Setup>): Promise<void> {
+  useSession.setState({ setup: await repository().updateSetup((setup) => ({ ...setup, ...change(setup) })) });
+}
+
+export const setLanguage = (language: Language) =>
+  changeSetup(({ settings }) => ({ settings: { ...settings, language } }));
+
+export const whenCompanyFits = <Result>(action: () => Result) =>
+  withinLimit('companies', currentSetup().companies.length + 1, action);
+
+export const whenTechnicianFits = <Result>(action: () => Result) =>
+  withinLimit('technicians', activeTechnicians(currentSetup()).length + 1, action);
+
+/** The old logo's file stays, since signed reports may print it. */
+export async function saveCompany(
+  company: Omit<Company, 'logoUri'>,
+  logoPng: string | undefined,
+): Promise<void> {
+  const save = async () => {
+    const logoUri = logoPng && (await keepLogo(logoPng));
+    await changeSetup(({ companies }) => ({ companies: upsert(companies, { ...company, logoUri }) }));
+  };
+  await (currentSetup().companies.some(({ id }) => id === company.id) ? save() : whenCompanyFits(save));
+}
+
+export async function checkCompanyIsUnused(id: string): Promise<void> {
+  if (!(await flushDraft())) throw new Refusal('notSaved');
+  if (await repository().reports.usesCompany(id)) throw new Refusal('companyInUse');
+  if (currentSetup().companies.length === 1) throw new Refusal('lastCompany');
+}
+
+export async function deleteCompany(id: string): Promise<void> {
+  await checkCompanyIsUnused(id);
+  await changeSetup(({ companies }) => ({ companies: companies.filter((company) => company.id !== id) }));
+}
+
+/** Only active technicians count, so reactivating one is adding. */
+export async function saveTechnician(technician: Technician): Promise<void> {
+  const save = () => changeSetup(({ technicians }) => ({ technicians: upsert(technicians, technician) }));
+  const adds = technician.active && !activeTechnicians(currentSetup()).some(({ id }) => id === technician.id);
+  await (adds ? whenTechnicianFits(save) : save());
+}
+
+export async function saveTemplate(next: Pick<Setup, 'template' | 'slots'>): Promise<void> {
+  const changesLayout = !isEqual(next.template.layout, currentSetup().template.layout);
+  await withinLimit('ownLayout', changesLayout ? 1 : 0, () => changeSetup(() => next));
+}

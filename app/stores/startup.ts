@@ -1,0 +1,43 @@
+import { firstSetup, type FirstAnswers } from '@/domain/setup';
+import { newId } from '@/platform/ids';
+import { keyValueStore } from '@/platform/keyValueStore';
+import { Repository, StoreClosed } from '@/services/storage/repository';
+
+import { closeDraft, flushDraft } from './draft';
+import { useFeedback } from './feedback';
+import { useMonthChoice } from './month';
+import { settleOpenPurchase, usePurchase } from './purchase';
+import { freshSession, refreshToday, repository, useSession } from './session';
+import { useUpgrade } from './upgrade';
+
+/** Also for a restart. A failure leaves the store untouched, and never passes for an empty history. */
+export async function startApp(): Promise<void> {
+  useSession.setState(freshSession(), true);
+  closeDraft();
+  for (const store of [useFeedback, useUpgrade, usePurchase, useMonthChoice]) store.setState({}, true);
+  try {
+    const opened = await Repository.open(keyValueStore);
+    const { proUnlocked } = await opened.readEntitlement();
+    useSession.setState({ repository: opened, setup: opened.setup, pro: proUnlocked });
+    resumeApp();
+  } catch (error) {
+    useSession.setState({ failure: error instanceof StoreClosed ? error.reason : 'unreadable' });
+  }
+}
+
+export async function restartApp(): Promise<void> {
+  await flushDraft();
+  await startApp();
+}
+
+export function resumeApp(): void {
+  refreshToday();
+  // Nobody asked for this check, and the next resume repeats it.
+  settleOpenPurchase().catch(() => {});
+}
+
+export async function finishOnboarding(answers: FirstAnswers): Promise<void> {
+  const replacement = await repository().beginReplacement();
+  await replacement.commit({ setup: firstSetup(answers, newId, new Date()), reports: [], counters: {} });
+  useSession.setState({ setup: repository().setup });
+}
