@@ -68,7 +68,7 @@ function taskStrips({ label, items }: { label: string; items: string[] }): Strip
       lines: textLines(index === 0 ? label : '', 'label', TASK_LABEL_WIDTH),
       width: TASK_LABEL_WIDTH,
     };
-    return row([lead, ...pair.map(task)], `table ${index === pairs.length - 1 ? 'line' : ''}`, 4);
+    return row([lead, ...pair.map(task)], `table ${index === pairs.length - 1 ? 'line' : ''}`, 2);
   });
 }
 

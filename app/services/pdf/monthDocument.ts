@@ -25,7 +25,7 @@ function entryTable(reports: Report[], setup: Setup, t: Translate): TableBlock {
     kind: 'table',
     heading: t('block.time'),
     columns: [
-      { label: t('field.date'), width: 106, role: 'detail' },
+      { label: t('field.date'), width: 116, role: 'detail' },
       { label: t('field.number'), width: 52, role: 'detail' },
       { label: t('field.client'), role: 'title' },
       { label: t('pdf.person'), width: 100, role: 'detail' },

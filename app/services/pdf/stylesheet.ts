@@ -34,7 +34,7 @@ export function stylesheet(accentColor: string): string {
 @page{size:A4;margin:0}
 *{box-sizing:border-box;margin:0;-webkit-print-color-adjust:exact;print-color-adjust:exact}
 body{font-family:Helvetica,Roboto,Arial,sans-serif;color:#1c1c1e;text-rendering:geometricPrecision;
-  font-variant-ligatures:none;-webkit-text-size-adjust:100%;text-size-adjust:100%}
+  font-variant-ligatures:none;font-kerning:none;-webkit-text-size-adjust:100%;text-size-adjust:100%}
 p{white-space:pre}
 ${textRules}
 .page{position:relative;width:210mm;height:294mm;padding:${PAGE.top}px ${PAGE.side}px 0;background:#fff;overflow:hidden}
@@ -51,9 +51,9 @@ ${textRules}
 .line{border-bottom:1px solid #dcdce0}
 .band{background:#ececf0}
 .notice{border:1px solid #1c1c1e;padding-left:11px}
-.ticked{position:relative;padding-left:22px}
-.ticked:before{content:"";position:absolute;left:0;top:1px;width:12px;height:12px;border:1px solid #1c1c1e}
-.ticked:after{content:"";position:absolute;left:4px;top:3px;width:4px;height:7px;border:solid #1c1c1e;
+.ticked{padding-left:22px}
+.ticked:before{content:"";position:absolute;margin:1px 0 0 -22px;width:12px;height:12px;border:1px solid #1c1c1e}
+.ticked>p:first-child:before{content:"";position:absolute;margin:3px 0 0 -18px;width:4px;height:7px;border:solid #1c1c1e;
   border-width:0 2px 2px 0;transform:rotate(45deg)}
 .logo{max-width:${LOGO.width - 20}px;max-height:${LOGO.height}px;vertical-align:top}
 .signing-line{width:${SIGNATURE.width}px;border-bottom:1px solid #1c1c1e}
