@@ -1,0 +1,90 @@
+import { Fragment } from 'react';
+import { View } from 'react-native';
+
+import type { Block, TableBlock } from '@/services/pdf/document';
+
+import { AppText } from './AppText';
+import { Fill, Inline } from './Arrangement';
+import { Card } from './Card';
+import { Glyph } from './Glyph';
+
+function TableLine({
+  table: { columns },
+  cells,
+  bold,
+}: {
+  table: TableBlock;
+  cells: string[];
+  bold?: boolean;
+}) {
+  const having = (role: string) =>
+    columns.flatMap((column, index) => (column.role === role ? [{ ...column, text: cells[index] }] : []));
+  const joined = (role: string) =>
+    having(role)
+      .map(({ text }) => text)
+      .join(' ');
+  const details = having('detail')
+    .map(({ label, text }) => `${label}\u00a0${text}`)
+    .join(' · ');
+  return (
+    <View>
+      <Inline>
+        <Fill>
+          <AppText variant={bold ? 'strong' : 'body'}>{joined('title')}</AppText>
+        </Fill>
+        <AppText variant="strong">{joined('figure')}</AppText>
+      </Inline>
+      {details !== '' && (
+        <AppText variant="small" tone="secondary">
+          {details}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+function content(block: Block) {
+  switch (block.kind) {
+    case 'facts':
+      return [...block.left, ...block.right].map(({ label, value }) => (
+        <Inline key={label} style={{ alignItems: 'flex-start' }}>
+          <AppText variant="detail" tone="secondary" style={{ width: '40%' }}>
+            {label}
+          </AppText>
+          <Fill>
+            <AppText variant="label">{value}</AppText>
+          </Fill>
+        </Inline>
+      ));
+    case 'table':
+      return [...block.rows, ...(block.total ? [block.total] : [])].map((cells, index) => (
+        <TableLine key={index} table={block} cells={cells} bold={cells === block.total} />
+      ));
+    case 'tasks':
+      return block.groups.map(({ label, items }) => (
+        <Fragment key={label}>
+          <AppText variant="tag" tone="secondary">
+            {label}
+          </AppText>
+          {items.map((item, index) => (
+            <Inline key={index}>
+              <Glyph name="checkbox" color="success" />
+              <AppText>{item}</AppText>
+            </Inline>
+          ))}
+        </Fragment>
+      ));
+    case 'signature':
+      return null;
+    default:
+      return <AppText>{block.text}</AppText>;
+  }
+}
+
+/** The PDF's blocks, laid out for a phone's screen. */
+export const BlockCards = ({ blocks }: { blocks: Block[] }) =>
+  blocks.map((block, index) => (
+    <Card key={index} style={{ gap: 8 }} title={'heading' in block ? block.heading : undefined}>
+      {content(block)}
+    </Card>
+  ));

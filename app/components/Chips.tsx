@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@/constants/languages';
+import { RADIUS, SPACE, tint } from '@/constants/tokens';
+import { usePalette } from '@/hooks/usePalette';
+
+import { AppText } from './AppText';
+import { Inline } from './Arrangement';
+import { ProBadge, type Lock } from './ProBadge';
+import { Tappable, type TappableProps } from './Tappable';
+
+type ChipProps = TappableProps & { label: string; selected?: boolean; grow?: boolean; lock?: Lock };
+
+export function Chip({ label, selected, grow, lock, ...tappable }: ChipProps) {
+  const palette = usePalette();
+  return (
+    <Tappable
+      role={selected === undefined ? 'button' : 'radio'}
+      aria-checked={selected}
+      {...tappable}
+      style={{
+        backgroundColor: selected ? palette.primary : tint(palette.primary),
+        borderRadius: RADIUS.control,
+        paddingHorizontal: 12,
+        maxWidth: grow ? undefined : 250,
+        flexGrow: grow ? 1 : 0,
+      }}
+    >
+      <Inline style={{ justifyContent: 'center' }}>
+        <AppText
+          variant="label"
+          numberOfLines={2}
+          style={{ color: selected ? palette.onFilled : palette.primary }}
+        >
+          {label}
+        </AppText>
+        {lock && <ProBadge {...lock} />}
+      </Inline>
+    </Tappable>
+  );
+}
+
+/** One line of chips that scrolls sideways. */
+export function ChipStrip({ children }: { children: ReactNode[] }) {
+  if (children.flat().every((child) => !child)) return null;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="always"
+      style={{ flexGrow: 0 }}
+      contentContainerStyle={{ gap: SPACE.sm }}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+export function NameChips<Item extends { name: string }>({
+  items,
+  testID,
+  onPick,
+}: {
+  items: Item[];
+  testID: string;
+  onPick: (item: Item) => void;
+}) {
+  return (
+    <ChipStrip>
+      {items.map((item) => (
+        <Chip key={item.name} testID={testID} label={item.name} onPress={() => onPick(item)} />
+      ))}
+    </ChipStrip>
+  );
+}
+
+export function LanguageChips({
+  value,
+  short,
+  onPick,
+}: {
+  value: Language;
+  short?: boolean;
+  onPick: (language: Language) => unknown;
+}) {
+  return (
+    <Inline wrap>
+      {LANGUAGES.map((language) => (
+        <Chip
+          grow
+          key={language}
+          testID={`${short ? 'report-' : ''}language-${language}`}
+          aria-label={LANGUAGE_NAMES[language]}
+          label={short ? language.toUpperCase() : LANGUAGE_NAMES[language]}
+          selected={language === value}
+          onPress={() => onPick(language)}
+        />
+      ))}
+    </Inline>
+  );
+}

@@ -1,0 +1,31 @@
+import { View } from 'react-native';
+
+import { RADIUS, SPACE } from '@/constants/tokens';
+import { permits, type Limit } from '@/domain/limits';
+import { usePalette } from '@/hooks/usePalette';
+import { useWords } from '@/hooks/useWords';
+import { useSession } from '@/stores/session';
+
+import { AppText } from './AppText';
+
+export interface Lock {
+  limit: Limit;
+  count?: number;
+}
+
+/** Shows only while the tier does not allow having `count` of the thing. */
+export function ProBadge({ limit, count }: Lock) {
+  const t = useWords();
+  const { pro, onPro } = usePalette();
+  if (useSession((session) => permits(limit, session.pro, count))) return null;
+  return (
+    <View
+      testID="pro-badge"
+      style={{ backgroundColor: pro, borderRadius: RADIUS.pill, paddingHorizontal: SPACE.sm }}
+    >
+      <AppText variant="tag" style={{ color: onPro }}>
+        {t('common.pro')}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import { useRef, useState } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+import { TARGET } from '@/constants/tokens';
+import { attempt } from '@/stores/attempt';
+
+export type TappableProps = Omit<PressableProps, 'style' | 'onPress'> & {
+  style?: StyleProp<ViewStyle>;
+  onPress: () => unknown;
+};
+
+/** Every tap goes through here: a failure reaches the user, and a second tap waits for the first. */
+export function Tappable({ style, onPress, disabled, ...pressable }: TappableProps) {
+  const running = useRef(false);
+  const [waiting, setWaiting] = useState(false);
+  const run = () =>
+    attempt(async () => {
+      if (running.current) return;
+      const outcome = onPress();
+      if (!(outcome instanceof Promise)) return;
+      running.current = true;
+      setWaiting(true);
+      await outcome.finally(() => {
+        running.current = false;
+        setWaiting(false);
+      });
+    });
+  return (
+    <Pressable
+      role="button"
+      {...pressable}
+      disabled={disabled}
+      onPress={() => void run()}
+      style={({ pressed }) => [
+        { minHeight: TARGET.min, minWidth: TARGET.min, justifyContent: 'center' },
+        style,
+        (pressed || waiting) && { opacity: 0.7 },
+        disabled && { opacity: 0.4 },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+import { translator } from '@/locales';
+import { languageOf, useSession } from '@/stores/session';
+
+export const useAppLanguage = () => useSession(languageOf);
+export const useWords = () => translator(useAppLanguage());

@@ -1,0 +1,70 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { AppState } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { QuestionDialog, ToastBar } from '@/components/Overlays';
+import { FONTS } from '@/constants/tokens';
+import { usePalette } from '@/hooks/usePalette';
+import { TroubleScreen } from '@/screens/TroubleScreen';
+import { flushDraft } from '@/stores/draft';
+import { refreshToday, useSession } from '@/stores/session';
+import { restartApp, resumeApp, startApp } from '@/stores/startup';
+
+import { MainStack } from './MainStack';
+
+const FONT_FILES = {
+  [FONTS.regular]: Inter_400Regular,
+  [FONTS.semibold]: Inter_600SemiBold,
+  [FONTS.bold]: Inter_700Bold,
+};
+const MIDNIGHT_CHECK_MS = 30_000;
+
+function useAppLifetime() {
+  useEffect(() => {
+    void startApp();
+    const clock = setInterval(refreshToday, MIDNIGHT_CHECK_MS);
+    const presence = AppState.addEventListener('change', (state) =>
+      state === 'active' ? resumeApp() : void flushDraft(),
+    );
+    return () => {
+      clearInterval(clock);
+      presence.remove();
+    };
+  }, []);
+}
+
+export function AppRoot() {
+  useAppLifetime();
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const backgroundColor = usePalette().background;
+  const opened = useSession((session) => !!session.repository);
+  const failure = useSession((session) => session.failure);
+  useEffect(() => void setBackgroundColorAsync(backgroundColor), [backgroundColor]);
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor }}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <StatusBar style="auto" />
+          {failure && <TroubleScreen onRetry={startApp} />}
+          {/* A restart closes the repository for a moment, which also resets this boundary. */}
+          {opened && (fontsLoaded || fontError) && (
+            <ErrorBoundary fallback={<TroubleScreen onRetry={restartApp} />}>
+              <MainStack />
+            </ErrorBoundary>
+          )}
+          <QuestionDialog />
+          <ToastBar />
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+
+import { ActionButton } from '@/components/ActionButton';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { LanguageChips } from '@/components/Chips';
+import { ScreenFrame, ScrollBody } from '@/components/ScreenFrame';
+import { TextField } from '@/components/TextField';
+import { CEILINGS } from '@/constants/ceilings';
+import { isBlank } from '@/domain/formats';
+import { useAppLanguage, useWords } from '@/hooks/useWords';
+import { importBackup, useBackupRun } from '@/stores/backup';
+import { useSession } from '@/stores/session';
+import { finishOnboarding } from '@/stores/startup';
+
+export function WelcomeScreen() {
+  const t = useWords();
+  const language = useAppLanguage();
+  const importing = useBackupRun((run) => run.task === 'import');
+  const [companyName, setCompanyName] = useState('');
+  const [address, setAddress] = useState('');
+  const [ownName, setOwnName] = useState('');
+  const [tried, setTried] = useState(false);
+  const finish = () =>
+    isBlank(companyName) ? setTried(true) : finishOnboarding({ language, companyName, address, ownName });
+  return (
+    <ScreenFrame
+      icon="document-text"
+      title={t('onboarding.title')}
+      footer={
+        <ActionButton
+          kind="gradient"
+          testID="onboarding-done"
+          disabled={importing}
+          label={t('onboarding.done')}
+          onPress={finish}
+        />
+      }
+    >
+      <ScrollBody>
+        <Card>
+          <AppText>{t('onboarding.lead')}</AppText>
+          <LanguageChips
+            value={language}
+            onPick={(onboardingLanguage) => useSession.setState({ onboardingLanguage })}
+          />
+          <TextField
+            testID="onboarding-company"
+            label={t('field.companyName')}
+            value={companyName}
+            onChangeText={setCompanyName}
+            error={tried && isBlank(companyName) && t('common.required')}
+          />
+          <TextField
+            multiline
+            testID="onboarding-address"
+            most={CEILINGS.address}
+            label={t('common.optional', { label: t('field.address') })}
+            value={address}
+            onChangeText={setAddress}
+          />
+          <TextField
+            testID="onboarding-name"
+            label={t('common.optional', { label: t('onboarding.ownName') })}
+            value={ownName}
+            onChangeText={setOwnName}
+          />
+          <AppText variant="small" tone="secondary">
+            {t('about.disclaimer')}
+          </AppText>
+        </Card>
+        <ActionButton
+          kind="tinted"
+          testID="onboarding-restore"
+          busy={importing}
+          label={t('onboarding.restore')}
+          onPress={importBackup}
+        />
+      </ScrollBody>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,149 @@
+import { useCallback, useEffect, useRef } from 'react';
+import { Keyboard, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
+import { ActionButton } from '@/components/ActionButton';
+import { AppText } from '@/components/AppText';
+import { Inline } from '@/components/Arrangement';
+import { SaveFailure } from '@/components/SaveFailure';
+import { ScreenFrame, ScrollBody } from '@/components/ScreenFrame';
+import { isSigned, reportCaption, UNNUMBERED } from '@/domain/report';
+import { recall } from '@/domain/suggestions';
+import { statusTitle } from '@/domain/wording';
+import { useLoaded } from '@/hooks/useLoaded';
+import { useWords } from '@/hooks/useWords';
+import { reportReference } from '@/services/pdf/reportDocument';
+import { currentReport, flushDraft, removeDraft, useDraft } from '@/stores/draft';
+import { ask, showToast } from '@/stores/feedback';
+import { loadMemory } from '@/stores/history';
+import { readyToIssue, reopenSigned, repeatForToday } from '@/stores/reportLifecycle';
+
+import { STATUS_TONES } from '../home/ReportCard';
+import type { RouteProps } from '../routes';
+import { RevealContext, useReportPart } from './editorState';
+import { HeadCard } from './HeadCard';
+import { MaterialCard } from './MaterialCard';
+import { NotesCard } from './NotesCard';
+import { SignedReport } from './SignedReport';
+import { TaskCard } from './TaskCard';
+import { TimeCard } from './TimeCard';
+
+const NO_MEMORY = recall([]);
+
+function DraftForm({ id }: { id: string }) {
+  const memory = useLoaded(useCallback(() => loadMemory(id), [id])) ?? NO_MEMORY;
+  return (
+    <>
+      <HeadCard memory={memory} />
+      <TimeCard memory={memory} />
+      <MaterialCard memory={memory} />
+      <TaskCard />
+      <NotesCard />
+    </>
+  );
+}
+
+function OpenReport({ navigation }: RouteProps<'Editor'>) {
+  const t = useWords();
+  const { id, signed, stored, title, status, tone } = useReportPart((report) => ({
+    id: report.id,
+    signed: isSigned(report),
+    stored: report.number !== UNNUMBERED,
+    title: report.number === UNNUMBERED ? t('home.newReport') : reportReference(report, t),
+    status: statusTitle(report, t),
+    tone: STATUS_TONES[report.status],
+  }));
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  const content = useRef<View>(null);
+  const reveal = useCallback((view: View) => {
+    if (content.current)
+      view.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y: y - 80 }));
+  }, []);
+  useEffect(() => () => void flushDraft(), []);
+
+  async function issue(route: 'Signature' | 'Preview') {
+    Keyboard.dismiss();
+    if (await readyToIssue()) {
+      // An Undo must not be on offer to the customer.
+      showToast(undefined);
+      navigation.navigate(route);
+    } else if (useDraft.getState().obstacle?.kind === 'client') scroller.current?.scrollTo({ y: 0 });
+  }
+  const confirm = (title: string, message: string, label: string) =>
+    ask({ title, message, confirm: label, subject: reportCaption(currentReport()), destructive: true });
+  const edit = async () =>
+    (await confirm(t('editor.editTitle'), t('editor.editWarning'), t('editor.edit'))) && reopenSigned();
+  async function remove() {
+    if (
+      !(await confirm(
+        t('editor.deleteReport'),
+        t(signed ? 'editor.deleteSigned' : 'editor.deleteDraft'),
+        t('common.delete'),
+      ))
+    )
+      return;
+    await removeDraft();
+    navigation.goBack();
+  }
+
+  const footer = (
+    <>
+      <SaveFailure />
+      <Inline>
+        {signed && (
+          <ActionButton grow kind="tinted" testID="edit-signed" label={t('editor.edit')} onPress={edit} />
+        )}
+        <ActionButton
+          grow
+          kind={signed ? 'filled' : 'tinted'}
+          testID="create-pdf"
+          label={t('editor.createPdf')}
+          onPress={() => issue('Preview')}
+        />
+        {!signed && (
+          <ActionButton grow testID="sign" label={t('editor.sign')} onPress={() => issue('Signature')} />
+        )}
+      </Inline>
+    </>
+  );
+  return (
+    <ScreenFrame
+      title={title}
+      onBack={navigation.goBack}
+      footer={footer}
+      subtitle={
+        <AppText testID="report-status" variant="tag" tone={tone}>
+          {status}
+        </AppText>
+      }
+    >
+      <ScrollBody key={id} ref={scroller}>
+        <View ref={content} collapsable={false} style={{ gap: 12 }}>
+          <RevealContext value={reveal}>{signed ? <SignedReport /> : <DraftForm id={id} />}</RevealContext>
+        </View>
+        {stored && (
+          <ActionButton
+            kind="tinted"
+            testID="repeat-report"
+            icon="copy-outline"
+            label={t('editor.repeat')}
+            onPress={repeatForToday}
+          />
+        )}
+        {stored && (
+          <ActionButton
+            kind="tinted"
+            tone="error"
+            testID="delete-report"
+            icon="trash-outline"
+            label={t('editor.deleteReport')}
+            onPress={remove}
+          />
+        )}
+      </ScrollBody>
+    </ScreenFrame>
+  );
+}
+
+export const EditorScreen = (route: RouteProps<'Editor'>) =>
+  useDraft((draft) => !!draft.report) ? <OpenReport {...route} /> : null;

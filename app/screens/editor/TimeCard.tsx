@@ -1,0 +1,82 @@
+import { useCallback, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { ActionButton } from '@/components/ActionButton';
+import { Card, useCardLook } from '@/components/Card';
+import { Chip, ChipStrip } from '@/components/Chips';
+import { TotalFigures } from '@/components/TotalFigures';
+import { printRate } from '@/domain/formats';
+import type { Memory } from '@/domain/suggestions';
+import { isEmptyEntry } from '@/domain/timeEntry';
+import { findTimeHints } from '@/domain/timeHints';
+import { sumEntries } from '@/domain/totals';
+import { useLoaded } from '@/hooks/useLoaded';
+import { useWords } from '@/hooks/useWords';
+import { loadNeighbours } from '@/stores/history';
+import { addTimeEntry, copyTimesToCrew, missingCrewEntries } from '@/stores/rowEdits';
+import { setupOf, useSession } from '@/stores/session';
+
+import { useReportPart } from './editorState';
+import { TimeRow } from './TimeRow';
+
+export function TimeCard({ memory }: { memory: Memory }) {
+  const t = useWords();
+  const { divided } = useCardLook();
+  const { technicians } = useSession(setupOf);
+  const { id, date, entries, crewIds, crewWaits } = useReportPart((report) => ({
+    id: report.id,
+    date: report.date,
+    entries: report.timeEntries,
+    crewIds: report.technicianIds,
+    crewWaits: missingCrewEntries(report).length > 0,
+  }));
+  const crew = useMemo(
+    () => technicians.filter((person) => crewIds.includes(person.id)),
+    [technicians, crewIds],
+  );
+  const neighbours = useLoaded(useCallback(() => loadNeighbours(id, date), [id, date]));
+  const hints = findTimeHints(date, entries, neighbours ?? []);
+  const offered = memory.spans.filter((span) =>
+    entries.every((entry) => isEmptyEntry(entry) || entry.start !== span.start),
+  );
+  return (
+    <Card icon="time-outline" title={t('block.time')}>
+      {entries.map((entry) => (
+        <TimeRow key={entry.id} entry={entry} crew={crew} {...hints.get(entry.id)} />
+      ))}
+      <ChipStrip>
+        {offered.map((span) => {
+          const label = [
+            `${span.start}–${span.end}`,
+            span.breakMin && `${t('field.break')} ${span.breakMin}`,
+            span.rate !== 100 && printRate(span.rate),
+          ]
+            .filter(Boolean)
+            .join(' · ');
+          return (
+            <Chip key={label} testID="span-suggestion" label={label} onPress={() => addTimeEntry(span)} />
+          );
+        })}
+      </ChipStrip>
+      {crewWaits && (
+        <ActionButton
+          kind="tinted"
+          testID="same-times"
+          icon="people-outline"
+          label={t('editor.sameTimes')}
+          onPress={copyTimesToCrew}
+        />
+      )}
+      <ActionButton
+        kind="tinted"
+        testID="add-time"
+        icon="add"
+        label={t('editor.addTime')}
+        onPress={() => addTimeEntry()}
+      />
+      <View style={divided}>
+        <TotalFigures totals={sumEntries(entries)} />
+      </View>
+    </Card>
+  );
+}

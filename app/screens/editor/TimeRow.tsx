@@ -1,0 +1,193 @@
+import { memo, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+
+import { RoundButton } from '@/components/ActionButton';
+import { AppText } from '@/components/AppText';
+import { Fill, Inline } from '@/components/Arrangement';
+import { Notice } from '@/components/Card';
+import { Chip, ChipStrip } from '@/components/Chips';
+import { RatePicker } from '@/components/RatePicker';
+import { TextField } from '@/components/TextField';
+import { CEILINGS } from '@/constants/ceilings';
+import { clockOf } from '@/domain/calendar';
+import { isBlank, printDuration, printNumber } from '@/domain/formats';
+import { readBreak } from '@/domain/parsing';
+import type { Technician, TimeEntry } from '@/domain/schemas';
+import { assessEntry, endsNextDay, isEmptyEntry, tidyTimes, type TimeField } from '@/domain/timeEntry';
+import type { TimeHints } from '@/domain/timeHints';
+import { useWords } from '@/hooks/useWords';
+import { useDraft } from '@/stores/draft';
+import { activateRow, removeTimeEntry, updateRow } from '@/stores/rowEdits';
+
+import { RowFrame } from './RowFrame';
+
+const BREAK_STEP = 15;
+const BREAK_PRESETS = [0, 15, 30, 45, 60];
+const FIELDS = { start: 'start', end: 'end', breakMin: 'break' } as const;
+
+export const TimeRow = memo(function TimeRow({
+  entry,
+  crew,
+  long,
+  clockChange,
+  overlap,
+}: TimeHints & { entry: TimeEntry; crew: Technician[] }) {
+  const t = useWords();
+  const { id } = entry;
+  const active = useDraft((draft) => draft.activeRowId === id);
+  const blocked = useDraft((draft) => !!draft.obstacle);
+  const [firstFocus] = useState(
+    () => useDraft.getState().freshRowId === id && (isBlank(entry.start) ? 'start' : 'end'),
+  );
+  const [typingIn, setTypingIn] = useState<TimeField>();
+  const [left, setLeft] = useState<TimeField[]>([]);
+  const end = useRef<TextInput>(null);
+  const pause = useRef<TextInput>(null);
+  const update = (patch: Partial<TimeEntry>) => updateRow('timeEntries', id, patch);
+  const { span, problems } = assessEntry(entry);
+  const breakMin = readBreak(entry.breakMin) ?? 0;
+  const midTyping = typingIn !== undefined && typingIn !== 'breakMin' && entry[typingIn].length < 4;
+
+  function errorAt(field: TimeField) {
+    const problem = problems[field];
+    if (!problem || isEmptyEntry(entry)) return undefined;
+    const waits = problem.startsWith('missing')
+      ? !left.includes(field) || typingIn === field
+      : problem.startsWith('bad')
+        ? typingIn === field
+        : !!typingIn;
+    return waits && !(blocked && !typingIn) ? undefined : t(`problem.${problem}`);
+  }
+  const input = (field: TimeField) => ({
+    testID: `time-${FIELDS[field]}`,
+    inputMode: 'decimal' as const,
+    selectTextOnFocus: true,
+    most: CEILINGS.typedNumber,
+    autoFocus: firstFocus === field,
+    value: String(entry[field]),
+    error: !!errorAt(field),
+    onChangeText(text: string) {
+      setTypingIn(field);
+      update({ [field]: text });
+    },
+    onFocus: () => activateRow(id),
+    onBlur() {
+      setTypingIn(undefined);
+      setLeft([...left, field]);
+      update(tidyTimes(entry));
+    },
+  });
+  const errors = (['start', 'end', 'breakMin'] as const).flatMap((field) => errorAt(field) ?? []);
+  const hints = [
+    long && t('hint.long'),
+    clockChange && t('hint.clockChange'),
+    overlap &&
+      (overlap === 'here' ? t('hint.overlapHere') : t('hint.overlapOther', { number: printNumber(overlap) })),
+  ].filter((hint) => typeof hint === 'string');
+
+  return (
+    <RowFrame id={id}>
+      {crew.length > 1 && (
+        <ChipStrip>
+          {crew.map((person) => (
+            <Chip
+              key={person.id}
+              label={person.name}
+              selected={person.id === entry.technicianId}
+              onPress={() => update({ technicianId: person.id })}
+            />
+          ))}
+        </ChipStrip>
+      )}
+      <Inline>
+        <Fill>
+          <TextField
+            large
+            label={t('field.start')}
+            placeholder="––:––"
+            {...input('start')}
+            onNext={() => end.current?.focus()}
+          />
+        </Fill>
+        <Fill>
+          <TextField
+            large
+            ref={end}
+            label={t('field.end')}
+            placeholder="––:––"
+            {...input('end')}
+            onNext={() => pause.current?.focus()}
+          />
+        </Fill>
+      </Inline>
+      {active && (
+        <Inline>
+          {(['start', 'end'] as const).map((field) => (
+            <Fill key={field}>
+              <Chip
+                grow
+                testID={`now-${field}`}
+                aria-label={`${t(`field.${field}`)}: ${t('editor.now')}`}
+                label={t('editor.now')}
+                onPress={() => update({ [field]: clockOf(new Date()) })}
+              />
+            </Fill>
+          ))}
+        </Inline>
+      )}
+      <Inline>
+        <Fill>
+          <TextField ref={pause} label={t('field.breakMinutes')} {...input('breakMin')} />
+        </Fill>
+        <Fill>
+          <RatePicker rate={entry.rate} onPick={(rate) => update({ rate })} />
+        </Fill>
+      </Inline>
+      {active && (
+        <ChipStrip>
+          {[
+            ...BREAK_PRESETS.map((minutes) => (
+              <Chip
+                key={minutes}
+                aria-label={`${t('field.breakMinutes')} ${minutes}`}
+                label={String(minutes)}
+                selected={minutes === breakMin}
+                onPress={() => update({ breakMin: minutes })}
+              />
+            )),
+            <Chip
+              key="more"
+              aria-label={t('editor.more', { name: t('field.break') })}
+              label={`+${BREAK_STEP}`}
+              onPress={() => update({ breakMin: breakMin + BREAK_STEP })}
+            />,
+            <Chip
+              key="less"
+              aria-label={t('editor.less', { name: t('field.break') })}
+              label={`−${BREAK_STEP}`}
+              onPress={() => update({ breakMin: Math.max(0, breakMin - BREAK_STEP) })}
+            />,
+          ]}
+        </ChipStrip>
+      )}
+      {[...new Set(errors)].map((text) => (
+        <Notice key={text} testID="time-error" tone="error" text={text} />
+      ))}
+      {!midTyping && hints.map((text) => <Notice key={text} testID="time-hint" text={text} />)}
+      <Inline>
+        <Fill>
+          <AppText testID="time-duration" variant="heading">
+            {span ? `${printDuration(span.minutes)}${endsNextDay(entry) ? '  +1' : ''}` : '–:––'}
+          </AppText>
+        </Fill>
+        <RoundButton
+          testID="remove-time"
+          tone="error"
+          icon="trash-outline"
+          label={t('editor.removeTime')}
+          onPress={() => removeTimeEntry(id)}
+        />
+      </Inline>
+    </RowFrame>
+  );
+});

@@ -1,0 +1,103 @@
+import { useCallback } from 'react';
+import { FlatList } from 'react-native';
+
+import { ActionButton } from '@/components/ActionButton';
+import { Stacked } from '@/components/Arrangement';
+import { Card, EmptyState, Notice } from '@/components/Card';
+import { Chip, ChipStrip } from '@/components/Chips';
+import { bodyPadding } from '@/components/ScreenFrame';
+import { TotalFigures } from '@/components/TotalFigures';
+import { monthOf } from '@/domain/calendar';
+import { printDuration, printRate } from '@/domain/formats';
+import type { Report } from '@/domain/schemas';
+import { sumEntries } from '@/domain/totals';
+import { incompleteNotice } from '@/domain/wording';
+import { useStoredReports } from '@/hooks/useStoredReports';
+import { useWords } from '@/hooks/useWords';
+import { loadMonth, narrowMonth, useMonthChoice } from '@/stores/month';
+import { setupOf, useSession } from '@/stores/session';
+
+import { ReportCard } from '../home/ReportCard';
+import { TAB_CLEARANCE, TabFrame } from '../home/TabFrame';
+import type { TabProps } from '../routes';
+import { MonthStepper } from './MonthStepper';
+
+const hoursByRate = (report: Report) =>
+  sumEntries(report.timeEntries)
+    .byRate.map(({ rate, minutes }) => `${printRate(rate)}: ${printDuration(minutes)}`)
+    .join(' · ');
+
+function Narrowing({
+  field,
+  options,
+}: {
+  field: 'companyId' | 'technicianId';
+  options: { id?: string; name: string }[];
+}) {
+  const t = useWords();
+  const chosen = useMonthChoice((choice) => options.find(({ id }) => id === choice[field])?.id);
+  if (options.length < 2) return null;
+  return (
+    <ChipStrip>
+      {[{ id: undefined, name: t('month.all') }, ...options].map(({ id, name }) => (
+        <Chip
+          key={id ?? ''}
+          label={name}
+          selected={id === chosen}
+          onPress={() => narrowMonth({ [field]: id })}
+        />
+      ))}
+    </ChipStrip>
+  );
+}
+
+export function MonthlyTab({ navigation }: TabProps) {
+  const t = useWords();
+  const { companies, technicians } = useSession(setupOf);
+  const thisMonth = useSession((session) => monthOf(session.today));
+  const { month = thisMonth, companyId, technicianId } = useMonthChoice();
+  const sheet = useStoredReports(
+    useCallback(() => loadMonth({ month, companyId, technicianId }), [month, companyId, technicianId]),
+  );
+  const incomplete = sheet && incompleteNotice(sheet, t);
+  const head = (
+    <Stacked style={{ gap: 12 }}>
+      <MonthStepper month={month} />
+      <Narrowing field="companyId" options={companies} />
+      <Narrowing field="technicianId" options={technicians} />
+      {incomplete && <Notice testID="month-incomplete" text={incomplete} />}
+      {sheet && (
+        <Card>
+          <TotalFigures idPrefix="month-" totals={sheet.totals} />
+          {incomplete && <Notice text={t('month.incompleteShort')} />}
+        </Card>
+      )}
+    </Stacked>
+  );
+  return (
+    <TabFrame
+      navigation={navigation}
+      icon="calendar"
+      title={t('month.title')}
+      mainAction={
+        <ActionButton
+          testID="month-export"
+          icon="document-outline"
+          disabled={!sheet?.reports.length}
+          label={t('month.export')}
+          onPress={() => navigation.navigate('Preview', { month: { month, companyId, technicianId } })}
+        />
+      }
+    >
+      <FlatList
+        data={sheet?.reports}
+        contentContainerStyle={[bodyPadding, { paddingBottom: TAB_CLEARANCE }]}
+        ListHeaderComponent={head}
+        ListEmptyComponent={sheet && <EmptyState icon="calendar-outline" text={t('month.empty')} />}
+        renderItem={({ item }) => (
+          <ReportCard testID="month-row" navigation={navigation} report={item} detail={hoursByRate(item)} />
+        )}
+      />
+    </TabFrame>
+  );
+}

@@ -1,0 +1,28 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { MonthChoice } from '@/domain/month';
+
+export type Routes = {
+  Welcome: undefined;
+  Home: undefined;
+  Editor: undefined;
+  Signature: undefined;
+  Preview: { month: MonthChoice } | undefined;
+  Settings: undefined;
+  Companies: undefined;
+  Company: { id: string } | undefined;
+  Technicians: undefined;
+  Technician: { id: string } | undefined;
+  Template: undefined;
+  Language: undefined;
+  Backup: undefined;
+  About: undefined;
+  Upgrade: undefined;
+};
+
+export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+/** A tab's navigator hands these on to the stack. */
+export interface TabProps {
+  navigation: { navigate: RouteProps<'Home'>['navigation']['navigate'] };
+}

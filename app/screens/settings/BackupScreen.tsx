@@ -1,0 +1,55 @@
+import { usePreventRemove } from '@react-navigation/native';
+
+import { ActionButton } from '@/components/ActionButton';
+import { AppText } from '@/components/AppText';
+import { Card, Notice } from '@/components/Card';
+import { ScreenFrame, ScrollBody } from '@/components/ScreenFrame';
+import { clockOf, dayOf } from '@/domain/calendar';
+import { printDay } from '@/domain/formats';
+import type { Setup } from '@/domain/schemas';
+import { useWords } from '@/hooks/useWords';
+import type { Translate } from '@/locales';
+import { exportBackup, importBackup, useBackupRun } from '@/stores/backup';
+import { setupOf, useSession } from '@/stores/session';
+
+import type { RouteProps } from '../routes';
+
+export function lastExportText({ lastExportAt }: Setup, t: Translate): string {
+  if (!lastExportAt) return t('backup.never');
+  const moment = new Date(lastExportAt);
+  return t('backup.last', { day: printDay(dayOf(moment)), clock: clockOf(moment) });
+}
+
+export function BackupScreen({ navigation }: RouteProps<'Backup'>) {
+  const t = useWords();
+  const { task, percent } = useBackupRun();
+  // No report may be edited while its store is being replaced.
+  usePreventRemove(task === 'import' && percent !== undefined, () => {});
+  return (
+    <ScreenFrame title={t('settings.backup')} onBack={navigation.goBack}>
+      <ScrollBody>
+        <Card icon="archive" title={lastExportText(useSession(setupOf), t)}>
+          <AppText tone="secondary">{t('about.privacy')}</AppText>
+          <ActionButton
+            testID="backup-export"
+            icon="share-outline"
+            disabled={!!task}
+            busy={task === 'export'}
+            label={t('backup.export')}
+            onPress={exportBackup}
+          />
+          <ActionButton
+            kind="tinted"
+            testID="backup-import"
+            icon="download-outline"
+            disabled={!!task}
+            busy={task === 'import'}
+            label={t('backup.import')}
+            onPress={importBackup}
+          />
+          {percent !== undefined && <Notice tone="secondary" text={t('backup.working', { percent })} />}
+        </Card>
+      </ScrollBody>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,44 @@
+import { ActionButton } from '@/components/ActionButton';
+import { Card } from '@/components/Card';
+import { LinkRow } from '@/components/Rows';
+import { ScreenFrame, ScrollBody } from '@/components/ScreenFrame';
+import { useWords } from '@/hooks/useWords';
+import { setupOf, useSession } from '@/stores/session';
+import { whenCompanyFits } from '@/stores/settings';
+
+import type { RouteProps } from '../routes';
+
+export function CompanyList({ navigation: { navigate, goBack } }: RouteProps<'Companies'>) {
+  const t = useWords();
+  const { companies } = useSession(setupOf);
+  return (
+    <ScreenFrame
+      title={t('settings.companies')}
+      onBack={goBack}
+      footer={
+        <ActionButton
+          testID="add-company"
+          icon="add"
+          label={t('company.add')}
+          lock={{ limit: 'companies', count: companies.length + 1 }}
+          onPress={() => whenCompanyFits(() => navigate('Company'))}
+        />
+      }
+    >
+      <ScrollBody>
+        <Card>
+          {companies.map(({ id, name, address }) => (
+            <LinkRow
+              key={id}
+              testID="company-row"
+              icon="business"
+              title={name}
+              detail={address}
+              onPress={() => navigate('Company', { id })}
+            />
+          ))}
+        </Card>
+      </ScrollBody>
+    </ScreenFrame>
+  );
+}

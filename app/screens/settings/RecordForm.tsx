@@ -1,0 +1,94 @@
+import { useState, type ReactNode } from 'react';
+
+import { ActionButton } from '@/components/ActionButton';
+import { Card } from '@/components/Card';
+import { ScreenFrame, ScrollBody } from '@/components/ScreenFrame';
+import { TextField } from '@/components/TextField';
+import { isBlank } from '@/domain/formats';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useWords } from '@/hooks/useWords';
+import { ask } from '@/stores/feedback';
+
+import type { RouteProps } from '../routes';
+
+interface RecordFormProps {
+  navigation: RouteProps<'Company' | 'Technician'>['navigation'];
+  kind: 'company' | 'technician';
+  name: string;
+  changed: boolean;
+  onRename: (name: string) => void;
+  onSave: () => Promise<void>;
+  removal?: { check?: () => Promise<void>; run: () => Promise<void> };
+  extra?: ReactNode;
+  children: ReactNode;
+}
+
+/** The form around a company or a technician: a required name, Save, Delete, and a question before leaving. */
+export function RecordForm({
+  navigation,
+  kind,
+  name,
+  changed,
+  onRename,
+  onSave,
+  removal,
+  extra,
+  children,
+}: RecordFormProps) {
+  const t = useWords();
+  const [tried, setTried] = useState(false);
+  const liftGuard = useLeaveGuard(navigation, changed);
+  async function leaveAfter(work: () => Promise<void>) {
+    await work();
+    liftGuard();
+    navigation.goBack();
+  }
+  async function remove() {
+    await removal?.check?.();
+    const question = {
+      title: t('common.delete'),
+      subject: name,
+      message: t(`${kind}.deleteWarning`),
+      confirm: t('common.delete'),
+      destructive: true,
+    };
+    if (removal && (await ask(question))) await leaveAfter(removal.run);
+  }
+  return (
+    <ScreenFrame
+      title={t(`field.${kind}`)}
+      onBack={navigation.goBack}
+      footer={
+        <ActionButton
+          testID="save"
+          label={t('common.save')}
+          onPress={() => (isBlank(name) ? setTried(true) : leaveAfter(onSave))}
+        />
+      }
+    >
+      <ScrollBody>
+        <Card>
+          <TextField
+            testID={`${kind}-name`}
+            label={t('field.name')}
+            value={name}
+            error={tried && isBlank(name) && t('common.required')}
+            onChangeText={onRename}
+          />
+          {children}
+        </Card>
+        {extra}
+        {removal && (
+          <ActionButton
+            kind="tinted"
+            tone="error"
+            testID={`delete-${kind}`}
+            icon="trash-outline"
+            label={t('common.delete')}
+            onPress={remove}
+          />
+        )}
+      </ScrollBody>
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,121 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { Platform, type ViewStyle } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import { NestedReorderableList, reorderItems, useReorderableDrag } from 'react-native-reorderable-list';
+
+import { RoundButton } from '@/components/ActionButton';
+import { Fill, Inline, Stacked } from '@/components/Arrangement';
+import { Card, useCardLook } from '@/components/Card';
+import { ProBadge } from '@/components/ProBadge';
+import { CheckRow } from '@/components/Rows';
+import { TextField } from '@/components/TextField';
+import { isBlank } from '@/domain/formats';
+import type { Slot } from '@/domain/schemas';
+import { slotLabel, upsert } from '@/domain/setup';
+import { enabledSlots, reorderSlots } from '@/domain/slots';
+import { useAppLanguage, useWords } from '@/hooks/useWords';
+
+import { MoveButtons } from './MoveButtons';
+
+// Without it, a browser takes a touch on the grip for scrolling.
+const GRIP = Platform.select({ web: { touchAction: 'none' } as ViewStyle });
+
+function SlotRow({
+  slot,
+  position,
+  onChange,
+  children,
+}: {
+  slot: Slot;
+  position: number;
+  onChange: (slot: Slot) => void;
+  children: ReactNode;
+}) {
+  const t = useWords();
+  const drag = useReorderableDrag();
+  const name = slotLabel(slot, useAppLanguage());
+  const [original] = useState(slot);
+  // An emptied field keeps the name that the slot had.
+  const [emptied, setEmptied] = useState(false);
+  function rename(label: string) {
+    setEmptied(isBlank(label));
+    onChange(
+      isBlank(label)
+        ? { ...slot, label: original.label, defaultKey: original.defaultKey }
+        : { ...slot, label, defaultKey: undefined },
+    );
+  }
+  return (
+    <Stacked testID="slot-row" style={[useCardLook().divided, { paddingBottom: 12 }]}>
+      <TextField
+        hideLabel
+        testID="slot-label"
+        label={t('field.description')}
+        placeholder={name}
+        value={emptied ? '' : name}
+        onChangeText={rename}
+        onBlur={() => setEmptied(false)}
+      />
+      <Inline>
+        <CheckRow
+          hideLabel
+          testID="slot-enabled"
+          label={t('template.show', { name })}
+          checked={slot.enabled}
+          onPress={() => onChange({ ...slot, enabled: !slot.enabled })}
+        />
+        <ProBadge limit="tasks" count={position} />
+        <Fill />
+        {children}
+        <RoundButton
+          icon="reorder-three"
+          style={GRIP}
+          label={t('common.drag', { name })}
+          onPressIn={drag}
+          onPress={() => {}}
+        />
+      </Inline>
+    </Stacked>
+  );
+}
+
+export function SlotSection({
+  title,
+  shown,
+  all,
+  onChange,
+}: {
+  title: string;
+  shown: Slot[];
+  all: Slot[];
+  onChange: (slots: Slot[]) => void;
+}) {
+  const language = useAppLanguage();
+  const enabled = enabledSlots(all);
+  const reorder = (sequence: Slot[]) => onChange(reorderSlots(all, sequence));
+  // On Android an eager pan would keep the page from scrolling.
+  const pan = useMemo(
+    () => (Platform.OS === 'android' ? Gesture.Pan().activateAfterLongPress(200) : Gesture.Pan()),
+    [],
+  );
+  return (
+    <Card title={title}>
+      <NestedReorderableList
+        data={shown}
+        scrollEnabled={false}
+        panGesture={pan}
+        keyExtractor={({ id }) => id}
+        onReorder={({ from, to }) => reorder(reorderItems(shown, from, to))}
+        renderItem={({ item, index }) => (
+          <SlotRow
+            slot={item}
+            position={enabled.indexOf(item) + 1}
+            onChange={(slot) => onChange(upsert(all, slot))}
+          >
+            <MoveButtons name={slotLabel(item, language)} items={shown} index={index} onReorder={reorder} />
+          </SlotRow>
+        )}
+      />
+    </Card>
+  );
+}
