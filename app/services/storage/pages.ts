@@ -107,6 +107,8 @@ export class Pages {
   async commit(index: number, reports: Report[], counters = this.counters): Promise<void> {
     const { written } = this;
     this.months[index] ??= {};
+    // A new page is empty until a write succeeds. Reading it back on iOS would show a failed one.
+    if (!this.cache.has(index)) this.cache.set(index, []);
     // Stays so after a failed write, which iOS may still carry out later.
     this.unsettled.add(index);
     if (written && !(written.unsettled.includes(index) && isEqual(written.counters, counters))) {

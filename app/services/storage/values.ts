@@ -35,6 +35,7 @@ function cut(json: string): string[] {
  */
 export class Values {
   private splits = new Map<string, Split>();
+  private failedSwitches = new Map<string, Split>();
 
   constructor(private store: KeyValueStore) {}
 
@@ -50,13 +51,12 @@ export class Values {
   }
 
   async write(key: string, value: unknown): Promise<void> {
-    const old = this.splits.get(key);
+    // iOS may yet carry out a failed switch, so its pieces must not be reused before it is settled.
+    const unsettled = this.failedSwitches.get(key);
+    if (unsettled) await this.switchOver(key, [[key, JSON.stringify(unsettled)]], unsettled);
     const { entries, split } = this.encode(key, value);
     if (split) await this.store.set(entries.slice(0, -1));
-    await this.store.set(entries.slice(-1));
-    if (split) this.splits.set(key, split);
-    else this.splits.delete(key);
-    if (old) await this.discard(pieceKeys(key, old));
+    await this.switchOver(key, entries.slice(-1), split);
   }
 
   /** In one batch, which is not atomic: only for keys that nothing points to yet. */
@@ -70,9 +70,21 @@ export class Values {
     const pieces = keys.flatMap((key) => {
       const split = this.splits.get(key);
       this.splits.delete(key);
+      this.failedSwitches.delete(key);
       return split ? pieceKeys(key, split) : [];
     });
     if (keys.length > 0) await this.store.remove([...keys, ...pieces]).catch(() => {});
+  }
+
+  private async switchOver(key: string, head: [string, string][], split?: Split): Promise<void> {
+    const old = this.splits.get(key);
+    if (split) this.failedSwitches.set(key, split);
+    await this.store.set(head);
+    this.failedSwitches.delete(key);
+    if (split) this.splits.set(key, split);
+    else this.splits.delete(key);
+    // A read after a failed switch may already have seen the new side.
+    if (old && old.side !== split?.side) await this.discard(pieceKeys(key, old));
   }
 
   private encode(key: string, value: unknown): { entries: [string, string][]; split?: Split } {

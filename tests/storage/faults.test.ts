@@ -1,0 +1,198 @@
+/** @jest-environment node */
+import { readFileSync } from 'node:fs';
+
+import { z } from 'zod';
+
+import { Repository } from '@/services/storage/repository';
+import { Values } from '@/services/storage/values';
+
+import { FaultyStore } from '../support/faultyStore';
+import {
+  allReports,
+  exportBackup,
+  fileOf,
+  generator,
+  importBackup,
+  openWith,
+  replaceWith,
+} from '../support/generate';
+
+const DAMAGE = '{"half';
+
+async function filled(count, platform = 'android', options = {}) {
+  const random = generator(1);
+  const history = random.history(count, options);
+  const store = new FaultyStore(platform);
+  return { random, history, setup: history.setup, store, repository: await openWith(store, history) };
+}
+
+const reopened = async (store) => allReports(await Repository.open(store.restarted()));
+
+describe.each(['android', 'ios'])('a full disk on %s', (platform) => {
+  test('rejects the save, and a later try stores it once', async () => {
+    for (const allowed of [0, 1, 2]) {
+      const { random, history, setup, store, repository } = await filled(25, platform);
+      const report = random.sign(random.report(setup), setup);
+      store.failFrom = store.writes + allowed;
+      await expect(repository.reports.save(report)).rejects.toThrow('full');
+      expect(await reopened(store)).toEqual(history.reports);
+      store.failFrom = Infinity;
+      await repository.reports.save(report);
+      expect(await reopened(store)).toEqual([...history.reports, { ...report, number: 26 }]);
+    }
+  });
+
+  test('keeps the old data wherever it stops an import, also after further writes', async () => {
+    const other = generator(2).history(2);
+    for (let allowed = 0; ; allowed++) {
+      const { history, store, repository } = await filled(3, platform);
+      const { text } = await exportBackup(await openWith(new FaultyStore(), other));
+      store.failFrom = store.writes + allowed;
+      const done = await importBackup(repository, fileOf(text)).catch(() => false);
+      store.failFrom = Infinity;
+      await repository.saveEntitlement({ proUnlocked: true });
+      expect((await reopened(store)).map(({ id }) => id)).toEqual(
+        (done ? other : history).reports.map(({ id }) => id),
+      );
+      if (done) break;
+    }
+  });
+
+  test('followed by a power cut never mixes the pieces of a long value', async () => {
+    const texts = ['a', 'b', 'c'].map((letter) => letter.repeat(200_000));
+    for (let full = 0; full < 4; full++) {
+      for (let cut = 0; cut < 7; cut++) {
+        const store = new FaultyStore(platform);
+        const values = new Values(store);
+        await values.write('key', texts[0]);
+        store.failFrom = store.writes + full;
+        await values.write('key', texts[1]).catch(() => {});
+        store.failFrom = store.writes + cut;
+        await values.write('key', texts[2]).catch(() => {});
+        const read = await new Values(store.restarted()).read('key', z.string());
+        expect({ full, cut, isWhole: texts.includes(read) }).toEqual({ full, cut, isWhole: true });
+      }
+    }
+  });
+});
+
+describe('one damaged value', () => {
+  async function damaged(findKey) {
+    const base = await filled(60);
+    const key = [...base.store.disk.keys()].find(findKey);
+    base.store.disk.set(key, DAMAGE);
+    const repository = await Repository.open(base.store);
+    const reports = await allReports(repository);
+    const backup = await exportBackup(repository);
+    const damage = repository.reports.damage();
+
+    const fresh = base.random.report(base.setup);
+    expect(await repository.reports.save(fresh)).toBe(61);
+    await repository.updateSetup((setup) => ({
+      ...setup,
+      template: { ...setup.template, footerText: 'New' },
+    }));
+    expect(base.store.disk.get(key)).toBe(DAMAGE);
+    const next = await Repository.open(base.store.restarted());
+    expect(next.setup.template.footerText).toBe('New');
+    expect((await allReports(next)).at(-1).id).toBe(fresh.id);
+
+    const restored = await importBackup(await Repository.open(new FaultyStore()), fileOf(backup.text));
+    expect(restored.reports).toHaveLength(reports.length);
+    return { history: base.history, reports, backup, damage };
+  }
+
+  test.each(['root', 'g1:setup', 'g1:setup-spare', 'g1:catalog'])('in %s loses nothing', async (name) => {
+    const { history, reports, damage } = await damaged((key) => key === name);
+    expect(reports).toEqual(history.reports);
+    expect(damage).toBeUndefined();
+  });
+
+  test.each([
+    ['g1:page:0', 25],
+    ['g1:page:2', 10],
+  ])('in %s hides only its %i reports, and says so', async (name, lost) => {
+    const { reports, damage, backup } = await damaged((key) => key === name);
+    expect(reports).toHaveLength(60 - lost);
+    expect(damage).toEqual({ reports: lost, months: ['2027-01'] });
+    expect(backup.lostReports).toBe(lost);
+  });
+
+  test('in a signature costs only that image', async () => {
+    const { reports, backup } = await damaged((key) => key.includes(':signature:'));
+    expect(reports).toHaveLength(60);
+    expect(reports.filter((report) => report.signaturePng)).toHaveLength(29);
+    expect(backup.lostSignatures).toBe(1);
+  });
+
+  test('in the entitlement reads as free', async () => {
+    const repository = await Repository.open(new FaultyStore('ios', [['entitlement', DAMAGE]]));
+    expect(await repository.readEntitlement()).toEqual({ proUnlocked: false });
+  });
+});
+
+describe('opening', () => {
+  test('never takes a failed read for an empty store, and writes nothing', async () => {
+    const { history, store } = await filled(3);
+    const clean = store.restarted();
+    await Repository.open(clean);
+    for (let read = 0; read < clean.reads; read++) {
+      const failing = store.restarted();
+      failing.failReadsFrom = read;
+      await expect(Repository.open(failing)).rejects.toThrow('read failed');
+      failing.failReadsFrom = Infinity;
+      expect(await allReports(await Repository.open(failing))).toEqual(history.reports);
+      expect(failing.writes).toBe(0);
+    }
+  });
+
+  test('refuses a newer format untouched', async () => {
+    const store = new FaultyStore('ios', [['root', '{"version":2,"generation":1}']]);
+    await expect(Repository.open(store)).rejects.toMatchObject({ reason: 'newer' });
+    expect(store.writes).toBe(0);
+  });
+
+  test('refuses a store that another tab holds', async () => {
+    const store = new FaultyStore();
+    store.claimed = true;
+    await expect(Repository.open(store)).rejects.toMatchObject({ reason: 'otherTab' });
+  });
+
+  test('reads a format-1 store with signatures and a logo', async () => {
+    const fixture = (name) => JSON.parse(readFileSync(`tests/fixtures/${name}.json`, 'utf8'));
+    const { reports, logos } = fixture('backup-v1-signed');
+    const repository = await Repository.open(new FaultyStore('ios', Object.entries(fixture('store-v1'))));
+    expect(reports).toMatchObject(await allReports(repository));
+    expect(repository.setup.companies[0].logoUri).toBe(logos[0].name);
+  });
+});
+
+test('a deleted number stays used through a backup, and a second company starts at 1', async () => {
+  const { random, setup, repository } = await filled(0);
+  const reports = [1, 2, 3].map(() => random.report(setup));
+  expect(await Promise.all(reports.map((report) => repository.reports.save(report)))).toEqual([1, 2, 3]);
+  await repository.reports.remove(reports[2].id);
+  const other = await Repository.open(new FaultyStore());
+  await importBackup(other, fileOf((await exportBackup(repository)).text));
+  expect(await other.reports.save(random.report(setup))).toBe(4);
+  expect(await other.reports.save(random.report(setup, { companyId: setup.companies[1].id }))).toBe(1);
+});
+
+test('replacing the data keeps the purchase', async () => {
+  const { random, repository } = await filled(1);
+  await repository.saveEntitlement({ proUnlocked: true });
+  await replaceWith(repository, random.history(1));
+  expect(await repository.readEntitlement()).toEqual({ proUnlocked: true });
+});
+
+test('1,000 signed reports and a very large image survive a restart on Android', async () => {
+  const { random, setup, store, repository } = await filled(1000, 'android', {
+    signEvery: 1,
+    imageLength: 8000,
+  });
+  await repository.reports.save(random.sign(random.report(setup), setup, 1_900_000));
+  expect((await reopened(store)).filter((report) => report.signaturePng)).toHaveLength(1001);
+  expect(Math.max(...[...store.disk.values()].map((value) => Buffer.byteLength(value)))).toBeLessThan(
+    500_000,
+  );
+});
