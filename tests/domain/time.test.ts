@@ -1,5 +1,5 @@
 /** @jest-environment node */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { dayOf, monthOf, shiftDay, shiftMonth } from '@/domain/calendar';
 import { printClock, printDuration, printHours } from '@/domain/formats';

@@ -1,5 +1,5 @@
 /** @jest-environment node */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { printClock, printQuantity } from '@/domain/formats';
 import { readBreak, readClock, readQuantity } from '@/domain/parsing';
