@@ -8,10 +8,16 @@ type AppTextProps = TextProps & { variant?: keyof typeof TYPE_SCALE; tone?: Tone
 export function AppText({ variant = 'body', tone = 'text', centered, style, ...text }: AppTextProps) {
   const color = usePalette()[tone];
   const textAlign = centered ? 'center' : undefined;
+  // Inter's tabular set also widens hyphens, so words go without it.
+  const hasFigures = typeof text.children === 'string' && /\d/.test(text.children);
   return (
     <Text
       {...text}
-      style={[TYPE_SCALE[variant], { color, textAlign, flexShrink: 1, fontVariant: ['tabular-nums'] }, style]}
+      style={[
+        TYPE_SCALE[variant],
+        { color, textAlign, flexShrink: 1, fontVariant: hasFigures ? ['tabular-nums'] : undefined },
+        style,
+      ]}
     />
   );
 }

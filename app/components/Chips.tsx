@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
@@ -6,7 +7,7 @@ import { RADIUS, SPACE, tint } from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
 
 import { AppText } from './AppText';
-import { Inline } from './Arrangement';
+import { Fill, Inline } from './Arrangement';
 import { ProBadge, type Lock } from './ProBadge';
 import { Tappable, type TappableProps } from './Tappable';
 
@@ -23,7 +24,7 @@ export function Chip({ label, selected, grow, lock, ...tappable }: ChipProps) {
         backgroundColor: selected ? palette.primary : tint(palette.primary),
         borderRadius: RADIUS.control,
         paddingHorizontal: 12,
-        maxWidth: grow ? undefined : 250,
+        maxWidth: grow ? undefined : 290,
         flexGrow: grow ? 1 : 0,
       }}
     >
@@ -77,26 +78,24 @@ export function NameChips<Item extends { name: string }>({
 
 export function LanguageChips({
   value,
-  short,
   onPick,
 }: {
   value: Language;
-  short?: boolean;
   onPick: (language: Language) => unknown;
 }) {
-  return (
-    <Inline wrap>
-      {LANGUAGES.map((language) => (
-        <Chip
-          grow
-          key={language}
-          testID={`${short ? 'report-' : ''}language-${language}`}
-          aria-label={LANGUAGE_NAMES[language]}
-          label={short ? language.toUpperCase() : LANGUAGE_NAMES[language]}
-          selected={language === value}
-          onPress={() => onPick(language)}
-        />
+  return chunk(LANGUAGES, 2).map((pair) => (
+    <Inline key={pair.join()}>
+      {pair.map((language) => (
+        <Fill key={language}>
+          <Chip
+            grow
+            testID={`language-${language}`}
+            label={LANGUAGE_NAMES[language]}
+            selected={language === value}
+            onPress={() => onPick(language)}
+          />
+        </Fill>
       ))}
     </Inline>
-  );
+  ));
 }

@@ -1,38 +1,57 @@
 import { useState } from 'react';
-import { useColorScheme } from 'react-native';
+import { View } from 'react-native';
 
-import { FONTS, RADIUS, TARGET } from '@/constants/tokens';
+import { RADIUS, SPACE, TARGET, tint } from '@/constants/tokens';
+import { printDay } from '@/domain/formats';
 import { usePalette } from '@/hooks/usePalette';
 
+import { AppText } from './AppText';
 import type { DayPickerProps } from './DayPicker';
 
+/** The browser's input lies unseen over the date, since it would spell it in the browser's own format. */
 export function DayPicker({ label, day, onPick }: DayPickerProps) {
-  const palette = usePalette();
+  const { primary } = usePalette();
   // While a year is typed, the input passes through values that are no day.
   const [typed, setTyped] = useState<string>();
   return (
-    <input
-      type="date"
-      data-testid="report-date"
-      aria-label={label}
-      value={typed ?? day}
-      onBlur={() => setTyped(undefined)}
-      onChange={({ target }) => {
-        setTyped(target.value);
-        onPick(target.value);
-      }}
+    <View
       style={{
         flexGrow: 1,
-        boxSizing: 'border-box',
+        justifyContent: 'center',
         height: TARGET.min,
-        padding: '0 8px',
-        font: `15px ${FONTS.regular}`,
-        color: palette.text,
-        background: palette.well,
-        border: `1px solid ${palette.outline}`,
+        paddingHorizontal: SPACE.sm,
+        backgroundColor: tint(primary),
         borderRadius: RADIUS.control,
-        colorScheme: useColorScheme() === 'dark' ? 'dark' : 'light',
+        outlineColor: primary,
+        outlineStyle: 'solid',
+        outlineWidth: typed === undefined ? 0 : 2,
       }}
-    />
+    >
+      <AppText centered variant="label" tone="primary">
+        {printDay(day)}
+      </AppText>
+      <input
+        type="date"
+        data-testid="report-date"
+        aria-label={label}
+        value={typed ?? day}
+        onFocus={() => setTyped(day)}
+        onBlur={() => setTyped(undefined)}
+        onClick={({ currentTarget }) => currentTarget.showPicker()}
+        onChange={({ target }) => {
+          setTyped(target.value);
+          onPick(target.value);
+        }}
+        style={{
+          position: 'absolute',
+          inset: 0,
+          width: '100%',
+          height: '100%',
+          padding: 0,
+          border: 0,
+          opacity: 0,
+        }}
+      />
+    </View>
   );
 }

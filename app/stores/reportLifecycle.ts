@@ -12,7 +12,7 @@ import { currentSetup, currentTranslator, isPro, refreshToday, repository } from
 import { withinLimit } from './upgrade';
 
 /** Whether the open report may give way to another: it is stored, or the user gives it up. */
-const mayReplaceDraft = async () => (await flushDraft()) || askToDiscard(currentTranslator());
+export const mayReplaceDraft = async () => (await flushDraft()) || askToDiscard(currentTranslator());
 
 function activeIds(): string[] {
   const ids = activeTechnicians(currentSetup()).map(({ id }) => id);

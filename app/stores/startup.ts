@@ -3,10 +3,11 @@ import { newId } from '@/platform/ids';
 import { keyValueStore } from '@/platform/keyValueStore';
 import { Repository, StoreClosed } from '@/services/storage/repository';
 
-import { closeDraft, flushDraft } from './draft';
+import { closeDraft } from './draft';
 import { useFeedback } from './feedback';
 import { useMonthChoice } from './month';
 import { settleOpenPurchase, usePurchase } from './purchase';
+import { mayReplaceDraft } from './reportLifecycle';
 import { freshSession, refreshToday, repository, useSession } from './session';
 import { useUpgrade } from './upgrade';
 
@@ -14,7 +15,10 @@ import { useUpgrade } from './upgrade';
 export async function startApp(): Promise<void> {
   useSession.setState(freshSession(), true);
   closeDraft();
-  for (const store of [useFeedback, useUpgrade, usePurchase, useMonthChoice]) store.setState({}, true);
+  useFeedback.setState({}, true);
+  useUpgrade.setState({}, true);
+  usePurchase.setState({}, true);
+  useMonthChoice.setState({}, true);
   try {
     const opened = await Repository.open(keyValueStore);
     const { proUnlocked } = await opened.readEntitlement();
@@ -26,8 +30,7 @@ export async function startApp(): Promise<void> {
 }
 
 export async function restartApp(): Promise<void> {
-  await flushDraft();
-  await startApp();
+  if (await mayReplaceDraft()) await startApp();
 }
 
 export function resumeApp(): void {

@@ -117,7 +117,7 @@ function OpenReport({ navigation }: RouteProps<'Editor'>) {
         </AppText>
       }
     >
-      <ScrollBody key={id} ref={scroller}>
+      <ScrollBody key={`${id}:${signed}`} ref={scroller}>
         <View ref={content} collapsable={false} style={{ gap: 12 }}>
           <RevealContext value={reveal}>{signed ? <SignedReport /> : <DraftForm id={id} />}</RevealContext>
         </View>

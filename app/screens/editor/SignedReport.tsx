@@ -1,14 +1,11 @@
-import { Image } from 'react-native';
-
 import { AppText } from '@/components/AppText';
 import { BlockCards } from '@/components/BlockCards';
 import { Card } from '@/components/Card';
+import { PaperImage } from '@/components/PaperImage';
 import { TotalFigures } from '@/components/TotalFigures';
-import { RADIUS } from '@/constants/tokens';
 import { printDay } from '@/domain/formats';
 import { STANDARD_LAYOUT } from '@/domain/setup';
 import { sumEntries } from '@/domain/totals';
-import { usePalette } from '@/hooks/usePalette';
 import { useAppLanguage, useWords } from '@/hooks/useWords';
 import { confirmedBlocks } from '@/services/pdf/reportDocument';
 import { reportOf, useDraft } from '@/stores/draft';
@@ -17,7 +14,6 @@ import { reportOf, useDraft } from '@/stores/draft';
 export function SignedReport() {
   const t = useWords();
   const language = useAppLanguage();
-  const { paper } = usePalette();
   const report = useDraft(reportOf);
   const { frozen, signaturePng, signerName = '' } = report;
   if (!frozen) return null;
@@ -33,12 +29,7 @@ export function SignedReport() {
         })}
       >
         {signaturePng ? (
-          <Image
-            aria-label={t('sign.title')}
-            resizeMode="contain"
-            source={{ uri: `data:image/png;base64,${signaturePng}` }}
-            style={{ height: 90, backgroundColor: paper, borderRadius: RADIUS.control }}
-          />
+          <PaperImage label={t('sign.title')} png={signaturePng} />
         ) : (
           <AppText tone="error">{t('pdf.imageUnreadable')}</AppText>
         )}

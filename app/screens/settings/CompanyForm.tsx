@@ -1,15 +1,13 @@
 import { useCallback, useState } from 'react';
-import { Image } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { Card, Notice } from '@/components/Card';
+import { PaperImage } from '@/components/PaperImage';
 import { TextField } from '@/components/TextField';
 import { CEILINGS } from '@/constants/ceilings';
-import { RADIUS } from '@/constants/tokens';
 import type { Company } from '@/domain/schemas';
 import { isValidUid } from '@/domain/uid';
 import { useLoaded } from '@/hooks/useLoaded';
-import { usePalette } from '@/hooks/usePalette';
 import { useWords } from '@/hooks/useWords';
 import { newId } from '@/platform/ids';
 import { pickLogo } from '@/platform/images';
@@ -23,7 +21,6 @@ import { RecordForm } from './RecordForm';
 
 export function CompanyForm({ navigation, route }: RouteProps<'Company'>) {
   const t = useWords();
-  const { paper } = usePalette();
   const [original] = useState(
     (): Company =>
       currentSetup().companies.find(({ id }) => id === route.params?.id) ?? {
@@ -48,14 +45,7 @@ export function CompanyForm({ navigation, route }: RouteProps<'Company'>) {
     );
   const logoCard = (
     <Card icon="image-outline" title={t('company.logo')}>
-      {logo && (
-        <Image
-          aria-label={t('company.logo')}
-          resizeMode="contain"
-          source={{ uri: `data:image/png;base64,${logo}` }}
-          style={{ height: 96, backgroundColor: paper, borderRadius: RADIUS.control }}
-        />
-      )}
+      {logo && <PaperImage label={t('company.logo')} png={logo} />}
       <ActionButton kind="tinted" testID="choose-logo" label={t('company.chooseLogo')} onPress={choose} />
       {logo && (
         <ActionButton

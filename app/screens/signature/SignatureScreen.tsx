@@ -7,7 +7,7 @@ import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { Inline } from '@/components/Arrangement';
 import { BlockCards } from '@/components/BlockCards';
-import { LanguageChips, NameChips } from '@/components/Chips';
+import { NameChips } from '@/components/Chips';
 import { bodyPadding, ScreenFrame } from '@/components/ScreenFrame';
 import { TextField } from '@/components/TextField';
 import { isBlank } from '@/domain/formats';
@@ -21,12 +21,12 @@ import { confirmedBlocks } from '@/services/pdf/reportDocument';
 import { attempt } from '@/stores/attempt';
 import { reportOf, useDraft } from '@/stores/draft';
 import { loadMemory } from '@/stores/history';
-import { setDetails } from '@/stores/reportEdits';
 import { signReport } from '@/stores/reportLifecycle';
 import { isPro, setupOf, useSession } from '@/stores/session';
 
 import type { RouteProps } from '../routes';
 import { createDrawing } from './drawing';
+import { ReportLanguage } from './ReportLanguage';
 import { SignaturePad, type PadHandle } from './SignaturePad';
 
 const PAD_SHARE_OF_SCREEN = 0.26;
@@ -93,14 +93,18 @@ export function SignatureScreen({ navigation }: RouteProps<'Signature'>) {
   return (
     // The keyboard may cover the pad, but never the name above it.
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-padHeight} style={{ flex: 1 }}>
-      <ScreenFrame title={t('sign.title')} onBack={navigation.goBack} footer={footer}>
+      <ScreenFrame
+        title={t('sign.title')}
+        onBack={navigation.goBack}
+        footer={footer}
+        action={<ReportLanguage language={language} />}
+      >
         <ScrollView
           tabIndex={0}
           persistentScrollbar
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={bodyPadding}
         >
-          <LanguageChips short value={language} onPick={(picked) => setDetails({ language: picked })} />
           <BlockCards blocks={confirmedBlocks(report, contextOf(report, setup, isPro()), language)} />
         </ScrollView>
       </ScreenFrame>

@@ -1,0 +1,32 @@
+import { useState } from 'react';
+
+import { Chip, LanguageChips } from '@/components/Chips';
+import { BottomSheet } from '@/components/Overlays';
+import { LANGUAGE_NAMES, type Language } from '@/constants/languages';
+import { translator } from '@/locales';
+import { setDetails } from '@/stores/reportEdits';
+
+/** Switches the language of this report's signing screen and PDF. */
+export function ReportLanguage({ language }: { language: Language }) {
+  const [open, setOpen] = useState(false);
+  const title = translator(language)('field.language');
+  function pick(picked: Language) {
+    setOpen(false);
+    setDetails({ language: picked });
+  }
+  return (
+    <>
+      <Chip
+        testID="report-language"
+        aria-label={`${title}: ${LANGUAGE_NAMES[language]}`}
+        label={`${language.toUpperCase()} ▾`}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <BottomSheet title={title} onClose={() => setOpen(false)}>
+          <LanguageChips value={language} onPick={pick} />
+        </BottomSheet>
+      )}
+    </>
+  );
+}
