@@ -1,0 +1,17 @@
+const listeners = new Set();
+
+export const emit = (name, event) =>
+  [...listeners].filter((entry) => entry.name === name).forEach(({ listener }) => listener(event));
+
+export const ExpoSpeechRecognitionModule = {
+  supportsOnDeviceRecognition: jest.fn(() => true),
+  getSupportedLocales: jest.fn(async () => ({ locales: ['en-GB', 'fr-FR'], installedLocales: ['en-GB'] })),
+  requestMicrophonePermissionsAsync: jest.fn(async () => ({ granted: true })),
+  start: jest.fn(),
+  stop: jest.fn(() => emit('end')),
+  addListener(name, listener) {
+    const entry = { name, listener };
+    listeners.add(entry);
+    return { remove: () => listeners.delete(entry) };
+  },
+};

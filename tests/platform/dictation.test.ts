@@ -1,0 +1,66 @@
+import { requireOptionalNativeModule } from 'expo';
+import { Platform } from 'react-native';
+
+import { startDictation } from '@/platform/dictation';
+
+import { emit, ExpoSpeechRecognitionModule as recognizer } from '../mocks/speech';
+
+const listener = { onHeard: jest.fn(), onPartial: jest.fn(), onEnd: jest.fn() };
+const hear = (transcript, isFinal) => emit('result', { isFinal, results: [{ transcript }] });
+
+function runOn(system, version) {
+  jest.replaceProperty(Platform, 'OS', system);
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+}
+
+beforeEach(() => {
+  emit('end');
+  jest.clearAllMocks();
+  runOn('android', 34);
+});
+
+test.each([
+  ['android', ['en-GB', 'fr-FR', 'fr-CH'], 'fr-CH'],
+  ['android', ['en-GB', 'fr-FR'], 'fr-FR'],
+  ['android', ['en-GB'], 'en-GB'],
+  ['ios', ['fr-CH'], 'en-GB'],
+])('case 24: French on %s with %j listens in %s, on the device', async (system, installedLocales, lang) => {
+  runOn(system, 34);
+  recognizer.getSupportedLocales.mockResolvedValue({ installedLocales });
+  await startDictation('fr', listener);
+  expect(recognizer.start).toHaveBeenCalledWith(
+    expect.objectContaining({ lang, requiresOnDeviceRecognition: true }),
+  );
+});
+
+test.each([
+  [
+    'with no model',
+    'unavailable',
+    () => recognizer.getSupportedLocales.mockResolvedValueOnce({ installedLocales: [] }),
+  ],
+  ['on Android 12', 'unavailable', () => runOn('android', 32)],
+  ['in Expo Go', 'needsFullBuild', () => requireOptionalNativeModule.mockReturnValueOnce(null)],
+  [
+    'without the microphone',
+    'denied',
+    () => recognizer.requestMicrophonePermissionsAsync.mockResolvedValueOnce({ granted: false }),
+  ],
+])('%s nothing is recorded', async (_, failure, arrange) => {
+  arrange();
+  await startDictation('fr', listener);
+  expect(listener.onEnd.mock.calls).toEqual([[failure]]);
+  expect(recognizer.start).not.toHaveBeenCalled();
+});
+
+test('each segment is heard once, and an error keeps the last words', async () => {
+  await startDictation('fr', listener);
+  hear('valve', false);
+  hear('valve replaced', true);
+  hear('', true);
+  hear('tested', false);
+  emit('error', { error: 'audio-capture' });
+  emit('end');
+  expect(listener.onHeard.mock.calls).toEqual([['valve replaced'], ['tested']]);
+  expect(listener.onEnd.mock.calls).toEqual([['failed']]);
+});
