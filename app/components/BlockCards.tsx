@@ -1,6 +1,7 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
 
+import { SPACE } from '@/constants/tokens';
 import type { Block, TableBlock } from '@/services/pdf/document';
 
 import { AppText } from './AppText';
@@ -46,16 +47,18 @@ function TableLine({
 function content(block: Block) {
   switch (block.kind) {
     case 'facts':
-      return [...block.left, ...block.right].map(({ label, value }) => (
-        <Inline key={label} style={{ alignItems: 'flex-start' }}>
-          <AppText variant="detail" tone="secondary" style={{ width: '40%' }}>
-            {label}
-          </AppText>
-          <Fill>
-            <AppText variant="label">{value}</AppText>
-          </Fill>
+      return (
+        <Inline wrap style={{ columnGap: SPACE.lg, alignItems: 'flex-start' }}>
+          {[...block.left, ...block.right].map(({ label, value }) => (
+            <View key={label} style={{ maxWidth: '100%' }}>
+              <AppText variant="small" tone="secondary">
+                {label}
+              </AppText>
+              <AppText variant="label">{value}</AppText>
+            </View>
+          ))}
         </Inline>
-      ));
+      );
     case 'table':
       return [...block.rows, ...(block.total ? [block.total] : [])].map((cells, index) => (
         <TableLine key={index} table={block} cells={cells} bold={cells === block.total} />

@@ -32,6 +32,7 @@ export function Chip({ label, selected, grow, lock, ...tappable }: ChipProps) {
         <AppText
           variant="label"
           numberOfLines={2}
+          centered={grow}
           style={{ color: selected ? palette.onFilled : palette.primary }}
         >
           {label}

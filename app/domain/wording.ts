@@ -1,3 +1,5 @@
+import upperFirst from 'lodash/upperFirst';
+
 import type { Translate } from '@/locales';
 
 import { weekdayOf } from './calendar';
@@ -12,7 +14,8 @@ const listItem = (list: string, index: number) => list.split(',')[index] ?? '';
 
 export const monthName = (month: string, t: Translate) =>
   listItem(t('calendar.months'), Number(month.slice(5)) - 1);
-export const monthTitle = (month: string, t: Translate) => `${monthName(month, t)} ${month.slice(0, 4)}`;
+export const monthTitle = (month: string, t: Translate) =>
+  `${upperFirst(monthName(month, t))} ${month.slice(0, 4)}`;
 export const dayTitle = (day: string, t: Translate) =>
   `${listItem(t('calendar.weekdays'), weekdayOf(day))} ${printDay(day)}`;
 

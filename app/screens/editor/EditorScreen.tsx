@@ -8,14 +8,12 @@ import { Inline } from '@/components/Arrangement';
 import { SaveFailure } from '@/components/SaveFailure';
 import { ScreenFrame, ScrollBody } from '@/components/ScreenFrame';
 import { isSigned, reportCaption, UNNUMBERED } from '@/domain/report';
-import { recall } from '@/domain/suggestions';
 import { statusTitle } from '@/domain/wording';
-import { useLoaded } from '@/hooks/useLoaded';
+import { useMemory } from '@/hooks/useMemory';
 import { useWords } from '@/hooks/useWords';
 import { reportReference } from '@/services/pdf/reportDocument';
 import { currentReport, flushDraft, removeDraft, useDraft } from '@/stores/draft';
 import { ask, showToast } from '@/stores/feedback';
-import { loadMemory } from '@/stores/history';
 import { readyToIssue, reopenSigned, repeatForToday } from '@/stores/reportLifecycle';
 
 import { STATUS_TONES } from '../home/ReportCard';
@@ -28,10 +26,8 @@ import { SignedReport } from './SignedReport';
 import { TaskCard } from './TaskCard';
 import { TimeCard } from './TimeCard';
 
-const NO_MEMORY = recall([]);
-
 function DraftForm({ id }: { id: string }) {
-  const memory = useLoaded(useCallback(() => loadMemory(id), [id])) ?? NO_MEMORY;
+  const memory = useMemory(id);
   return (
     <>
       <HeadCard memory={memory} />

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 
-import { Inline } from '@/components/Arrangement';
+import { Fill, Inline } from '@/components/Arrangement';
 import { Card } from '@/components/Card';
 import { Chip, ChipStrip, NameChips } from '@/components/Chips';
 import { DayPicker } from '@/components/DayPicker';
@@ -35,16 +35,17 @@ export function HeadCard({ memory }: { memory: Memory }) {
   const people = technicians.filter(({ id, active }) => active || head.technicianIds.includes(id));
   return (
     <Card>
-      <Inline wrap>
+      <Inline>
         {(['site', 'day'] as const).map((type) => (
-          <Chip
-            grow
-            key={type}
-            testID={`type-${type}`}
-            label={t(`reportType.${type}`)}
-            selected={type === head.type}
-            onPress={() => setDetails({ type })}
-          />
+          <Fill key={type}>
+            <Chip
+              grow
+              testID={`type-${type}`}
+              label={t(`reportType.${type}`)}
+              selected={type === head.type}
+              onPress={() => setDetails({ type })}
+            />
+          </Fill>
         ))}
       </Inline>
       <Inline wrap>

@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
@@ -14,13 +14,12 @@ import { isBlank } from '@/domain/formats';
 import { contextOf } from '@/domain/signing';
 import { findClient, narrow } from '@/domain/suggestions';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useLoaded } from '@/hooks/useLoaded';
+import { useMemory } from '@/hooks/useMemory';
 import { translator } from '@/locales';
 import { haptics } from '@/platform/haptics';
 import { confirmedBlocks } from '@/services/pdf/reportDocument';
 import { attempt } from '@/stores/attempt';
 import { reportOf, useDraft } from '@/stores/draft';
-import { loadMemory } from '@/stores/history';
 import { signReport } from '@/stores/reportLifecycle';
 import { isPro, setupOf, useSession } from '@/stores/session';
 
@@ -42,8 +41,8 @@ export function SignatureScreen({ navigation }: RouteProps<'Signature'>) {
   const pad = useRef<PadHandle>(null);
   const padHeight = useWindowDimensions().height * PAD_SHARE_OF_SCREEN;
   const liftGuard = useLeaveGuard(navigation, hasRealInk, 'sign.leave');
-  const memory = useLoaded(useCallback(() => loadMemory(report.id), [report.id]));
-  const signers = (memory && findClient(memory, report.clientName)?.signers) ?? [];
+  const memory = useMemory(report.id);
+  const signers = findClient(memory, report.clientName)?.signers ?? [];
 
   const confirm = () =>
     attempt(async () => {
