@@ -1,0 +1,62 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { AppRoot } from '@/navigation/AppRoot';
+
+export const byId = (id) => screen.getByTestId(id);
+export const allById = (id) => screen.queryAllByTestId(id);
+export const previewHtml = () => byId('pdf-pages').props.source.html;
+
+export const wait = (ms = 100) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+export async function launch() {
+  render(<AppRoot />);
+  await wait();
+}
+
+export async function relaunch() {
+  screen.unmount();
+  await launch();
+}
+
+export async function tap(...targets) {
+  for (const target of targets) {
+    fireEvent.press(typeof target === 'string' ? byId(target) : target);
+    await wait();
+  }
+}
+
+export async function doubleTap(id) {
+  const button = byId(id);
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await wait();
+}
+
+export async function type(id, text) {
+  fireEvent(byId(id), 'focus');
+  fireEvent.changeText(byId(id), text);
+  fireEvent(byId(id), 'blur');
+  await wait(0);
+}
+
+export async function moveApp(state) {
+  act(() => AppState.addEventListener.mock.calls.findLast(([event]) => event === 'change')[1](state));
+  await wait(0);
+}
+
+export const resizePad = (width) =>
+  fireEvent(byId('signature-pad'), 'layout', { nativeEvent: { layout: { width, height: width * 0.6 } } });
+
+export async function draw(...points) {
+  act(() =>
+    fireGestureHandler(
+      getByGestureTestId('signature-stroke'),
+      points.map(([x, y]) => ({ x, y })),
+    ),
+  );
+  await wait(0);
+}
+
+export const scribble = () => draw([20, 80], [40, 30], [90, 90], [150, 40], [220, 70], [260, 50]);
