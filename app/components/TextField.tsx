@@ -66,7 +66,12 @@ export function TextField({
       <TextInput
         aria-label={label}
         placeholderTextColor={usePalette().secondary}
-        {...(onNext && { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: onNext })}
+        {...(onNext && {
+          enterKeyHint: 'next',
+          submitBehavior: 'submit',
+          blurOnSubmit: Platform.OS === 'web',
+          onSubmitEditing: onNext,
+        })}
         {...input}
         onChangeText={(text) => {
           setOverflowed(text.length > most);

@@ -35,7 +35,13 @@ export function assessEntry(entry: TypedTimes): { span?: Span; problems: TimePro
   return { span: { from, to, breakMin, minutes: to - from - breakMin }, problems };
 }
 
-export const spanOf = (entry: TypedTimes) => assessEntry(entry).span;
+// Totals and hints ask for every row at each keystroke, while only one row is new.
+const spans = new WeakMap<TypedTimes, Span | undefined>();
+
+export function spanOf(entry: TypedTimes): Span | undefined {
+  if (!spans.has(entry)) spans.set(entry, assessEntry(entry).span);
+  return spans.get(entry);
+}
 
 export const isEmptyEntry = (entry: TypedTimes) =>
   isBlank(entry.start) && isBlank(entry.end) && readBreak(entry.breakMin) === 0;

@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { Fill, Inline } from '@/components/Arrangement';
 import { Card } from '@/components/Card';
 import { Chip, ChipStrip, NameChips } from '@/components/Chips';
@@ -82,13 +83,14 @@ export function HeadCard({ memory }: { memory: Memory }) {
         </ChipStrip>
       )}
       <TextField
+        multiline
         testID="client-name"
         autoCapitalize="words"
         autoCorrect={false}
         label={t('field.client')}
         value={head.clientName}
         error={clientMissing && t('common.required')}
-        onChangeText={(clientName) => setDetails({ clientName })}
+        onChangeText={(clientName) => setDetails({ clientName: clientName.replace(/[\r\n]+/g, ' ') })}
         onNext={() => site.current?.focus()}
       />
       <NameChips
@@ -112,6 +114,11 @@ export function HeadCard({ memory }: { memory: Memory }) {
           .slice(0, 8)}
         onPick={({ name }) => setDetails({ siteAddress: name })}
       />
+      {people.length > 1 && (
+        <AppText variant="tag" tone="secondary">
+          {t('field.technicians')}
+        </AppText>
+      )}
       {people.length > 1 && (
         <Inline wrap>
           {people.map(({ id, name }) => {

@@ -33,9 +33,7 @@ export function ReportCard({
     >
       <Inline>
         <Fill>
-          <AppText variant="strong" numberOfLines={2}>
-            {report.clientName.trim() || t(`reportType.${report.type}`)}
-          </AppText>
+          <AppText variant="strong">{report.clientName.trim() || t(`reportType.${report.type}`)}</AppText>
         </Fill>
         <AppText variant="strong">{hours}</AppText>
       </Inline>
