@@ -2,24 +2,17 @@
 // Without arguments it writes the README's pictures; with a folder, every screen.
 import { execFileSync } from 'node:child_process';
 import { mkdirSync } from 'node:fs';
-import { extname } from 'node:path';
 
-import { chromium } from '@playwright/test';
+import { launchChromium, openWebBuild } from './webBuild.mjs';
 
 const [folder, language = 'en', colorScheme = 'light', width = '390'] = process.argv.slice(2);
 const target = folder ?? 'docs/images';
 const README_PICTURES = ['home', 'editor', 'signature'];
 mkdirSync(target, { recursive: true });
 
-const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
-const browser = await chromium.launch({ executablePath });
-const page = await browser.newPage({ viewport: { width: Number(width), height: 844 }, colorScheme });
+const browser = await launchChromium();
+const page = await openWebBuild(browser, { viewport: { width: Number(width), height: 844 }, colorScheme });
 page.setDefaultTimeout(10_000);
-page.on('pageerror', (error) => console.error(error));
-await page.route('http://localhost/**', (route) => {
-  const { pathname } = new URL(route.request().url());
-  return route.fulfill({ path: `dist${extname(pathname) ? pathname : '/index.html'}` });
-});
 
 const control = (id) => page.getByTestId(id).filter({ visible: true }).first();
 async function tap(...ids) {
@@ -34,7 +27,6 @@ async function picture(name) {
   await page.screenshot({ path: `${target}/${name}.png` });
 }
 
-await page.goto('http://localhost/');
 await tap(`language-${language}`);
 await fill({
   'onboarding-company': 'Muster Sanitär',
