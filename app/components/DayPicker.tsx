@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 
@@ -17,22 +17,14 @@ export interface DayPickerProps {
 
 export function DayPicker({ label, day, onPick }: DayPickerProps) {
   const [open, setOpen] = useState(false);
-  const close = () => setOpen(false);
-  const ios = Platform.OS === 'ios';
-  // Android's picker is a dialog of its own; iOS's is a view that needs a sheet.
-  const picker = (
-    <DateTimePicker
-      mode="date"
-      display={ios ? 'inline' : 'default'}
-      locale={`${useAppLanguage()}-CH`}
-      value={noonOf(day)}
-      onDismiss={close}
-      onValueChange={(_event, date) => {
-        if (!ios) close();
-        onPick(dayOf(date));
-      }}
-    />
-  );
+  const language = useAppLanguage();
+  const picker = {
+    mode: 'date',
+    value: noonOf(day),
+    onValueChange: (_event: unknown, date: Date) => onPick(dayOf(date)),
+  } as const;
+  // On Android the component would reopen its dialog at each render, losing the day tapped in it.
+  const show = () => (Platform.OS === 'android' ? DateTimePickerAndroid.open(picker) : setOpen(true));
   return (
     <>
       <Chip
@@ -40,16 +32,13 @@ export function DayPicker({ label, day, onPick }: DayPickerProps) {
         testID="report-date"
         aria-label={`${label} ${printDay(day)}`}
         label={printDay(day)}
-        onPress={() => setOpen(true)}
+        onPress={show}
       />
-      {open &&
-        (ios ? (
-          <BottomSheet title={label} onClose={close}>
-            {picker}
-          </BottomSheet>
-        ) : (
-          picker
-        ))}
+      {open && (
+        <BottomSheet title={label} onClose={() => setOpen(false)}>
+          <DateTimePicker {...picker} display="inline" locale={`${language}-CH`} />
+        </BottomSheet>
+      )}
     </>
   );
 }

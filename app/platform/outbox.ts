@@ -13,7 +13,8 @@ export function outboxFile(name: string): File {
   for (const old of outbox.list()) if (Date.now() - parseInt(old.name, 10) > KEEP_MS) old.delete();
   const folder = new Directory(outbox, `${Date.now()}-${newId()}`);
   folder.create();
-  return new File(folder, name);
+  // The library leaves these unescaped, and Android's URI parser then throws.
+  return new File(Paths.join(folder, name).replace(/[[\]|^]/g, encodeURIComponent));
 }
 
 let openSheet: Promise<void> | undefined;

@@ -3,15 +3,23 @@ import { Buffer } from 'node:buffer';
 /** Bytes by URI; a folder holds null. */
 export const disk = new Map();
 
-export const Paths = { cache: { uri: 'file:///cache' }, document: { uri: 'file:///documents' } };
+/** As in the library, the URL parser does most of the escaping, and skips brackets and bars. */
+function join(first, ...names) {
+  const escaped = names.map((name) => name.replace(/[%\\?# ]/g, encodeURIComponent));
+  return new URL([first.uri ?? first, ...escaped].join('/')).href;
+}
+
+export const Paths = { join, cache: { uri: 'file:///cache' }, document: { uri: 'file:///documents' } };
 export const FileMode = { ReadOnly: 'r' };
 
 class Entry {
   constructor(...parts) {
-    this.uri = parts.map((part) => part.uri ?? part).join('/');
+    this.uri = join(...parts);
+    // Android parses it with java.net.URI.
+    if (/[[\]|^]/.test(this.uri)) throw new Error(`Illegal character in path: ${this.uri}`);
   }
   get name() {
-    return this.uri.split('/').at(-1);
+    return decodeURIComponent(this.uri.split('/').at(-1));
   }
   get exists() {
     return disk.has(this.uri);
@@ -49,7 +57,7 @@ export class File extends Entry {
   }
   write(text, { encoding = 'utf8', append = false } = {}) {
     const bytes = Buffer.from(text, encoding);
-    disk.set(this.uri, append ? Buffer.concat([bytesOf(this), bytes]) : bytes);
+    disk.set(this.uri, append && this.exists ? Buffer.concat([bytesOf(this), bytes]) : bytes);
   }
   async base64() {
     return bytesOf(this).toString('base64');

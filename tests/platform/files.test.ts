@@ -21,8 +21,16 @@ describe('a PDF', () => {
   test('is A4 and leaves from the cache under its own name', async () => {
     await (await pdf()).share();
     expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ width: 595, height: 842 }));
-    expect(shareAsync.mock.lastCall[0]).toMatch(/^file:\/\/\/cache\/.*\/Report 1\.pdf$/);
+    expect(shareAsync.mock.lastCall[0]).toMatch(/^file:\/\/\/cache\/.*\/Report%201\.pdf$/);
   });
+
+  test.each(['Müller & Söhne.pdf', "L'Atelier (100%) #2.pdf", 'Keller [Bau] | A^B.pdf'])(
+    'keeps the name %s',
+    async (name) => {
+      await (await makePdf('<p>Report</p>', name)).share();
+      expect(new File(shareAsync.mock.lastCall[0])).toMatchObject({ name, exists: true });
+    },
+  );
 
   test('that hangs times out, and the next one prints', async () => {
     printToFileAsync.mockReturnValueOnce(new Promise(() => {}));
