@@ -44,7 +44,7 @@ function TableLine({
   );
 }
 
-function content(block: Block) {
+function blockBody(block: Block) {
   switch (block.kind) {
     case 'facts':
       return (
@@ -88,6 +88,6 @@ function content(block: Block) {
 export const BlockCards = ({ blocks }: { blocks: Block[] }) =>
   blocks.map((block, index) => (
     <Card key={index} style={{ gap: 8 }} title={'heading' in block ? block.heading : undefined}>
-      {content(block)}
+      {blockBody(block)}
     </Card>
   ));

@@ -1,5 +1,5 @@
 /** How many of each thing the free tier allows. Pro has no limits. The order is that of the Upgrade screen. */
-export const FREE_LIMITS = {
+const FREE_LIMITS = {
   cleanPdfs: 0,
   materials: 1,
   history: 10,

@@ -9,7 +9,7 @@ const id = z.guid();
 const instant = z.iso.datetime({ offset: true });
 const shortText = z.string().max(CEILINGS.name);
 const requiredText = shortText.regex(/\S/);
-const address = z.string().max(CEILINGS.address);
+const addressText = z.string().max(CEILINGS.address);
 /** Whatever is in a numeric field while it is typed, valid or not. */
 const typedNumber = z.string().max(CEILINGS.typedNumber);
 
@@ -26,21 +26,21 @@ export const pngSchema = z
 export const companySchema = z.object({
   id,
   name: requiredText,
-  address,
+  address: addressText,
   uid: shortText.optional(),
   /** A file name in the logo folder, since iOS moves that folder on every update. */
-  logoUri: address.optional(),
+  logoUri: addressText.optional(),
   createdAt: instant,
 });
 
-export const technicianSchema = z.object({
+const technicianSchema = z.object({
   id,
   name: requiredText,
   label: shortText.optional(),
   active: z.boolean(),
 });
 
-export const slotSchema = z.object({
+const slotSchema = z.object({
   id,
   section: z.enum(SECTIONS),
   label: requiredText,
@@ -58,14 +58,14 @@ const layoutSchema = z.object({
   hidden: z.array(z.enum(OPTIONAL_BLOCKS)),
 });
 
-export const templateSchema = z.object({
+const templateSchema = z.object({
   headerText: z.string().max(CEILINGS.letterText),
   footerText: z.string().max(CEILINGS.letterText),
   accentColor: colorSchema,
   layout: layoutSchema.optional(),
 });
 
-export const settingsSchema = z.object({
+const settingsSchema = z.object({
   language: z.enum(LANGUAGES),
   disclaimerAccepted: z.boolean(),
 });
@@ -112,7 +112,7 @@ export const reportSchema = z.object({
   type: z.enum(['site', 'day']),
   date: daySchema,
   clientName: shortText,
-  siteAddress: address.default(''),
+  siteAddress: addressText.default(''),
   notes: z.string().max(CEILINGS.notes),
   status: z.enum(['draft', 'signed', 'exported']),
   language: z.enum(LANGUAGES).optional(),

@@ -15,9 +15,9 @@ export type MessageKey = {
 export type Translate = (key: MessageKey, values?: Record<string, string | number>) => string;
 
 // This type makes a key that one language lacks fail the type check.
-const messages: Record<Language, Messages> = { de, en, fr, it };
+const phrases: Record<Language, Messages> = { de, en, fr, it };
 
-const phrasebook = new I18n(messages);
+const phrasebook = new I18n(phrases);
 
 // In one pass: the library's own version would also fill placeholders inside users' text.
 phrasebook.interpolate = (_, message, values) =>

@@ -30,7 +30,7 @@ export const useBackupRun = create<{ task?: 'export' | 'import'; percent?: numbe
 const onProgress = (share: number) =>
   useBackupRun.setState({ percent: Math.min(100, Math.round(share * 100)) });
 
-async function run(task: 'export' | 'import', work: () => Promise<void>): Promise<void> {
+async function runTask(task: 'export' | 'import', work: () => Promise<void>): Promise<void> {
   if (useBackupRun.getState().task) return;
   useBackupRun.setState({ task });
   await attempt(work, `failure.${task}`);
@@ -38,7 +38,7 @@ async function run(task: 'export' | 'import', work: () => Promise<void>): Promis
 }
 
 export const exportBackup = () =>
-  run('export', async () => {
+  runTask('export', async () => {
     const t = currentTranslator();
     const draftStored = await flushDraft();
     const file = await backupFiles.create(`${BACKUP_FORMAT}_${refreshToday()}.json`);
@@ -106,7 +106,7 @@ async function restoreFrom(file: IncomingFile): Promise<void> {
 }
 
 export const importBackup = () =>
-  run('import', async () => {
+  runTask('import', async () => {
     const file = await backupFiles.pick();
     if (file) await restoreFrom(file);
   });

@@ -14,7 +14,7 @@ export async function changeSetup(change: (setup: Setup) => Partial<Setup>): Pro
   useSession.setState({ setup: await repository().updateSetup((setup) => ({ ...setup, ...change(setup) })) });
 }
 
-export const setLanguage = (language: Language) =>
+export const switchLanguage = (language: Language) =>
   changeSetup(({ settings }) => ({ settings: { ...settings, language } }));
 
 export const whenCompanyFits = <Result>(action: () => Result) =>

@@ -17,7 +17,7 @@ import { promptUpgrade, withinLimit } from '@/stores/upgrade';
 
 import type { RouteProps } from '../routes';
 
-interface Job {
+interface PrintRun {
   pages: ReturnType<typeof buildPages>;
   file: Promise<PdfHandle>;
 }
@@ -29,7 +29,7 @@ export function PreviewScreen({ navigation, route }: RouteProps<'Preview'>) {
   const [html, setHtml] = useState<string>();
   const [failed, setFailed] = useState(false);
   const [tries, setTries] = useState(0);
-  const job = useRef<Job>(undefined);
+  const job = useRef<PrintRun>(undefined);
 
   // The pages show at once, while the file is made behind them.
   useEffect(() => {

@@ -2,7 +2,7 @@ import { Card } from '@/components/Card';
 import { LanguageChips } from '@/components/Chips';
 import { ScreenFrame, ScrollBody } from '@/components/ScreenFrame';
 import { useAppLanguage, useWords } from '@/hooks/useWords';
-import { setLanguage } from '@/stores/settings';
+import { switchLanguage } from '@/stores/settings';
 
 import type { RouteProps } from '../routes';
 
@@ -12,7 +12,7 @@ export function LanguageScreen({ navigation }: RouteProps<'Language'>) {
     <ScreenFrame title={t('field.language')} onBack={navigation.goBack}>
       <ScrollBody>
         <Card>
-          <LanguageChips value={useAppLanguage()} onPick={setLanguage} />
+          <LanguageChips value={useAppLanguage()} onPick={switchLanguage} />
         </Card>
       </ScrollBody>
     </ScreenFrame>

@@ -22,7 +22,7 @@ export function checkShape<Value>(schema: z.ZodType<Value>, record: unknown, pat
   throw new BackupRefused({ kind: 'invalid', path: [...path, ...(result.error.issues[0]?.path ?? [])] });
 }
 
-export function checkDistinctIds(records: { id: string }[], path: Path): void {
+function checkDistinctIds(records: { id: string }[], path: Path): void {
   const seen = new Set<string>();
   records.forEach(({ id }, index) => {
     if (seen.has(id)) throw new BackupRefused({ kind: 'duplicate', path: [...path, index, 'id'] });
