@@ -1,9 +1,14 @@
-import { View, type ViewProps } from 'react-native';
+import { Platform, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { CONTENT_WIDTH, SPACE } from '@/constants/tokens';
 
 /** Keeps content at a readable width on tablets. */
 export const readingWidth = { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' } as const;
+
+/** For what holds many rows: a browser lays out nested flex columns several times at each keystroke. */
+export const longColumn = Platform.select<object>({
+  web: { display: 'grid', gridTemplateColumns: '100%', alignContent: 'start' },
+}) as ViewStyle | undefined;
 
 export function Inline({ wrap, style, ...view }: ViewProps & { wrap?: boolean }) {
   return (

@@ -10,7 +10,7 @@ import { useWords } from '@/hooks/useWords';
 
 import { RoundButton } from './ActionButton';
 import { AppText } from './AppText';
-import { Fill, Inline, readingWidth } from './Arrangement';
+import { Fill, Inline, longColumn, readingWidth } from './Arrangement';
 import { Glyph, type GlyphName } from './Glyph';
 
 export const bodyPadding = { ...readingWidth, padding: SPACE.md, paddingTop: SPACE.sm, gap: 12 };
@@ -99,7 +99,7 @@ export function ScrollBody({
       tabIndex={0}
       bottomOffset={80}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[bodyPadding, { paddingBottom }]}
+      contentContainerStyle={[bodyPadding, longColumn, { paddingBottom }]}
     >
       {children}
     </KeyboardAwareScrollView>

@@ -4,7 +4,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
-import { Inline } from '@/components/Arrangement';
+import { Inline, longColumn } from '@/components/Arrangement';
 import { SaveFailure } from '@/components/SaveFailure';
 import { ScreenFrame, ScrollBody } from '@/components/ScreenFrame';
 import { isSigned, reportCaption, UNNUMBERED } from '@/domain/report';
@@ -114,7 +114,7 @@ function OpenReport({ navigation }: RouteProps<'Editor'>) {
       }
     >
       <ScrollBody key={`${id}:${signed}`} ref={scroller}>
-        <View ref={content} collapsable={false} style={{ gap: 12 }}>
+        <View ref={content} collapsable={false} style={[longColumn, { gap: 12 }]}>
           <RevealContext value={reveal}>{signed ? <SignedReport /> : <DraftForm id={id} />}</RevealContext>
         </View>
         {stored && (

@@ -1,4 +1,5 @@
 import { ActionButton } from '@/components/ActionButton';
+import { longColumn } from '@/components/Arrangement';
 import { Card } from '@/components/Card';
 import { Chip, ChipStrip } from '@/components/Chips';
 import { isEmptyMaterial } from '@/domain/material';
@@ -20,7 +21,7 @@ export function MaterialCard({ memory }: { memory: Memory }) {
   const lock = { limit: 'materials', count: lines.length + 1 } as const;
   const fillsEmptyRow = lines.slice(-1).some(isEmptyMaterial);
   return (
-    <Card icon="cube-outline" title={t('block.materials')}>
+    <Card style={longColumn} icon="cube-outline" title={t('block.materials')}>
       {lines.map((line) => (
         <MaterialRow key={line.id} line={line} known={memory.materials} />
       ))}

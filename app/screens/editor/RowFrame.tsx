@@ -1,14 +1,11 @@
 import { useContext, useEffect, useRef, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useCardLook } from '@/components/Card';
 import { SPACE } from '@/constants/tokens';
 import { useDraft } from '@/stores/draft';
 
 import { RevealContext } from './editorState';
-
-// In a browser, containment keeps a keystroke from laying out every other row.
-const ROW = { gap: SPACE.sm, ...(Platform.OS === 'web' && { contain: 'layout style' }) };
 
 /** A row that comes into view when it is what blocks Sign or Create PDF. */
 export function RowFrame({ id, children }: { id: string; children: ReactNode }) {
@@ -19,7 +16,7 @@ export function RowFrame({ id, children }: { id: string; children: ReactNode }) 
     if (obstacle && view.current) reveal(view.current);
   }, [obstacle, reveal]);
   return (
-    <View ref={view} collapsable={false} style={[useCardLook().divided, ROW]}>
+    <View ref={view} collapsable={false} style={[useCardLook().divided, { gap: SPACE.sm }]}>
       {children}
     </View>
   );

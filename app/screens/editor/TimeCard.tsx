@@ -2,6 +2,7 @@ import { useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
+import { longColumn } from '@/components/Arrangement';
 import { Card, useCardLook } from '@/components/Card';
 import { Chip, ChipStrip } from '@/components/Chips';
 import { TotalFigures } from '@/components/TotalFigures';
@@ -40,7 +41,7 @@ export function TimeCard({ memory }: { memory: Memory }) {
     entries.every((entry) => isEmptyEntry(entry) || entry.start !== span.start),
   );
   return (
-    <Card icon="time-outline" title={t('block.time')}>
+    <Card style={longColumn} icon="time-outline" title={t('block.time')}>
       {entries.map((entry) => (
         <TimeRow key={entry.id} entry={entry} crew={crew} {...hints.get(entry.id)} />
       ))}
