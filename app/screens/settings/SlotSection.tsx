@@ -47,15 +47,20 @@ function SlotRow({
   }
   return (
     <Stacked testID="slot-row" style={[useCardLook().divided, { paddingBottom: 12 }]}>
-      <TextField
-        hideLabel
-        testID="slot-label"
-        label={t('field.description')}
-        placeholder={name}
-        value={emptied ? '' : name}
-        onChangeText={rename}
-        onBlur={() => setEmptied(false)}
-      />
+      <Inline>
+        <Fill>
+          <TextField
+            hideLabel
+            testID="slot-label"
+            label={t('field.description')}
+            placeholder={name}
+            value={emptied ? '' : name}
+            onChangeText={rename}
+            onBlur={() => setEmptied(false)}
+          />
+        </Fill>
+        <ProBadge limit="tasks" count={position} />
+      </Inline>
       <Inline>
         <CheckRow
           hideLabel
@@ -64,7 +69,6 @@ function SlotRow({
           checked={slot.enabled}
           onPress={() => onChange({ ...slot, enabled: !slot.enabled })}
         />
-        <ProBadge limit="tasks" count={position} />
         <Fill />
         {children}
         <RoundButton
