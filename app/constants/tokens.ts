@@ -18,7 +18,8 @@ const light = {
   pro: '#FFD700',
   onPro: '#000000',
   paper: '#FFFFFF',
-  ink: '#0B1533',
+  // Pure black leaves only the alpha channel to vary, which keeps a signature's PNG small.
+  ink: '#000000',
   paperHint: '#636366',
 };
 

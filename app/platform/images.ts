@@ -9,9 +9,9 @@ import { pngSchema } from '@/domain/schemas';
 
 type Size = Pick<Box, 'width' | 'height'>;
 
-// Both give about 240 dpi or more at their printed size.
+// At their printed size a logo has over 240 dpi, and a signature about 150, which keeps it under 15 KB.
 const LOGO_SIZE: Size = { width: 720, height: 260 };
-const SIGNATURE_SIZE: Size = { width: 560, height: 200 };
+const SIGNATURE_SIZE: Size = { width: 440, height: 136 };
 const WHOLE_IMAGE: Box = { x: 0, y: 0, width: 1, height: 1 };
 const SNAPSHOT_TIMEOUT_MS = 5000;
 
