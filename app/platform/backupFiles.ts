@@ -12,7 +12,11 @@ async function* readInPieces(source: File): AsyncGenerator<Uint8Array> {
   await source.copy(copy, { overwrite: true });
   const handle = copy.open(FileMode.ReadOnly);
   try {
-    for (let piece; (piece = handle.readBytes(PIECE_BYTES)).length > 0;) yield piece;
+    for (let piece; (piece = handle.readBytes(PIECE_BYTES)).length > 0;) {
+      yield piece;
+      // Reading is synchronous, so the screen needs a turn to show progress.
+      if (piece.length === PIECE_BYTES) await new Promise((resolve) => setTimeout(resolve));
+    }
   } finally {
     handle.close();
     copy.delete();
