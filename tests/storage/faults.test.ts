@@ -125,6 +125,37 @@ describe('one damaged value', () => {
     expect(backup.lostSignatures).toBe(1);
   });
 
+  test.each(['g1:setup', 'g1:catalog'])(
+    'that %s only seemed to be loses nothing once it can be read again',
+    async (key) => {
+      const { random, history, setup, store } = await filled(50, 'ios');
+      const before = store.disk.get(key);
+      store.spoilt.add(key);
+      const repository = await Repository.open(store);
+      const fresh = { ...random.report(setup, { date: '2027-03-01' }), number: 51 };
+      await repository.reports.save(fresh);
+      await repository.updateSetup((old) => ({ ...old, template: { ...old.template, footerText: 'New' } }));
+      expect(store.disk.get(key)).toBe(before);
+
+      const next = await Repository.open(store.restarted());
+      expect(next.setup).toEqual(repository.setup);
+      expect(await next.reports.inMonth('2027-03')).toEqual([fresh]);
+      expect(await allReports(next)).toEqual([...history.reports, fresh]);
+    },
+  );
+
+  test.each([
+    ['garbled', (disk) => disk.set('g1:catalog', DAMAGE)],
+    ['missing', (disk) => disk.delete('g1:catalog')],
+  ])('as a %s catalog slows opening only until the next save', async (_, spoil) => {
+    const { random, setup, store } = await filled(500);
+    spoil(store.disk);
+    await (await Repository.open(store)).reports.save(random.report(setup));
+    const restarted = store.restarted();
+    expect((await Repository.open(restarted)).reports.count).toBe(501);
+    expect(restarted.reads).toBeLessThan(10);
+  });
+
   test('in the entitlement reads as free', async () => {
     const repository = await Repository.open(new FaultyStore('ios', [['entitlement', DAMAGE]]));
     expect(await repository.readEntitlement()).toEqual({ proUnlocked: false });
@@ -144,6 +175,14 @@ describe('opening', () => {
       expect(await allReports(await Repository.open(failing))).toEqual(history.reports);
       expect(failing.writes).toBe(0);
     }
+  });
+
+  test.each(['g1:setup', 'g1:catalog'])('does not take one failed read of %s for damage', async (key) => {
+    const { store } = await filled(3);
+    const get = store.get.bind(store);
+    store.spoilt.add(key);
+    store.get = (name) => get(name).finally(() => store.spoilt.delete(name));
+    await expect(Repository.open(store)).rejects.toThrow('Failed to read');
   });
 
   test('refuses a newer format untouched', async () => {

@@ -14,6 +14,8 @@ export class FaultyStore implements KeyValueStore {
   failFrom = Infinity;
   /** Every read from this count on fails. */
   failReadsFrom = Infinity;
+  /** Keys whose every read is rejected, as a spoilt file is on iOS. */
+  spoilt = new Set<string>();
   reads = 0;
   claimed = false;
   disk: Map<string, string>;
@@ -37,6 +39,7 @@ export class FaultyStore implements KeyValueStore {
 
   async get(key: string) {
     this.countRead();
+    if (this.spoilt.has(key)) throw new Error('Failed to read storage file.');
     const value = this.unflushed.has(key) ? this.unflushed.get(key) : this.disk.get(key);
     if (this.platform === 'android' && value && Buffer.byteLength(value) > ANDROID_READ_LIMIT) {
       throw new Error('Row too big to fit into CursorWindow');

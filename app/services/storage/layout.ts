@@ -2,7 +2,7 @@ import countBy from 'lodash/countBy';
 import { z } from 'zod';
 
 import { monthOf } from '@/domain/calendar';
-import { reportNumberSchema, reportSchema, type Report } from '@/domain/schemas';
+import { reportNumberSchema, reportSchema, setupSchema, type Report } from '@/domain/schemas';
 
 // The keys and values of the store, as docs/formats.md describes them.
 
@@ -20,6 +20,8 @@ export function generationKeys(generation: number) {
     /** Two copies, since no report can be shown without the setup. */
     setups: [`${prefix}setup`, `${prefix}setup-spare`],
     catalog: `${prefix}catalog`,
+    /** Takes over for good once the catalog is damaged. */
+    rebuiltCatalog: `${prefix}catalog-rebuilt`,
     page: (index: number) => `${prefix}page:${index}`,
     signature: ({ id, revision }: Report) => `${prefix}signature:${id}:${revision}`,
   };
@@ -30,6 +32,9 @@ export const generationOfSetupKey = (key: string) => /^g(\d+):setup$/.exec(key)?
 export const indexOfPageKey = (key: string) => /:page:(\d+)$/.exec(key)?.[1];
 
 export const rootSchema = z.object({ version: z.int().min(1), generation: z.int().min(1).optional() });
+
+/** Of two copies, the one with the higher edition counts. */
+export const storedSetupSchema = setupSchema.extend({ edition: z.int().default(0) });
 
 /** The next report number by company id. */
 const countersSchema = z.record(z.string(), reportNumberSchema);

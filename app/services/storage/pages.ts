@@ -29,8 +29,10 @@ export class Pages {
   private cache = new Map<number, Report[]>();
   private unreadable = new Set<number>();
   private unsettled = new Set<number>();
-  /** What the stored catalog says. Undefined where it is damaged, and therefore left alone. */
-  private written?: Pick<Catalog, 'counters' | 'unsettled'>;
+  /** Undefined where both catalogs are damaged, and therefore left alone. */
+  private catalogKey?: string;
+  /** What the stored catalog says. */
+  private written?: Catalog;
 
   constructor(
     private values: Values,
@@ -38,9 +40,8 @@ export class Pages {
   ) {}
 
   async open(store: KeyValueStore): Promise<void> {
-    const stored = await this.values.read(this.keys.catalog, catalogSchema).catch(asDamaged);
-    if (stored !== 'damaged') this.written = stored;
-    const catalog = stored && stored !== 'damaged' ? stored : await this.guessCatalog(store);
+    await this.findCatalog();
+    const catalog = this.written ?? (await this.guessCatalog(store));
     this.counters = catalog.counters;
     this.months = catalog.pages;
     this.unsettled = new Set(catalog.unsettled);
@@ -105,15 +106,15 @@ export class Pages {
 
   /** The page write is the commit. Before it, the catalog learns that this page is about to change. */
   async commit(index: number, reports: Report[], counters = this.counters): Promise<void> {
-    const { written } = this;
+    const { catalogKey, written } = this;
     this.months[index] ??= {};
     // A new page is empty until a write succeeds. Reading it back on iOS would show a failed one.
     if (!this.cache.has(index)) this.cache.set(index, []);
     // Stays so after a failed write, which iOS may still carry out later.
     this.unsettled.add(index);
-    if (written && !(written.unsettled.includes(index) && isEqual(written.counters, counters))) {
+    if (catalogKey && !(written?.unsettled.includes(index) && isEqual(written.counters, counters))) {
       const catalog: Catalog = { counters, pages: this.months, unsettled: [...this.unsettled] };
-      await this.values.write(this.keys.catalog, catalog);
+      await this.values.write(catalogKey, catalog);
       this.written = catalog;
     }
     await this.values.write(this.keys.page(index), { counters, reports });
@@ -126,6 +127,14 @@ export class Pages {
     this.months[index] = countMonths(reports);
     this.unsettled.delete(index);
     this.unreadable.delete(index);
+  }
+
+  private async findCatalog(): Promise<void> {
+    const rebuilt = await this.values.read(this.keys.rebuiltCatalog, catalogSchema).catch(asDamaged);
+    if (rebuilt === 'damaged') return;
+    const first = rebuilt ? 'damaged' : await this.values.readReplaceable(this.keys.catalog, catalogSchema);
+    this.catalogKey = first === 'damaged' ? this.keys.rebuiltCatalog : this.keys.catalog;
+    this.written = first === 'damaged' ? rebuilt : first;
   }
 
   /** A catalog that trusts nothing, so that opening reads every page. */

@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import maxBy from 'lodash/maxBy';
 import { z } from 'zod';
 
 import { entitlementSchema, setupSchema, type Entitlement, type Setup } from '@/domain/schemas';
@@ -12,6 +13,7 @@ import {
   ROOT_KEY,
   rootSchema,
   STORE_VERSION,
+  storedSetupSchema,
 } from './layout';
 import { Pages } from './pages';
 import { ReportShelf } from './reportShelf';
@@ -34,6 +36,7 @@ export interface Replacement {
 interface Generation {
   number: number;
   setup: Setup;
+  edition: number;
   /** The copies of the setup that are not damaged. */
   setupKeys: string[];
   reports: ReportShelf;
@@ -71,10 +74,11 @@ export class Repository {
       const live = this.requireLive();
       const setup = setupSchema.parse(change(live.setup));
       const [first, ...spares] = live.setupKeys;
-      if (first) await this.values.write(first, setup);
+      const stored = { ...setup, edition: ++live.edition };
+      if (first) await this.values.write(first, stored);
       live.setup = setup;
       // The change is committed; a spare that lags catches up with the next one.
-      for (const key of spares) await this.values.write(key, setup).catch(() => {});
+      for (const key of spares) await this.values.write(key, stored).catch(() => {});
       return setup;
     });
   }
@@ -146,15 +150,20 @@ export class Repository {
   private async openGeneration(number: number): Promise<Generation> {
     const keys = generationKeys(number);
     const copies = await Promise.all(
-      keys.setups.map((key) => this.values.read(key, setupSchema).catch(asDamaged)),
+      keys.setups.map((key) => this.values.readReplaceable(key, storedSetupSchema)),
     );
-    const setup = copies.find((copy) => typeof copy === 'object');
-    if (!setup) throw new DamagedValue('setup');
+    const latest = maxBy(
+      copies.filter((copy) => typeof copy === 'object'),
+      'edition',
+    );
+    if (!latest) throw new DamagedValue('setup');
+    const { edition, ...setup } = latest;
     const pages = new Pages(this.values, keys);
     await pages.open(this.store);
     return {
       number,
       setup,
+      edition,
       setupKeys: keys.setups.filter((_, index) => copies[index] !== 'damaged'),
       reports: new ReportShelf(pages, this.values, keys, this.queue),
     };

@@ -3,6 +3,8 @@ import { z } from 'zod';
 
 import type { KeyValueStore } from '@/platform/contracts';
 
+import { ROOT_KEY } from './layout';
+
 /** At three bytes a character this stays under 500 KB. Some Android phones cannot read 1 MB back. */
 const PIECE_LENGTH = 150_000;
 
@@ -48,6 +50,22 @@ export class Values {
       text = (await Promise.all(pieceKeys(key, split).map((piece) => this.store.get(piece)))).join('');
     }
     return decode(key, text, schema);
+  }
+
+  /**
+   * For a value that has a stand-in. iOS rejects every read of a spoilt file, so a key that fails twice
+   * while the store answers is damaged. Any other failure may pass, and stays an error.
+   */
+  readReplaceable<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | undefined | 'damaged'> {
+    return this.read(key, schema).catch(async (error: unknown) => {
+      const failsAgain = await this.read(key, schema).then(
+        () => false,
+        () => true,
+      );
+      if (!failsAgain) throw error;
+      await this.store.get(ROOT_KEY);
+      return 'damaged' as const;
+    });
   }
 
   async write(key: string, value: unknown): Promise<void> {
