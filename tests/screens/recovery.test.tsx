@@ -1,0 +1,64 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { CEILINGS } from '@/constants/ceilings';
+import * as totals from '@/domain/totals';
+import { currentReport, flushDraft } from '@/stores/draft';
+
+import { values } from '../mocks/asyncStorage';
+import { lastShared, setUpPhone, writeReport } from '../stores/phone';
+import { allById, byId, launch, tap, type } from './user';
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date(2027, 0, 15, 10) });
+  await setUpPhone();
+  await writeReport();
+});
+
+test('a crashed screen offers a backup and a restart, and neither loses the last keystroke', async () => {
+  await launch();
+  await tap('report-row');
+  const quiet = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const bug = jest.spyOn(totals, 'sumEntries').mockImplementation(() => {
+    throw new Error('A bug');
+  });
+  fireEvent.changeText(byId('time-end'), '13:15');
+  expect(byId('trouble')).toHaveTextContent(/Your saved reports are safe/);
+  for (const spy of [bug, quiet]) spy.mockRestore();
+
+  await tap('backup-export');
+  expect(JSON.parse(await lastShared()).reports).toMatchObject([{ timeEntries: [{ end: '13:15' }] }]);
+  await tap('retry', 'report-row');
+  expect(byId('time-end')).toHaveDisplayValue('13:15');
+});
+
+test('Home and Monthly name a damaged page, and new reports leave it alone', async () => {
+  for (let more = 0; more < 25; more++) await writeReport();
+  values.set('g1:page:0', '{"half');
+  await launch();
+  expect(byId('damage-notice')).toHaveTextContent(/25 reports \(January 2027\)/);
+  expect(allById('report-row')).toHaveLength(1);
+  await tap('new-report');
+  await type('client-name', 'Meier');
+  await tap('add-time');
+  await type('notes', 'Works');
+  await tap('back', 'tab-monthly');
+  expect(byId('month-incomplete')).toHaveTextContent(/25 unreadable reports/);
+  expect(currentReport().number).toBe(27);
+  expect(values.get('g1:page:0')).toBe('{"half');
+});
+
+test.each([
+  ['client-name', CEILINGS.name],
+  ['site-address', CEILINGS.address],
+  ['material-name', CEILINGS.name],
+  ['material-unit', CEILINGS.unit],
+  ['notes', CEILINGS.notes],
+])('%s stores %i characters, and refuses one more without losing them', async (field, most) => {
+  await launch();
+  await tap('report-row', 'add-material');
+  await type(field, 'x'.repeat(most));
+  await type(field, 'y'.repeat(most + 1));
+  expect(screen.getByText(`At most ${most} characters.`)).toBeOnTheScreen();
+  expect(byId(field)).toHaveDisplayValue('x'.repeat(most));
+  expect(await act(flushDraft)).toBe(true);
+});
