@@ -46,7 +46,7 @@ export function AppRoot() {
   useAppLifetime();
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const backgroundColor = usePalette().background;
-  const opened = useSession((session) => !!session.repository);
+  const repository = useSession((session) => session.repository);
   const failure = useSession((session) => session.failure);
   useEffect(() => void setBackgroundColorAsync(backgroundColor), [backgroundColor]);
   return (
@@ -55,9 +55,8 @@ export function AppRoot() {
         <KeyboardProvider>
           <StatusBar style="auto" />
           {failure && <TroubleScreen onRetry={startApp} />}
-          {/* A restart closes the repository for a moment, which also resets this boundary. */}
-          {opened && (fontsLoaded || fontError) && (
-            <ErrorBoundary fallback={<TroubleScreen onRetry={restartApp} />}>
+          {repository && (fontsLoaded || fontError) && (
+            <ErrorBoundary resetKeys={[repository]} fallback={<TroubleScreen onRetry={restartApp} />}>
               <MainStack />
             </ErrorBoundary>
           )}
