@@ -43,10 +43,15 @@ export type Counters = z.infer<typeof countersSchema>;
 export const pageSchema = z.object({ counters: countersSchema, reports: z.array(reportSchema) });
 export type Page = z.infer<typeof pageSchema>;
 
+// z.record takes several times as long, and the catalog is the one value that grows with the history.
+const monthCountsSchema = z.custom<Record<string, number>>(
+  (counts) => typeof counts === 'object' && counts !== null && Object.values(counts).every(Number.isInteger),
+);
+
 export const catalogSchema = z.object({
   counters: countersSchema,
   /** For each page, how many reports it holds of each month. */
-  pages: z.array(z.record(z.string(), z.int())),
+  pages: z.array(monthCountsSchema),
   /** Pages that may have changed since: their entry is worked out again on opening. */
   unsettled: z.array(z.int().min(0)),
 });
