@@ -13,7 +13,8 @@ import { Tappable, type TappableProps } from './Tappable';
 type ButtonProps = TappableProps & { label: string; icon?: GlyphName; tone?: 'primary' | 'error' };
 type ActionButtonProps = ButtonProps & {
   kind?: 'filled' | 'tinted' | 'gradient';
-  grow?: boolean;
+  /** One of two in a wrapping row: they halve it, or take a line each where a label needs more. */
+  half?: boolean;
   busy?: boolean;
   lock?: Lock;
 };
@@ -23,7 +24,7 @@ export function ActionButton({
   icon,
   tone = 'primary',
   kind = 'filled',
-  grow,
+  half,
   busy,
   lock,
   ...tappable
@@ -42,7 +43,7 @@ export function ActionButton({
         borderRadius: RADIUS.card,
         padding: SPACE.sm,
         overflow: 'hidden',
-        flex: grow ? 1 : undefined,
+        ...(half && { flexGrow: 1, flexShrink: 1, minWidth: '48%' }),
       }}
     >
       {kind === 'gradient' && (
@@ -58,7 +59,7 @@ export function ActionButton({
         ) : (
           icon && <Glyph name={icon} color={color} />
         )}
-        <AppText variant={grow ? 'label' : 'strong'} centered style={{ color: palette[color] }}>
+        <AppText variant={half ? 'label' : 'strong'} centered style={{ color: palette[color] }}>
           {label}
         </AppText>
         {lock && <ProBadge {...lock} />}

@@ -1,9 +1,11 @@
 import { Text, type TextProps } from 'react-native';
 
-import { TYPE_SCALE, type Tone } from '@/constants/tokens';
+import type { Tone } from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
 
-type AppTextProps = TextProps & { variant?: keyof typeof TYPE_SCALE; tone?: Tone; centered?: boolean };
+import { LETTERING } from './lettering';
+
+type AppTextProps = TextProps & { variant?: keyof typeof LETTERING; tone?: Tone; centered?: boolean };
 
 export function AppText({ variant = 'body', tone = 'text', centered, style, ...text }: AppTextProps) {
   const color = usePalette()[tone];
@@ -12,9 +14,10 @@ export function AppText({ variant = 'body', tone = 'text', centered, style, ...t
   const hasFigures = typeof text.children === 'string' && /\d/.test(text.children);
   return (
     <Text
+      {...LETTERING[variant]}
       {...text}
       style={[
-        TYPE_SCALE[variant],
+        LETTERING[variant].style,
         { color, textAlign, flexShrink: 1, fontVariant: hasFigures ? ['tabular-nums'] : undefined },
         style,
       ]}

@@ -1,6 +1,7 @@
 import { Platform, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { CONTENT_WIDTH, SPACE } from '@/constants/tokens';
+import { useTextScale } from '@/hooks/useTextScale';
 
 /** Keeps content at a readable width on tablets. */
 export const readingWidth = { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' } as const;
@@ -25,6 +26,12 @@ export function Inline({ wrap, style, ...view }: ViewProps & { wrap?: boolean })
 export const Stacked = ({ style, ...view }: ViewProps) => (
   <View {...view} style={[{ gap: SPACE.sm }, style]} />
 );
+
+/** In a wrapping row, shares the line while it gets `least` points at the standard text size. */
+export function Column({ least, style, ...view }: ViewProps & { least: number }) {
+  const flexBasis = least * useTextScale();
+  return <View {...view} style={[{ flexBasis, flexGrow: 1, flexShrink: 1, minWidth: 0 }, style]} />;
+}
 
 /** Takes the room that is left in a row. */
 export const Fill = ({ style, ...view }: ViewProps) => (

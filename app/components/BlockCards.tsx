@@ -5,7 +5,7 @@ import { SPACE } from '@/constants/tokens';
 import type { Block, TableBlock } from '@/services/pdf/document';
 
 import { AppText } from './AppText';
-import { Fill, Inline } from './Arrangement';
+import { Column, Inline } from './Arrangement';
 import { Card } from './Card';
 import { Glyph } from './Glyph';
 
@@ -29,10 +29,10 @@ function TableLine({
     .join(' · ');
   return (
     <View>
-      <Inline>
-        <Fill>
+      <Inline wrap style={{ rowGap: 0 }}>
+        <Column least={110}>
           <AppText variant={bold ? 'strong' : 'body'}>{joined('title')}</AppText>
-        </Fill>
+        </Column>
         <AppText variant="strong">{joined('figure')}</AppText>
       </Inline>
       {details !== '' && (

@@ -5,7 +5,7 @@ import { RADIUS, SOFT_SHADOW, SPACE, type Tone } from '@/constants/tokens';
 import { themed } from '@/hooks/usePalette';
 
 import { AppText } from './AppText';
-import { Fill, Inline } from './Arrangement';
+import { Column, Inline } from './Arrangement';
 import { Glyph, GlyphCircle, type GlyphName } from './Glyph';
 
 export const useCardLook = themed((palette) => ({
@@ -30,13 +30,13 @@ export function Card({
   return (
     <View {...view} style={[useCardLook().card, style]}>
       {title !== undefined && (
-        <Inline>
+        <Inline wrap>
           {icon && <GlyphCircle name={icon} size={36} />}
-          <Fill>
+          <Column least={110}>
             <AppText role="heading" variant="strong">
               {title}
             </AppText>
-          </Fill>
+          </Column>
           {aside}
         </Inline>
       )}

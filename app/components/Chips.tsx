@@ -1,20 +1,25 @@
 import chunk from 'lodash/chunk';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@/constants/languages';
 import { RADIUS, SPACE, tint } from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
+import { useTextScale } from '@/hooks/useTextScale';
 
 import { AppText } from './AppText';
-import { Fill, Inline } from './Arrangement';
+import { Column, Inline } from './Arrangement';
 import { ProBadge, type Lock } from './ProBadge';
 import { Tappable, type TappableProps } from './Tappable';
+
+const LONGEST_CHIP = 290;
 
 type ChipProps = TappableProps & { label: string; selected?: boolean; grow?: boolean; lock?: Lock };
 
 export function Chip({ label, selected, grow, lock, ...tappable }: ChipProps) {
   const palette = usePalette();
+  const scale = useTextScale();
+  const { width } = useWindowDimensions();
   return (
     <Tappable
       role={selected === undefined ? 'button' : 'radio'}
@@ -23,15 +28,15 @@ export function Chip({ label, selected, grow, lock, ...tappable }: ChipProps) {
       style={{
         backgroundColor: selected ? palette.primary : tint(palette.primary),
         borderRadius: RADIUS.control,
-        paddingHorizontal: 12,
-        maxWidth: grow ? undefined : 290,
+        paddingHorizontal: grow ? SPACE.sm : 12,
+        paddingVertical: SPACE.xs,
+        maxWidth: grow ? '100%' : Math.min(LONGEST_CHIP * scale, width - 4 * SPACE.md),
         flexGrow: grow ? 1 : 0,
       }}
     >
       <Inline style={{ justifyContent: 'center' }}>
         <AppText
           variant="label"
-          numberOfLines={2}
           centered={grow}
           style={{ color: selected ? palette.onFilled : palette.primary }}
         >
@@ -85,9 +90,9 @@ export function LanguageChips({
   onPick: (language: Language) => unknown;
 }) {
   return chunk(LANGUAGES, 2).map((pair) => (
-    <Inline key={pair.join()}>
+    <Inline wrap key={pair.join()}>
       {pair.map((language) => (
-        <Fill key={language}>
+        <Column key={language} least={90}>
           <Chip
             grow
             testID={`language-${language}`}
@@ -95,7 +100,7 @@ export function LanguageChips({
             selected={language === value}
             onPress={() => onPick(language)}
           />
-        </Fill>
+        </Column>
       ))}
     </Inline>
   ));

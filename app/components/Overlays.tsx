@@ -1,20 +1,17 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Modal, ScrollView, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { LIFTED_SHADOW, RADIUS, SPACE } from '@/constants/tokens';
+import { RADIUS, SPACE } from '@/constants/tokens';
 import { themed } from '@/hooks/usePalette';
 import { useWords } from '@/hooks/useWords';
-import { showToast, useFeedback } from '@/stores/feedback';
+import { useFeedback } from '@/stores/feedback';
 
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
-import { Fill, Inline, readingWidth } from './Arrangement';
-import { Chip } from './Chips';
-import { Glyph, GlyphCircle } from './Glyph';
-
-const TOAST_MS = { plain: 3000, lingering: 7000 };
+import { Inline, readingWidth } from './Arrangement';
+import { GlyphCircle } from './Glyph';
 
 const useLook = themed((palette) => ({
   scrim: { flex: 1, backgroundColor: palette.scrim, padding: SPACE.md, justifyContent: 'center' },
@@ -24,14 +21,6 @@ const useLook = themed((palette) => ({
     flexGrow: 0,
     backgroundColor: palette.card,
     borderRadius: RADIUS.dialog,
-  },
-  toastLayer: { position: 'absolute', left: SPACE.md, right: SPACE.md, pointerEvents: 'box-none' },
-  toast: {
-    ...readingWidth,
-    backgroundColor: palette.raised,
-    borderRadius: RADIUS.card,
-    padding: 12,
-    boxShadow: LIFTED_SHADOW,
   },
 }));
 
@@ -47,7 +36,7 @@ function Overlay({
   children: ReactNode;
 }) {
   const look = useLook();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -56,8 +45,23 @@ function Overlay({
       animationType={useReducedMotion() ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
-      <View style={[look.scrim, low && { justifyContent: 'flex-end', paddingBottom: bottom + SPACE.md }]}>
-        <ScrollView style={look.panel} contentContainerStyle={{ padding: SPACE.lg, gap: 12 }}>
+      <View
+        style={[
+          look.scrim,
+          { paddingTop: top + SPACE.md, paddingBottom: bottom + SPACE.md },
+          low && { justifyContent: 'flex-end' },
+        ]}
+      >
+        {low && (
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            testID="sheet-backdrop"
+            style={StyleSheet.absoluteFill}
+            onPress={onClose}
+          />
+        )}
+        <ScrollView tabIndex={0} style={look.panel} contentContainerStyle={{ padding: SPACE.lg, gap: 12 }}>
           {children}
         </ScrollView>
       </View>
@@ -81,7 +85,7 @@ export function BottomSheet({
         {title}
       </AppText>
       {children}
-      <ActionButton label={t('common.done')} onPress={onClose} />
+      <ActionButton testID="sheet-done" label={t('common.done')} onPress={onClose} />
     </Overlay>
   );
 }
@@ -107,16 +111,16 @@ export function QuestionDialog() {
       <AppText variant="detail" tone="secondary" centered>
         {question.message}
       </AppText>
-      <Inline>
+      <Inline wrap>
         <ActionButton
-          grow
+          half
           kind="tinted"
           testID="dialog-cancel"
           label={t('common.cancel')}
           onPress={() => question.answer(false)}
         />
         <ActionButton
-          grow
+          half
           tone={tone}
           testID="dialog-confirm"
           label={question.confirm}
@@ -124,44 +128,5 @@ export function QuestionDialog() {
         />
       </Inline>
     </Overlay>
-  );
-}
-
-/** At the top, where no keyboard hides it. Taps pass through unless it offers Undo. */
-export function ToastBar() {
-  const t = useWords();
-  const look = useLook();
-  const { top } = useSafeAreaInsets();
-  const toast = useFeedback((feedback) => feedback.toast);
-  useEffect(() => {
-    if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(
-      () => showToast(undefined),
-      toast.tone === 'success' ? TOAST_MS.plain : TOAST_MS.lingering,
-    );
-    return () => clearTimeout(timer);
-  }, [toast]);
-  if (!toast) return null;
-  const { undo } = toast;
-  return (
-    <View style={[look.toastLayer, { top: top + 64 }]}>
-      <Inline testID="toast" role="alert" style={[look.toast, { pointerEvents: undo ? 'auto' : 'none' }]}>
-        <Glyph name={toast.tone === 'error' ? 'alert-circle' : 'checkmark-circle'} color={toast.tone} />
-        <Fill>
-          <AppText variant="label">{toast.message}</AppText>
-        </Fill>
-        {undo && (
-          <Chip
-            testID="undo"
-            label={t('common.undo')}
-            onPress={() => {
-              showToast(undefined);
-              undo();
-            }}
-          />
-        )}
-      </Inline>
-    </View>
   );
 }

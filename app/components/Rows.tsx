@@ -18,7 +18,7 @@ export function LinkRow({
         <Fill>
           <AppText variant="strong">{title}</AppText>
           {!!detail && (
-            <AppText variant="detail" tone="secondary" numberOfLines={2}>
+            <AppText variant="detail" tone="secondary">
               {detail}
             </AppText>
           )}

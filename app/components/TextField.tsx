@@ -2,16 +2,17 @@ import { useState, type Ref } from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { CEILINGS } from '@/constants/ceilings';
-import { RADIUS, SPACE, TARGET, TYPE_SCALE } from '@/constants/tokens';
+import { RADIUS, SPACE, TARGET } from '@/constants/tokens';
 import { themed, usePalette } from '@/hooks/usePalette';
 import { useWords } from '@/hooks/useWords';
 
 import { AppText } from './AppText';
 import { Notice } from './Card';
+import { LETTERING } from './lettering';
 
 export const useFieldLook = themed((palette) => ({
   box: {
-    ...TYPE_SCALE.body,
+    ...LETTERING.body.style,
     color: palette.text,
     backgroundColor: palette.well,
     borderColor: palette.outline,
@@ -22,7 +23,7 @@ export const useFieldLook = themed((palette) => ({
     paddingVertical: 12,
     width: '100%',
   },
-  large: { ...TYPE_SCALE.title, textAlign: 'center', paddingHorizontal: SPACE.xs },
+  large: { ...LETTERING.title.style, textAlign: 'center', paddingHorizontal: SPACE.xs },
   invalid: { borderColor: palette.error, borderWidth: 2 },
   // Phones grow a multi-line field by themselves.
   growing: { textAlignVertical: 'top', ...(Platform.OS === 'web' && { fieldSizing: 'content' }) },
@@ -65,6 +66,7 @@ export function TextField({
       )}
       <TextInput
         aria-label={label}
+        maxFontSizeMultiplier={LETTERING[large ? 'title' : 'body'].maxFontSizeMultiplier}
         placeholderTextColor={usePalette().secondary}
         {...(onNext && {
           enterKeyHint: 'next',

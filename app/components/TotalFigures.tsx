@@ -3,16 +3,16 @@ import type { Totals } from '@/domain/totals';
 import { useAppLanguage, useWords } from '@/hooks/useWords';
 
 import { AppText } from './AppText';
-import { Fill, Inline, Stacked } from './Arrangement';
+import { Column, Inline, Stacked } from './Arrangement';
 
 export function TotalFigures({ totals, idPrefix = '' }: { totals: Totals; idPrefix?: string }) {
   const t = useWords();
   const language = useAppLanguage();
   return (
     <Stacked>
-      <Inline style={{ alignItems: 'flex-start' }}>
+      <Inline wrap style={{ alignItems: 'flex-start' }}>
         {(['raw', 'weighted'] as const).map((kind) => (
-          <Fill key={kind}>
+          <Column key={kind} least={110}>
             <AppText
               centered
               variant="figure"
@@ -24,12 +24,12 @@ export function TotalFigures({ totals, idPrefix = '' }: { totals: Totals; idPref
             <AppText centered variant="small" tone="secondary">
               {t(`field.${kind}`)}
             </AppText>
-          </Fill>
+          </Column>
         ))}
       </Inline>
       {totals.byRate.map(({ rate, minutes, raw, weighted }) => (
         <AppText key={rate} centered variant="detail" tone="secondary">
-          {`${printRate(rate)} · ${printDuration(minutes)} · ${printHours(raw, language)} → ${printHours(weighted, language)}`}
+          {`${printDuration(minutes)} (${printHours(raw, language)}) × ${printRate(rate)} = ${printHours(weighted, language)}`}
         </AppText>
       ))}
     </Stacked>

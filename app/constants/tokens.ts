@@ -1,7 +1,6 @@
 const light = {
   background: '#F2F2F7',
   card: '#FFFFFF',
-  raised: '#FFFFFF',
   well: '#F2F2F7',
   text: '#1C1C1E',
   secondary: '#636366',
@@ -30,7 +29,6 @@ const dark: Palette = {
   ...light,
   background: '#000000',
   card: '#1C1C1E',
-  raised: '#2C2C2E',
   well: '#2C2C2E',
   text: '#FFFFFF',
   secondary: '#AEAEB2',
@@ -53,16 +51,19 @@ export const tint = (color: string) => `${color}1A`;
 
 export const FONTS = { regular: 'Inter-Regular', semibold: 'Inter-SemiBold', bold: 'Inter-Bold' } as const;
 
+/** Text follows the system's size up to this factor. Headings stop at their `largest`, as their words would break. */
+export const TEXT_GROWTH = 2;
+
 export const TYPE_SCALE = {
-  display: { fontFamily: FONTS.bold, fontSize: 34, lineHeight: 41 },
-  figure: { fontFamily: FONTS.bold, fontSize: 28, lineHeight: 34 },
-  title: { fontFamily: FONTS.semibold, fontSize: 22, lineHeight: 28 },
-  heading: { fontFamily: FONTS.semibold, fontSize: 20, lineHeight: 25 },
-  strong: { fontFamily: FONTS.semibold, fontSize: 17, lineHeight: 22 },
+  figure: { fontFamily: FONTS.bold, fontSize: 28, lineHeight: 34, largest: 36 },
+  title: { fontFamily: FONTS.semibold, fontSize: 22, lineHeight: 28, largest: 30 },
+  heading: { fontFamily: FONTS.semibold, fontSize: 20, lineHeight: 25, largest: 28 },
+  strong: { fontFamily: FONTS.semibold, fontSize: 17, lineHeight: 22, largest: 30 },
   body: { fontFamily: FONTS.regular, fontSize: 17, lineHeight: 22 },
   label: { fontFamily: FONTS.semibold, fontSize: 15, lineHeight: 20 },
   detail: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 20 },
   tag: { fontFamily: FONTS.semibold, fontSize: 13, lineHeight: 18 },
+  tab: { fontFamily: FONTS.semibold, fontSize: 13, lineHeight: 18, largest: 18 },
   small: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
 } as const;
 

@@ -2,13 +2,13 @@ import upperFirst from 'lodash/upperFirst';
 
 import type { Translate } from '@/locales';
 
-import { weekdayOf } from './calendar';
+import { clockOf, dayOf, weekdayOf } from './calendar';
 import { printDay } from './formats';
 import type { MonthSheet } from './month';
 import { isSigned } from './report';
-import type { Report } from './schemas';
+import type { Report, Setup } from './schemas';
 
-// Phrases that screens and PDFs share.
+// Phrases that several screens and PDFs share.
 
 const listItem = (list: string, index: number) => list.split(',')[index] ?? '';
 
@@ -19,9 +19,18 @@ export const monthTitle = (month: string, t: Translate) =>
 export const dayTitle = (day: string, t: Translate) =>
   `${listItem(t('calendar.weekdays'), weekdayOf(day))} ${printDay(day)}`;
 
+export const reportTitle = (report: Report, t: Translate) =>
+  report.clientName.trim() || t(`reportType.${report.type}`);
+
 export function statusTitle(report: Report, t: Translate): string {
   if (report.status !== 'exported') return t(`status.${report.status}`);
   return `${t('status.exported')} · ${t(isSigned(report) ? 'status.signed' : 'status.unsigned')}`;
+}
+
+export function lastExportText({ lastExportAt }: Setup, t: Translate): string {
+  if (!lastExportAt) return t('backup.never');
+  const moment = new Date(lastExportAt);
+  return t('backup.last', { day: printDay(dayOf(moment)), clock: clockOf(moment) });
 }
 
 /** Why a month's total is partial, or undefined where it is whole. */

@@ -5,18 +5,27 @@ import type { MessageKey } from '@/locales';
 import { askToDiscard } from '@/stores/feedback';
 import { currentTranslator } from '@/stores/session';
 
-/** Asks before unsaved input is left behind. Returns a function that lifts the guard. */
+/** Asks before unsaved input is left behind. Returns a function that saves and then lifts the guard. */
 export function useLeaveGuard(
   navigation: Pick<NavigationProp<ParamListBase>, 'dispatch'>,
   unsaved: boolean,
   message?: MessageKey,
 ) {
-  const lifted = useRef(false);
+  const phase = useRef<'editing' | 'saving' | 'saved'>('editing');
   usePreventRemove(unsaved, async ({ data }) => {
-    if (lifted.current || (await askToDiscard(currentTranslator(), message)))
+    // The question would outlive the screen, and offer to discard what is already stored.
+    if (phase.current === 'saving') return;
+    if (phase.current === 'saved' || (await askToDiscard(currentTranslator(), message)))
       navigation.dispatch(data.action);
   });
-  return () => {
-    lifted.current = true;
+  return async (save: () => Promise<void>) => {
+    phase.current = 'saving';
+    try {
+      await save();
+      phase.current = 'saved';
+    } catch (error) {
+      phase.current = 'editing';
+      throw error;
+    }
   };
 }

@@ -11,7 +11,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { QuestionDialog, ToastBar } from '@/components/Overlays';
+import { QuestionDialog } from '@/components/Overlays';
+import { ToastBar } from '@/components/ToastBar';
 import { FONTS } from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
 import { TroubleScreen } from '@/screens/TroubleScreen';

@@ -49,7 +49,7 @@ function GlassTabBar({ state, navigation, insets }: BottomTabBarProps) {
                 <View style={[look.tile, active && look.activeTile]}>
                   <Glyph name={active ? icon : `${icon}-outline`} color={tone} />
                 </View>
-                <AppText variant="tag" tone={tone} maxFontSizeMultiplier={1.4}>
+                <AppText variant="tab" tone={tone}>
                   {t(`home.${name}`)}
                 </AppText>
               </Tappable>

@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
+import { Card, Notice } from '@/components/Card';
 import { LanguageChips } from '@/components/Chips';
 import { ScreenFrame, ScrollBody } from '@/components/ScreenFrame';
 import { TextField } from '@/components/TextField';
@@ -16,13 +17,19 @@ import { finishOnboarding } from '@/stores/startup';
 export function WelcomeScreen() {
   const t = useWords();
   const language = useAppLanguage();
-  const importing = useBackupRun((run) => run.task === 'import');
+  const { task, percent } = useBackupRun();
+  const importing = task === 'import';
+  const nameField = useRef<TextInput>(null);
+  const addressField = useRef<TextInput>(null);
   const [companyName, setCompanyName] = useState('');
   const [address, setAddress] = useState('');
   const [ownName, setOwnName] = useState('');
   const [tried, setTried] = useState(false);
-  const finish = () =>
-    isBlank(companyName) ? setTried(true) : finishOnboarding({ language, companyName, address, ownName });
+  async function finish() {
+    if (!isBlank(companyName)) return finishOnboarding({ language, companyName, address, ownName });
+    setTried(true);
+    nameField.current?.focus();
+  }
   return (
     <ScreenFrame
       icon="document-text"
@@ -45,7 +52,9 @@ export function WelcomeScreen() {
             onPick={(onboardingLanguage) => useSession.setState({ onboardingLanguage })}
           />
           <TextField
+            ref={nameField}
             testID="onboarding-company"
+            onNext={() => addressField.current?.focus()}
             label={t('field.companyName')}
             value={companyName}
             onChangeText={setCompanyName}
@@ -53,6 +62,7 @@ export function WelcomeScreen() {
           />
           <TextField
             multiline
+            ref={addressField}
             testID="onboarding-address"
             most={CEILINGS.address}
             label={t('common.optional', { label: t('field.address') })}
@@ -76,6 +86,7 @@ export function WelcomeScreen() {
           label={t('onboarding.restore')}
           onPress={importBackup}
         />
+        {percent !== undefined && <Notice tone="secondary" text={t('backup.working', { percent })} />}
       </ScrollBody>
     </ScreenFrame>
   );

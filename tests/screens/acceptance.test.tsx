@@ -1,7 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { composeAsync } from 'expo-mail-composer';
 import { shareAsync } from 'expo-sharing';
-import { FlatList } from 'react-native';
 import { Path } from 'react-native-svg';
 
 import { closeDraft } from '@/stores/draft';
@@ -282,7 +281,7 @@ describe('faults known from other apps', () => {
     await writeReport();
     await launch();
     await tap('tab-monthly', 'month-previous');
-    expect(screen.UNSAFE_getAllByType(FlatList).at(-1).props.data).toHaveLength(45);
+    expect(allById('month-row')).toHaveLength(45);
     expect(byId('month-total-raw')).toHaveTextContent('202.5 h');
     await tap('month-export');
     expect(new Set(previewHtml().match(/Client \d+\./g)).size).toBe(45);

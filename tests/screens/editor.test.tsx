@@ -127,3 +127,33 @@ test.each(['more-tasks', 'remove-watermark'])(
     expect(allById(lock)).toHaveLength(0);
   },
 );
+
+test('Now, the break chips and the quantity steppers need no typing', async () => {
+  const labelled = (label) => screen.getByLabelText(label);
+  await launch();
+  await tap('new-report', 'add-time', 'now-start');
+  await wait(95 * 60_000);
+  await tap('now-end', labelled('Break (min) 30'));
+  await tap(labelled('More: Break'));
+  expect([...values('time-start'), ...values('time-end')]).toEqual(['10:00', '11:35']);
+  expect(byId('time-duration')).toHaveTextContent('0:50');
+  for (let step = 0; step < 4; step++) await tap(labelled('Less: Break'));
+  expect(byId('time-duration')).toHaveTextContent('1:35');
+
+  await tap('add-material');
+  for (const step of ['More', 'More', 'Less']) await tap(labelled(`${step}: Quantity`));
+  expect(values('material-qty')).toEqual(['2']);
+});
+
+test('a crew member’s entry can be handed to another', async () => {
+  await launch();
+  goPro();
+  const other = { id: '00000000-0000-4000-8000-000000000002', name: 'Beat Beispiel', active: true };
+  await act(() => saveTechnician(other));
+  await act(writeReport);
+  await tap('report-row');
+  await tap(allById('report-technician')[1]);
+  await tap('back', 'new-report', 'back', 'report-row', 'time-technician');
+  await tap(allById('time-technician')[1]);
+  expect(currentReport().timeEntries[0].technicianId).toBe(other.id);
+});

@@ -3,20 +3,18 @@ import { Keyboard, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { ActionButton } from '@/components/ActionButton';
-import { AppText } from '@/components/AppText';
 import { Inline, longColumn } from '@/components/Arrangement';
 import { SaveFailure } from '@/components/SaveFailure';
 import { ScreenFrame, ScrollBody } from '@/components/ScreenFrame';
+import { StatusTag } from '@/components/StatusTag';
 import { isSigned, reportCaption, UNNUMBERED } from '@/domain/report';
-import { statusTitle } from '@/domain/wording';
 import { useMemory } from '@/hooks/useMemory';
 import { useWords } from '@/hooks/useWords';
 import { reportReference } from '@/services/pdf/reportDocument';
-import { currentReport, flushDraft, removeDraft, useDraft } from '@/stores/draft';
+import { currentReport, flushDraft, removeDraft, reportOf, useDraft } from '@/stores/draft';
 import { ask, showToast } from '@/stores/feedback';
 import { readyToIssue, reopenSigned, repeatForToday } from '@/stores/reportLifecycle';
 
-import { STATUS_TONES } from '../home/ReportCard';
 import type { RouteProps } from '../routes';
 import { RevealContext, useReportPart } from './editorState';
 import { HeadCard } from './HeadCard';
@@ -39,15 +37,15 @@ function DraftForm({ id }: { id: string }) {
   );
 }
 
+const OpenStatus = () => <StatusTag testID="report-status" report={useDraft(reportOf)} />;
+
 function OpenReport({ navigation }: RouteProps<'Editor'>) {
   const t = useWords();
-  const { id, signed, stored, title, status, tone } = useReportPart((report) => ({
+  const { id, signed, stored, title } = useReportPart((report) => ({
     id: report.id,
     signed: isSigned(report),
     stored: report.number !== UNNUMBERED,
     title: report.number === UNNUMBERED ? t('home.newReport') : reportReference(report, t),
-    status: statusTitle(report, t),
-    tone: STATUS_TONES[report.status],
   }));
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   const content = useRef<View>(null);
@@ -85,34 +83,25 @@ function OpenReport({ navigation }: RouteProps<'Editor'>) {
   const footer = (
     <>
       <SaveFailure />
-      <Inline>
+      <Inline wrap>
         {signed && (
-          <ActionButton grow kind="tinted" testID="edit-signed" label={t('editor.edit')} onPress={edit} />
+          <ActionButton half kind="tinted" testID="edit-signed" label={t('editor.edit')} onPress={edit} />
         )}
         <ActionButton
-          grow
+          half
           kind={signed ? 'filled' : 'tinted'}
           testID="create-pdf"
           label={t('editor.createPdf')}
           onPress={() => issue('Preview')}
         />
         {!signed && (
-          <ActionButton grow testID="sign" label={t('editor.sign')} onPress={() => issue('Signature')} />
+          <ActionButton half testID="sign" label={t('editor.sign')} onPress={() => issue('Signature')} />
         )}
       </Inline>
     </>
   );
   return (
-    <ScreenFrame
-      title={title}
-      onBack={navigation.goBack}
-      footer={footer}
-      subtitle={
-        <AppText testID="report-status" variant="tag" tone={tone}>
-          {status}
-        </AppText>
-      }
-    >
+    <ScreenFrame title={title} onBack={navigation.goBack} footer={footer} subtitle={<OpenStatus />}>
       <ScrollBody key={`${id}:${signed}`} ref={scroller}>
         <View ref={content} collapsable={false} style={[longColumn, { gap: 12 }]}>
           <RevealContext value={reveal}>{signed ? <SignedReport /> : <DraftForm id={id} />}</RevealContext>

@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Fill, Inline } from '@/components/Arrangement';
+import { Column, Inline } from '@/components/Arrangement';
 import { Card } from '@/components/Card';
 import { Chip, ChipStrip, NameChips } from '@/components/Chips';
 import { DayPicker } from '@/components/DayPicker';
@@ -33,12 +33,17 @@ export function HeadCard({ memory }: { memory: Memory }) {
   }));
   const clientMissing = useDraft((draft) => !!draft.obstacle && lacksClient(reportOf(draft)));
   const site = useRef<TextInput>(null);
+  const sites = findClient(memory, head.clientName)?.sites ?? [];
   const people = technicians.filter(({ id, active }) => active || head.technicianIds.includes(id));
+  function startNewSite() {
+    setDetails({ siteAddress: '' });
+    site.current?.focus();
+  }
   return (
     <Card>
-      <Inline>
+      <Inline wrap style={{ alignItems: 'stretch' }}>
         {(['site', 'day'] as const).map((type) => (
-          <Fill key={type}>
+          <Column key={type} least={122}>
             <Chip
               grow
               testID={`type-${type}`}
@@ -46,7 +51,7 @@ export function HeadCard({ memory }: { memory: Memory }) {
               selected={type === head.type}
               onPress={() => setDetails({ type })}
             />
-          </Fill>
+          </Column>
         ))}
       </Inline>
       <Inline wrap>
@@ -57,6 +62,7 @@ export function HeadCard({ memory }: { memory: Memory }) {
           ] as const
         ).map(([name, date]) => (
           <Chip
+            grow
             key={name}
             testID={`date-${name}`}
             label={t(`calendar.${name}`)}
@@ -107,13 +113,22 @@ export function HeadCard({ memory }: { memory: Memory }) {
         value={head.siteAddress}
         onChangeText={(siteAddress) => setDetails({ siteAddress })}
       />
-      <NameChips
-        testID="site-suggestion"
-        items={(findClient(memory, head.clientName)?.sites ?? [])
+      <ChipStrip>
+        {sites.some(({ name }) => name === head.siteAddress) && (
+          <Chip testID="new-site" label={t('editor.newSite')} onPress={startNewSite} />
+        )}
+        {sites
           .filter(({ name }) => name !== head.siteAddress)
-          .slice(0, 8)}
-        onPick={({ name }) => setDetails({ siteAddress: name })}
-      />
+          .slice(0, 8)
+          .map(({ name }) => (
+            <Chip
+              key={name}
+              testID="site-suggestion"
+              label={name}
+              onPress={() => setDetails({ siteAddress: name })}
+            />
+          ))}
+      </ChipStrip>
       {people.length > 1 && (
         <AppText variant="tag" tone="secondary">
           {t('field.technicians')}

@@ -2,7 +2,7 @@ import { memo, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
 import { RoundButton } from '@/components/ActionButton';
-import { Fill, Inline } from '@/components/Arrangement';
+import { Column, Fill, Inline } from '@/components/Arrangement';
 import { Notice } from '@/components/Card';
 import { NameChips } from '@/components/Chips';
 import { TextField } from '@/components/TextField';
@@ -74,32 +74,36 @@ export const MaterialRow = memo(function MaterialRow({
           onPick={(item) => update({ name: item.name, unit: item.unit })}
         />
       )}
-      <Inline style={{ alignItems: 'flex-end' }}>
-        {stepper(-1)}
-        <Fill>
-          <TextField
-            ref={quantityField}
-            selectTextOnFocus
-            testID="material-qty"
-            inputMode="decimal"
-            most={CEILINGS.typedNumber}
-            label={t('field.quantity')}
-            error={badQuantity}
-            value={typeof qty === 'number' ? printQuantity(qty, language) : qty}
-            onFocus={onFocus}
-            onNext={() => unitField.current?.focus()}
-            onChangeText={(text) => {
-              setTypingQuantity(true);
-              update({ qty: text });
-            }}
-            onBlur={() => {
-              setTypingQuantity(false);
-              update({ qty: tidyQuantity(qty) });
-            }}
-          />
-        </Fill>
-        {stepper(1)}
-        <Fill>
+      <Inline wrap style={{ alignItems: 'flex-end' }}>
+        <Column least={184}>
+          <Inline style={{ alignItems: 'flex-end' }}>
+            {stepper(-1)}
+            <Fill>
+              <TextField
+                ref={quantityField}
+                selectTextOnFocus
+                testID="material-qty"
+                inputMode="decimal"
+                most={CEILINGS.typedNumber}
+                label={t('field.quantity')}
+                error={badQuantity}
+                value={typeof qty === 'number' ? printQuantity(qty, language) : qty}
+                onFocus={onFocus}
+                onNext={() => unitField.current?.focus()}
+                onChangeText={(text) => {
+                  setTypingQuantity(true);
+                  update({ qty: text });
+                }}
+                onBlur={() => {
+                  setTypingQuantity(false);
+                  update({ qty: tidyQuantity(qty) });
+                }}
+              />
+            </Fill>
+            {stepper(1)}
+          </Inline>
+        </Column>
+        <Column least={100}>
           <TextField
             ref={unitField}
             testID="material-unit"
@@ -110,7 +114,7 @@ export const MaterialRow = memo(function MaterialRow({
             onFocus={onFocus}
             onChangeText={(text) => update({ unit: text })}
           />
-        </Fill>
+        </Column>
       </Inline>
       {badQuantity && <Notice testID="material-error" tone="error" text={t('problem.quantity')} />}
       {active && (

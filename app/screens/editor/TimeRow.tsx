@@ -3,12 +3,13 @@ import type { TextInput } from 'react-native';
 
 import { RoundButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
-import { Fill, Inline } from '@/components/Arrangement';
+import { Column, Fill, Inline } from '@/components/Arrangement';
 import { Notice } from '@/components/Card';
-import { Chip, ChipStrip } from '@/components/Chips';
+import { Chip } from '@/components/Chips';
 import { RatePicker } from '@/components/RatePicker';
 import { TextField } from '@/components/TextField';
 import { CEILINGS } from '@/constants/ceilings';
+import { SPACE } from '@/constants/tokens';
 import { clockOf } from '@/domain/calendar';
 import { isBlank, printDuration, printNumber } from '@/domain/formats';
 import { readBreak } from '@/domain/parsing';
@@ -19,10 +20,9 @@ import { useWords } from '@/hooks/useWords';
 import { useDraft } from '@/stores/draft';
 import { activateRow, removeTimeEntry, updateRow } from '@/stores/rowEdits';
 
+import { BreakChips } from './BreakChips';
 import { RowFrame } from './RowFrame';
 
-const BREAK_STEP = 15;
-const BREAK_PRESETS = [0, 15, 30, 45, 60];
 const FIELDS = { start: 'start', end: 'end', breakMin: 'break' } as const;
 
 export const TimeRow = memo(function TimeRow({
@@ -45,7 +45,6 @@ export const TimeRow = memo(function TimeRow({
   const pause = useRef<TextInput>(null);
   const update = (patch: Partial<TimeEntry>) => updateRow('timeEntries', id, patch);
   const { span, problems } = assessEntry(entry);
-  const breakMin = readBreak(entry.breakMin) ?? 0;
   const midTyping = typingIn !== undefined && typingIn !== 'breakMin' && entry[typingIn].length < 4;
 
   function errorAt(field: TimeField) {
@@ -88,42 +87,32 @@ export const TimeRow = memo(function TimeRow({
   return (
     <RowFrame id={id}>
       {crew.length > 1 && (
-        <ChipStrip>
-          {crew.map((person) => (
-            <Chip
-              key={person.id}
-              label={person.name}
-              selected={person.id === entry.technicianId}
-              onPress={() => update({ technicianId: person.id })}
-            />
-          ))}
-        </ChipStrip>
+        <Inline wrap>
+          {crew
+            .filter((person) => active || person.id === entry.technicianId)
+            .map((person) => (
+              <Chip
+                key={person.id}
+                testID="time-technician"
+                label={active ? person.name : `${person.name} ▾`}
+                selected={person.id === entry.technicianId}
+                onPress={() => (active ? update({ technicianId: person.id }) : activateRow(id))}
+              />
+            ))}
+        </Inline>
       )}
-      <Inline>
-        <Fill>
-          <TextField
-            large
-            label={t('field.start')}
-            placeholder="––:––"
-            {...input('start')}
-            onNext={() => end.current?.focus()}
-          />
-        </Fill>
-        <Fill>
-          <TextField
-            large
-            ref={end}
-            label={t('field.end')}
-            placeholder="––:––"
-            {...input('end')}
-            onNext={() => pause.current?.focus()}
-          />
-        </Fill>
-      </Inline>
-      {active && (
-        <Inline>
-          {(['start', 'end'] as const).map((field) => (
-            <Fill key={field}>
+      <Inline wrap>
+        {(['start', 'end'] as const).map((field) => (
+          <Column key={field} least={105} style={{ gap: SPACE.sm }}>
+            <TextField
+              large
+              ref={field === 'end' ? end : undefined}
+              label={t(`field.${field}`)}
+              placeholder="––:––"
+              {...input(field)}
+              onNext={() => (field === 'start' ? end : pause).current?.focus()}
+            />
+            {active && (
               <Chip
                 grow
                 testID={`now-${field}`}
@@ -131,44 +120,20 @@ export const TimeRow = memo(function TimeRow({
                 label={t('editor.now')}
                 onPress={() => update({ [field]: clockOf(new Date()) })}
               />
-            </Fill>
-          ))}
-        </Inline>
-      )}
-      <Inline>
-        <Fill>
+            )}
+          </Column>
+        ))}
+      </Inline>
+      <Inline wrap>
+        <Column least={100}>
           <TextField ref={pause} label={t('field.breakMinutes')} {...input('breakMin')} />
-        </Fill>
-        <Fill>
+        </Column>
+        <Column least={100}>
           <RatePicker rate={entry.rate} onPick={(rate) => update({ rate })} />
-        </Fill>
+        </Column>
       </Inline>
       {active && (
-        <ChipStrip>
-          {[
-            ...BREAK_PRESETS.map((minutes) => (
-              <Chip
-                key={minutes}
-                aria-label={`${t('field.breakMinutes')} ${minutes}`}
-                label={String(minutes)}
-                selected={minutes === breakMin}
-                onPress={() => update({ breakMin: minutes })}
-              />
-            )),
-            <Chip
-              key="more"
-              aria-label={t('editor.more', { name: t('field.break') })}
-              label={`+${BREAK_STEP}`}
-              onPress={() => update({ breakMin: breakMin + BREAK_STEP })}
-            />,
-            <Chip
-              key="less"
-              aria-label={t('editor.less', { name: t('field.break') })}
-              label={`−${BREAK_STEP}`}
-              onPress={() => update({ breakMin: Math.max(0, breakMin - BREAK_STEP) })}
-            />,
-          ]}
-        </ChipStrip>
+        <BreakChips minutes={readBreak(entry.breakMin) ?? 0} onPick={(breakMin) => update({ breakMin })} />
       )}
       {[...new Set(errors)].map((text) => (
         <Notice key={text} testID="time-error" tone="error" text={text} />

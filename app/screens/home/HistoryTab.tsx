@@ -3,10 +3,11 @@ import { FlatList } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
-import { Fill, Inline, Stacked } from '@/components/Arrangement';
+import { Column, Inline, Stacked } from '@/components/Arrangement';
 import { EmptyState, useCardLook } from '@/components/Card';
 import { ProBadge } from '@/components/ProBadge';
-import { RetryNotice, SaveFailure } from '@/components/SaveFailure';
+import { RetryNotice } from '@/components/RetryNotice';
+import { SaveFailure } from '@/components/SaveFailure';
 import { bodyPadding } from '@/components/ScreenFrame';
 import { Tappable } from '@/components/Tappable';
 import { monthOf } from '@/domain/calendar';
@@ -19,8 +20,8 @@ import { restartApp } from '@/stores/startup';
 import { promptUpgrade } from '@/stores/upgrade';
 
 import type { TabProps } from '../routes';
+import { TAB_CLEARANCE, TabFrame } from '../TabFrame';
 import { ReportCard } from './ReportCard';
-import { TAB_CLEARANCE, TabFrame } from './TabFrame';
 
 const BATCH = 30;
 
@@ -46,15 +47,15 @@ export function HistoryTab({ navigation }: TabProps) {
       )}
       {hidden !== undefined && (
         <Tappable testID="history-banner" style={card} onPress={() => promptUpgrade('history')}>
-          <Inline>
-            <Fill>
+          <Inline wrap>
+            <Column least={160}>
               <AppText variant="label">{t('home.banner')}</AppText>
               {hidden > 0 && (
                 <AppText variant="detail" tone="secondary">
                   {t('home.hidden', { count: hidden })}
                 </AppText>
               )}
-            </Fill>
+            </Column>
             <ProBadge limit="history" count={Infinity} />
           </Inline>
         </Tappable>
@@ -86,7 +87,7 @@ export function HistoryTab({ navigation }: TabProps) {
                 {monthTitle(monthOf(item.date), t)}
               </AppText>
             )}
-            <ReportCard testID="report-row" navigation={navigation} report={item} />
+            <ReportCard navigation={navigation} report={item} />
           </Stacked>
         )}
       />

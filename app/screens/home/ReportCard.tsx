@@ -1,56 +1,46 @@
 import { AppText } from '@/components/AppText';
-import { Fill, Inline } from '@/components/Arrangement';
+import { Column, Inline } from '@/components/Arrangement';
 import { useCardLook } from '@/components/Card';
+import { STATUS_TONES, StatusTag } from '@/components/StatusTag';
 import { Tappable } from '@/components/Tappable';
 import { SPACE } from '@/constants/tokens';
-import { printNumber, printShortHours } from '@/domain/formats';
+import { isBlank, printNumber, printShortHours } from '@/domain/formats';
 import type { Report } from '@/domain/schemas';
 import { sumEntries } from '@/domain/totals';
-import { dayTitle, statusTitle } from '@/domain/wording';
+import { dayTitle, reportTitle } from '@/domain/wording';
 import { usePalette } from '@/hooks/usePalette';
 import { useAppLanguage, useWords } from '@/hooks/useWords';
 import { openReport } from '@/stores/reportLifecycle';
 
 import type { TabProps } from '../routes';
 
-export const STATUS_TONES = { draft: 'warning', signed: 'success', exported: 'primary' } as const;
-
-export function ReportCard({
-  navigation,
-  report,
-  testID,
-  detail,
-}: TabProps & { report: Report; testID: string; detail?: string }) {
+export function ReportCard({ navigation, report }: TabProps & { report: Report }) {
   const t = useWords();
   const tone = STATUS_TONES[report.status];
   const hours = printShortHours(sumEntries(report.timeEntries).raw, useAppLanguage());
   const open = async () => (await openReport(report.id)) && navigation.navigate('Editor');
   return (
     <Tappable
-      testID={testID}
+      testID="report-row"
       onPress={open}
       style={[useCardLook().card, { gap: SPACE.xs, borderLeftWidth: 5, borderColor: usePalette()[tone] }]}
     >
-      <Inline>
-        <Fill>
-          <AppText variant="strong">{report.clientName.trim() || t(`reportType.${report.type}`)}</AppText>
-        </Fill>
+      <Inline wrap style={{ alignItems: 'flex-start', rowGap: 0 }}>
+        <Column least={160}>
+          <AppText variant="strong">{reportTitle(report, t)}</AppText>
+        </Column>
         <AppText variant="strong">{hours}</AppText>
       </Inline>
+      {!isBlank(report.siteAddress) && (
+        <AppText variant="detail">{report.siteAddress.trim().replace(/,?\s*\n\s*/g, ', ')}</AppText>
+      )}
       <Inline wrap style={{ justifyContent: 'space-between', rowGap: SPACE.xs }}>
         <AppText
           variant="detail"
           tone="secondary"
         >{`${t('report.number', { number: printNumber(report.number) })} · ${dayTitle(report.date, t)}`}</AppText>
-        <AppText variant="tag" tone={tone}>
-          {statusTitle(report, t)}
-        </AppText>
+        <StatusTag report={report} />
       </Inline>
-      {!!detail && (
-        <AppText variant="detail" tone="secondary">
-          {detail}
-        </AppText>
-      )}
     </Tappable>
   );
 }

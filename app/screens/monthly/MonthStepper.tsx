@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { RoundButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
-import { Fill, Inline } from '@/components/Arrangement';
+import { Column, Fill, Inline } from '@/components/Arrangement';
 import { Chip } from '@/components/Chips';
 import { BottomSheet } from '@/components/Overlays';
 import { shiftMonth } from '@/domain/calendar';
@@ -61,16 +61,17 @@ export function MonthStepper({ month }: { month: string }) {
             {range(12)
               .map((offset) => shiftMonth(`${year}-01`, offset))
               .map((option) => (
-                <Chip
-                  grow
-                  key={option}
-                  label={monthName(option, t)}
-                  selected={option === month}
-                  onPress={() => {
-                    close();
-                    chooseMonth(option);
-                  }}
-                />
+                <Column key={option} least={96}>
+                  <Chip
+                    grow
+                    label={monthName(option, t)}
+                    selected={option === month}
+                    onPress={() => {
+                      close();
+                      chooseMonth(option);
+                    }}
+                  />
+                </Column>
               ))}
           </Inline>
         </BottomSheet>

@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy';
 import { useCallback } from 'react';
 import { FlatList } from 'react-native';
 
@@ -8,24 +9,18 @@ import { Chip, ChipStrip } from '@/components/Chips';
 import { bodyPadding } from '@/components/ScreenFrame';
 import { TotalFigures } from '@/components/TotalFigures';
 import { monthOf } from '@/domain/calendar';
-import { printDuration, printRate } from '@/domain/formats';
 import type { Report } from '@/domain/schemas';
-import { sumEntries } from '@/domain/totals';
-import { incompleteNotice } from '@/domain/wording';
+import { dayTitle, incompleteNotice } from '@/domain/wording';
 import { useStoredReports } from '@/hooks/useStoredReports';
 import { useWords } from '@/hooks/useWords';
 import { loadMonth, narrowMonth, useMonthChoice } from '@/stores/month';
+import { openReport } from '@/stores/reportLifecycle';
 import { setupOf, useSession } from '@/stores/session';
 
-import { ReportCard } from '../home/ReportCard';
-import { TAB_CLEARANCE, TabFrame } from '../home/TabFrame';
 import type { TabProps } from '../routes';
+import { TAB_CLEARANCE, TabFrame } from '../TabFrame';
+import { DayTable } from './DayTable';
 import { MonthStepper } from './MonthStepper';
-
-const hoursByRate = (report: Report) =>
-  sumEntries(report.timeEntries)
-    .byRate.map(({ rate, minutes }) => `${printRate(rate)}: ${printDuration(minutes)}`)
-    .join(' · ');
 
 function Narrowing({
   field,
@@ -60,6 +55,8 @@ export function MonthlyTab({ navigation }: TabProps) {
     useCallback(() => loadMonth({ month, companyId, technicianId }), [month, companyId, technicianId]),
   );
   const incomplete = sheet && incompleteNotice(sheet, t);
+  const rates = sheet?.totals.byRate.map(({ rate }) => rate) ?? [];
+  const open = async ({ id }: Report) => (await openReport(id)) && navigation.navigate('Editor');
   const head = (
     <Stacked style={{ gap: 12 }}>
       <MonthStepper month={month} />
@@ -90,12 +87,14 @@ export function MonthlyTab({ navigation }: TabProps) {
       }
     >
       <FlatList
-        data={sheet?.reports}
+        data={Object.entries(groupBy(sheet?.reports, 'date'))}
+        keyExtractor={([day]) => day}
+        initialNumToRender={5}
         contentContainerStyle={[bodyPadding, { paddingBottom: TAB_CLEARANCE }]}
         ListHeaderComponent={head}
         ListEmptyComponent={sheet && <EmptyState icon="calendar-outline" text={t('month.empty')} />}
-        renderItem={({ item }) => (
-          <ReportCard testID="month-row" navigation={navigation} report={item} detail={hoursByRate(item)} />
+        renderItem={({ item: [day, reports] }) => (
+          <DayTable title={dayTitle(day, t)} reports={reports} rates={rates} onOpen={open} />
         )}
       />
     </TabFrame>

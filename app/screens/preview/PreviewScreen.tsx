@@ -1,15 +1,18 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { ActionButton } from '@/components/ActionButton';
+import { ActionButton, RoundButton } from '@/components/ActionButton';
 import { Inline } from '@/components/Arrangement';
 import { Chip } from '@/components/Chips';
 import { PdfPages } from '@/components/PdfPages';
-import { RetryNotice } from '@/components/SaveFailure';
+import { ReportLanguage } from '@/components/ReportLanguage';
+import { RetryNotice } from '@/components/RetryNotice';
 import { ScreenFrame } from '@/components/ScreenFrame';
-import { useWords } from '@/hooks/useWords';
+import { isSigned } from '@/domain/report';
+import { useAppLanguage, useWords } from '@/hooks/useWords';
 import type { PdfHandle } from '@/platform/contracts';
 import { makePdf } from '@/platform/pdfFile';
 import { attempt } from '@/stores/attempt';
+import { useDraft } from '@/stores/draft';
 import { buildPages } from '@/stores/printing';
 import { markExported } from '@/stores/reportLifecycle';
 import { useSession } from '@/stores/session';
@@ -26,27 +29,32 @@ export function PreviewScreen({ navigation, route }: RouteProps<'Preview'>) {
   const t = useWords();
   const month = route.params?.month;
   const pro = useSession((session) => session.pro);
+  const appLanguage = useAppLanguage();
+  // Without a signing screen, this is the place to choose the customer's language.
+  const openLanguage = useDraft(({ report }) =>
+    !month && report && !isSigned(report) ? (report.language ?? appLanguage) : undefined,
+  );
   const [html, setHtml] = useState<string>();
   const [failed, setFailed] = useState(false);
   const [tries, setTries] = useState(0);
-  const job = useRef<PrintRun>(undefined);
+  const latest = useRef<PrintRun>(undefined);
 
   // The pages show at once, while the file is made behind them.
   useEffect(() => {
     const pages = buildPages(month);
     const own = { pages, file: pages.then((built) => makePdf(built.html, built.fileName)) };
-    job.current = own;
+    latest.current = own;
     pages.then(
-      (built) => job.current === own && setHtml(built.html),
+      (built) => latest.current === own && setHtml(built.html),
       () => {},
     );
-    own.file.catch(() => job.current === own && setFailed(true));
-  }, [month, pro, tries]);
+    own.file.catch(() => latest.current === own && setFailed(true));
+  }, [month, pro, openLanguage, tries]);
 
   async function handOver(send: (file: PdfHandle, subject: string) => Promise<void>) {
     const shared = await attempt(async () => {
-      if (!job.current) throw new Error('No pages yet');
-      const [file, { subject }] = await Promise.all([job.current.file, job.current.pages]);
+      if (!latest.current) throw new Error('No pages yet');
+      const [file, { subject }] = await Promise.all([latest.current.file, latest.current.pages]);
       await send(file, subject);
     }, 'failure.share');
     if (shared && !month) await markExported();
@@ -72,9 +80,9 @@ export function PreviewScreen({ navigation, route }: RouteProps<'Preview'>) {
           onPress={() => promptUpgrade('cleanPdfs')}
         />
       )}
-      <Inline>
+      <Inline wrap>
         <ActionButton
-          grow
+          half
           kind="tinted"
           testID="smart-share"
           label={t('preview.smartShare')}
@@ -82,7 +90,7 @@ export function PreviewScreen({ navigation, route }: RouteProps<'Preview'>) {
           onPress={() => withinLimit('smartShare', 1, () => handOver((file, subject) => file.mail(subject)))}
         />
         <ActionButton
-          grow
+          half
           testID="share"
           icon="share-outline"
           label={t('preview.share')}
@@ -91,8 +99,19 @@ export function PreviewScreen({ navigation, route }: RouteProps<'Preview'>) {
       </Inline>
     </>
   );
+  const actions = !month && (
+    <>
+      {openLanguage && <ReportLanguage language={openLanguage} />}
+      <RoundButton
+        testID="preview-done"
+        icon="checkmark"
+        label={t('common.done')}
+        onPress={navigation.popToTop}
+      />
+    </>
+  );
   return (
-    <ScreenFrame title={t('preview.title')} onBack={navigation.goBack} footer={footer}>
+    <ScreenFrame title={t('preview.title')} onBack={navigation.goBack} action={actions} footer={footer}>
       {html && <PdfPages html={html} title={t('preview.title')} />}
     </ScreenFrame>
   );

@@ -4,21 +4,12 @@ import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { Card, Notice } from '@/components/Card';
 import { ScreenFrame, ScrollBody } from '@/components/ScreenFrame';
-import { clockOf, dayOf } from '@/domain/calendar';
-import { printDay } from '@/domain/formats';
-import type { Setup } from '@/domain/schemas';
+import { lastExportText } from '@/domain/wording';
 import { useWords } from '@/hooks/useWords';
-import type { Translate } from '@/locales';
 import { exportBackup, importBackup, useBackupRun } from '@/stores/backup';
 import { setupOf, useSession } from '@/stores/session';
 
 import type { RouteProps } from '../routes';
-
-export function lastExportText({ lastExportAt }: Setup, t: Translate): string {
-  if (!lastExportAt) return t('backup.never');
-  const moment = new Date(lastExportAt);
-  return t('backup.last', { day: printDay(dayOf(moment)), clock: clockOf(moment) });
-}
 
 export function BackupScreen({ navigation }: RouteProps<'Backup'>) {
   const t = useWords();

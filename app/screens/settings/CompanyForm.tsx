@@ -1,4 +1,5 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { Card, Notice } from '@/components/Card';
@@ -33,6 +34,7 @@ export function CompanyForm({ navigation, route }: RouteProps<'Company'>) {
   const [company, setCompany] = useState(original);
   const [newLogo, setNewLogo] = useState<{ png?: string }>();
   const [typingUid, setTypingUid] = useState(false);
+  const addressField = useRef<TextInput>(null);
   const storedLogo = useLoaded(useCallback(() => loadLogo(original.logoUri), [original]));
   const logo = newLogo ? newLogo.png : storedLogo;
   const uid = company.uid?.trim() || undefined;
@@ -65,6 +67,7 @@ export function CompanyForm({ navigation, route }: RouteProps<'Company'>) {
       changed={company !== original || !!newLogo}
       extra={logoCard}
       onRename={(name) => setCompany({ ...company, name })}
+      nextField={addressField}
       onSave={save}
       removal={
         route.params && {
@@ -75,6 +78,7 @@ export function CompanyForm({ navigation, route }: RouteProps<'Company'>) {
     >
       <TextField
         multiline
+        ref={addressField}
         testID="company-address"
         most={CEILINGS.address}
         label={t('field.address')}

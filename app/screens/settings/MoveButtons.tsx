@@ -1,6 +1,7 @@
 import { reorderItems } from 'react-native-reorderable-list';
 
 import { RoundButton } from '@/components/ActionButton';
+import { Inline } from '@/components/Arrangement';
 import { useWords } from '@/hooks/useWords';
 
 export function MoveButtons<Item>({
@@ -16,7 +17,7 @@ export function MoveButtons<Item>({
 }) {
   const t = useWords();
   return (
-    <>
+    <Inline>
       <RoundButton
         testID="move-up"
         icon="arrow-up"
@@ -31,6 +32,6 @@ export function MoveButtons<Item>({
         label={t('common.moveDown', { name })}
         onPress={() => onReorder(reorderItems(items, index, index + 1))}
       />
-    </>
+    </Inline>
   );
 }

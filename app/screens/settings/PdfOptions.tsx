@@ -1,7 +1,7 @@
 import xor from 'lodash/xor';
 import { useState } from 'react';
 
-import { Fill, Inline } from '@/components/Arrangement';
+import { Column, Inline } from '@/components/Arrangement';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chips';
 import { ProBadge } from '@/components/ProBadge';
@@ -53,13 +53,15 @@ export function PdfOptions({
       <Card title={t('template.accent')} style={{ borderLeftWidth: 5, borderColor: template.accentColor }}>
         <Inline wrap>
           {ACCENT_NAMES.map((name) => (
-            <Chip
-              grow
-              key={name}
-              label={t(`color.${name}`)}
-              selected={PDF_ACCENTS[name] === template.accentColor}
-              onPress={() => typeColor(PDF_ACCENTS[name])}
-            />
+            <Column key={name} least={80}>
+              {' '}
+              <Chip
+                grow
+                label={t(`color.${name}`)}
+                selected={PDF_ACCENTS[name] === template.accentColor}
+                onPress={() => typeColor(PDF_ACCENTS[name])}
+              />
+            </Column>
           ))}
         </Inline>
         <TextField
@@ -73,15 +75,15 @@ export function PdfOptions({
       </Card>
       <Card title={t('template.layout')} aside={<ProBadge limit="ownLayout" />}>
         {layout.order.map((block, index) => (
-          <Inline key={block} testID="layout-row">
-            <Fill>
+          <Inline wrap style={{ justifyContent: 'flex-end' }} key={block} testID="layout-row">
+            <Column least={165}>
               <CheckRow
                 disabled={block === 'time'}
                 label={t(`block.${block}`)}
                 checked={block === 'time' || !layout.hidden.includes(block)}
                 onPress={() => block !== 'time' && arrange({ hidden: xor(layout.hidden, [block]) })}
               />
-            </Fill>
+            </Column>
             <MoveButtons
               name={t(`block.${block}`)}
               items={layout.order}

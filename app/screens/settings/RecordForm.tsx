@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type RefObject } from 'react';
+import type { TextInput } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { Card } from '@/components/Card';
@@ -17,6 +18,8 @@ interface RecordFormProps {
   name: string;
   changed: boolean;
   onRename: (name: string) => void;
+  /** The field after the name. */
+  nextField: RefObject<TextInput | null>;
   onSave: () => Promise<void>;
   removal?: { check?: () => Promise<void>; run: () => Promise<void> };
   extra?: ReactNode;
@@ -30,6 +33,7 @@ export function RecordForm({
   name,
   changed,
   onRename,
+  nextField,
   onSave,
   removal,
   extra,
@@ -37,10 +41,9 @@ export function RecordForm({
 }: RecordFormProps) {
   const t = useWords();
   const [tried, setTried] = useState(false);
-  const liftGuard = useLeaveGuard(navigation, changed);
+  const saveAndUnguard = useLeaveGuard(navigation, changed);
   async function leaveAfter(work: () => Promise<void>) {
-    await work();
-    liftGuard();
+    await saveAndUnguard(work);
     navigation.goBack();
   }
   async function remove() {
@@ -74,6 +77,7 @@ export function RecordForm({
             value={name}
             error={tried && isBlank(name) && t('common.required')}
             onChangeText={onRename}
+            onNext={() => nextField.current?.focus()}
           />
           {children}
         </Card>

@@ -3,12 +3,12 @@ import { LinkRow } from '@/components/Rows';
 import { ScreenFrame, ScrollBody } from '@/components/ScreenFrame';
 import { LANGUAGE_NAMES } from '@/constants/languages';
 import { activeTechnicians } from '@/domain/setup';
+import { lastExportText } from '@/domain/wording';
 import { useWords } from '@/hooks/useWords';
 import { releaseVersion } from '@/platform/device';
 import { setupOf, useSession } from '@/stores/session';
 
 import type { RouteProps } from '../routes';
-import { lastExportText } from './BackupScreen';
 
 export function SettingsMenu({ navigation: { navigate, goBack } }: RouteProps<'Settings'>) {
   const t = useWords();

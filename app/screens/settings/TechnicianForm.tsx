@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
 import { TextField } from '@/components/TextField';
 import type { Technician } from '@/domain/schemas';
@@ -21,6 +22,7 @@ export function TechnicianForm({ navigation, route }: RouteProps<'Technician'>) 
       },
   );
   const [person, setPerson] = useState(original);
+  const labelField = useRef<TextInput>(null);
   return (
     <RecordForm
       navigation={navigation}
@@ -28,6 +30,7 @@ export function TechnicianForm({ navigation, route }: RouteProps<'Technician'>) 
       name={person.name}
       changed={person !== original}
       onRename={(name) => setPerson({ ...person, name })}
+      nextField={labelField}
       onSave={() =>
         saveTechnician({ ...person, name: person.name.trim(), label: person.label?.trim() || undefined })
       }
@@ -38,6 +41,7 @@ export function TechnicianForm({ navigation, route }: RouteProps<'Technician'>) 
       }
     >
       <TextField
+        ref={labelField}
         testID="technician-label"
         label={t('common.optional', { label: t('field.function') })}
         value={person.label ?? ''}

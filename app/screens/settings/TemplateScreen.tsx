@@ -3,7 +3,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { ScrollViewContainer } from 'react-native-reorderable-list';
 
 import { Notice } from '@/components/Card';
-import { RetryNotice } from '@/components/SaveFailure';
+import { RetryNotice } from '@/components/RetryNotice';
 import { bodyPadding, ScreenFrame } from '@/components/ScreenFrame';
 import { SPACE } from '@/constants/tokens';
 import { groupBySection } from '@/domain/slots';

@@ -54,6 +54,7 @@ export function SignaturePad({
 }: Inked & { label: string; maxHeight: number; ref: Ref<PadHandle> }) {
   const look = useLook();
   const { ink } = usePalette();
+  const written = useStore(drawing, ({ hasRealInk }) => hasRealInk);
   const svg = useRef<Svg>(null);
   const [width, setWidth] = useState(PAD.width);
   useImperativeHandle(ref, () => ({
@@ -86,7 +87,12 @@ export function SignaturePad({
         style={[look.pad, { maxWidth: (maxHeight * PAD.width) / PAD.height }]}
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
       >
-        <AppText variant="small" centered selectable={false} style={look.guide}>
+        <AppText
+          variant="small"
+          centered
+          selectable={false}
+          style={[look.guide, written && { color: 'transparent' }]}
+        >
           {label}
         </AppText>
         <Svg

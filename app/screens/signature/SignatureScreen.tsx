@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
@@ -8,6 +8,7 @@ import { AppText } from '@/components/AppText';
 import { Inline } from '@/components/Arrangement';
 import { BlockCards } from '@/components/BlockCards';
 import { NameChips } from '@/components/Chips';
+import { ReportLanguage } from '@/components/ReportLanguage';
 import { bodyPadding, ScreenFrame } from '@/components/ScreenFrame';
 import { TextField } from '@/components/TextField';
 import { isBlank } from '@/domain/formats';
@@ -15,6 +16,7 @@ import { contextOf } from '@/domain/signing';
 import { findClient, narrow } from '@/domain/suggestions';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useMemory } from '@/hooks/useMemory';
+import { useTextScale } from '@/hooks/useTextScale';
 import { translator } from '@/locales';
 import { haptics } from '@/platform/haptics';
 import { confirmedBlocks } from '@/services/pdf/reportDocument';
@@ -25,10 +27,11 @@ import { isPro, setupOf, useSession } from '@/stores/session';
 
 import type { RouteProps } from '../routes';
 import { createDrawing } from './drawing';
-import { ReportLanguage } from './ReportLanguage';
 import { SignaturePad, type PadHandle } from './SignaturePad';
 
 const PAD_SHARE_OF_SCREEN = 0.26;
+/** Below this height at the standard text size, a fixed name field would leave no room for the summary. */
+const ROOMY_HEIGHT = 720;
 
 export function SignatureScreen({ navigation }: RouteProps<'Signature'>) {
   const report = useDraft(reportOf);
@@ -39,21 +42,26 @@ export function SignatureScreen({ navigation }: RouteProps<'Signature'>) {
   const hasRealInk = useStore(drawing, (ink) => ink.hasRealInk);
   const [signerName, setSignerName] = useState('');
   const pad = useRef<PadHandle>(null);
-  const padHeight = useWindowDimensions().height * PAD_SHARE_OF_SCREEN;
-  const liftGuard = useLeaveGuard(navigation, hasRealInk, 'sign.leave');
+  const summary = useRef<ScrollView>(null);
+  const { height } = useWindowDimensions();
+  const padHeight = height * PAD_SHARE_OF_SCREEN;
+  const cramped = height < ROOMY_HEIGHT * useTextScale();
+  const nameMissing = hasRealInk && isBlank(signerName);
+  const revealName = () => cramped && summary.current?.scrollToEnd();
+  const saveAndUnguard = useLeaveGuard(navigation, hasRealInk, 'sign.leave');
   const memory = useMemory(report.id);
   const signers = findClient(memory, report.clientName)?.signers ?? [];
 
   const confirm = () =>
     attempt(async () => {
-      await signReport({ signerName, signaturePng: (await pad.current?.snapshot()) ?? '' });
+      await saveAndUnguard(async () =>
+        signReport({ signerName, signaturePng: (await pad.current?.snapshot()) ?? '' }),
+      );
       haptics.success();
-      liftGuard();
       navigation.replace('Preview');
     }, 'sign.failed');
 
-  // The pad lies outside the scrolling summary, which would take its strokes.
-  const footer = (
+  const signer = (
     <>
       <AppText variant="label">{t('sign.sentence')}</AppText>
       <TextField
@@ -62,7 +70,7 @@ export function SignatureScreen({ navigation }: RouteProps<'Signature'>) {
         autoCorrect={false}
         label={t('sign.name')}
         value={signerName}
-        error={hasRealInk && isBlank(signerName)}
+        error={nameMissing && t('common.required')}
         onChangeText={setSignerName}
       />
       <NameChips
@@ -70,17 +78,23 @@ export function SignatureScreen({ navigation }: RouteProps<'Signature'>) {
         items={narrow(signers, signerName)}
         onPick={({ name }) => setSignerName(name)}
       />
+    </>
+  );
+  // The pad lies outside the scrolling summary, which would take its strokes.
+  const footer = (
+    <>
+      {!cramped && signer}
       <SignaturePad ref={pad} drawing={drawing} label={t('sign.pad')} maxHeight={padHeight} />
-      <Inline>
+      <Inline wrap>
         <ActionButton
-          grow
+          half
           kind="tinted"
           testID="signature-clear"
           label={t('sign.clear')}
           onPress={drawing.getState().clear}
         />
         <ActionButton
-          grow
+          half
           testID="signature-confirm"
           disabled={!hasRealInk || isBlank(signerName)}
           label={t('sign.confirm')}
@@ -99,12 +113,16 @@ export function SignatureScreen({ navigation }: RouteProps<'Signature'>) {
         action={<ReportLanguage language={language} />}
       >
         <ScrollView
+          ref={summary}
+          onContentSizeChange={() => nameMissing && revealName()}
+          onLayout={() => Keyboard.isVisible() && revealName()}
           tabIndex={0}
           persistentScrollbar
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={bodyPadding}
         >
           <BlockCards blocks={confirmedBlocks(report, contextOf(report, setup, isPro()), language)} />
+          {cramped && signer}
         </ScrollView>
       </ScreenFrame>
     </KeyboardAvoidingView>

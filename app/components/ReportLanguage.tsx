@@ -1,10 +1,11 @@
 import { useState } from 'react';
 
-import { Chip, LanguageChips } from '@/components/Chips';
-import { BottomSheet } from '@/components/Overlays';
 import { LANGUAGE_NAMES, type Language } from '@/constants/languages';
 import { translator } from '@/locales';
 import { setDetails } from '@/stores/reportEdits';
+
+import { Chip, LanguageChips } from './Chips';
+import { BottomSheet } from './Overlays';
 
 /** Switches the language of this report's signing screen and PDF. */
 export function ReportLanguage({ language }: { language: Language }) {

@@ -6,10 +6,11 @@ import { RoundButton } from '@/components/ActionButton';
 import { readingWidth } from '@/components/Arrangement';
 import type { GlyphName } from '@/components/Glyph';
 import { ScreenFrame } from '@/components/ScreenFrame';
-import { SPACE, TAB_BAR_HEIGHT } from '@/constants/tokens';
+import { RADIUS, SPACE, TAB_BAR_HEIGHT } from '@/constants/tokens';
+import { usePalette } from '@/hooks/usePalette';
 import { useWords } from '@/hooks/useWords';
 
-import type { TabProps } from '../routes';
+import type { TabProps } from './routes';
 
 /** Room at the end of a tab's list for the main action and the tab bar. */
 export const TAB_CLEARANCE = 200;
@@ -38,7 +39,10 @@ export function TabFrame({
     >
       {children}
       <View style={[readingWidth, { position: 'absolute', bottom, paddingHorizontal: SPACE.md }]}>
-        {mainAction}
+        {/* The list must not show through a disabled button. */}
+        <View style={{ backgroundColor: usePalette().background, borderRadius: RADIUS.card }}>
+          {mainAction}
+        </View>
       </View>
     </ScreenFrame>
   );
