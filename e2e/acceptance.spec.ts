@@ -2,11 +2,10 @@ import { expect, test } from '@playwright/test';
 
 import en from '@/locales/en.json';
 import fr from '@/locales/fr.json';
-import { BACKUP_FORMAT, BACKUP_VERSION } from '@/services/backup/format';
 
-import { monthOfReports, sampleSetup } from '../tests/pdf/samples';
 import {
   addMaterial,
+  backupOf,
   buyFromPrompt,
   control,
   exportBackup,
@@ -23,13 +22,6 @@ import {
   writeReport,
 } from './support/app';
 import { countImages, printWithChromium, readPdf } from './support/printing';
-
-function backupOf(count, month = undefined) {
-  const setup = sampleSetup();
-  const reports = monthOfReports(setup, count, month);
-  const head = { format: BACKUP_FORMAT, version: BACKUP_VERSION, exportedAt: new Date().toISOString() };
-  return JSON.stringify({ ...head, ...setup, reports });
-}
 
 test.beforeEach(({ page }) => onboard(page));
 

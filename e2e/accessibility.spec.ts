@@ -1,26 +1,18 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
-import { addMaterial, onboard, openSetting, sign, tap, writeReport } from './support/app';
+import { control } from './support/app';
+import { picture } from './support/pictures';
+import { tour } from './support/tour';
 
 const SMALLEST_TARGET = 48;
 const TARGETS =
   ':is(input, textarea, select, [role=button], [role=checkbox], [role=radio], [role=tab]):visible';
-const SETTINGS = ['companies', 'technicians', 'template', 'language', 'backup', 'upgrade', 'about'];
-
-/** The way to each screen from Home. */
-const SCREENS = {
-  Home: async () => {},
-  Monthly: (page) => tap(page, 'tab-monthly'),
-  Editor: (page) => writeReport(page).then(() => addMaterial(page)),
-  Signature: (page) => writeReport(page).then(() => tap(page, 'sign')),
-  Preview: (page) => writeReport(page).then(() => sign(page)),
-  Settings: (page) => tap(page, 'open-settings'),
-  ...Object.fromEntries(SETTINGS.map((name) => [`Settings, ${name}`, (page) => openSetting(page, name)])),
-};
 
 async function violations(page) {
-  const axe = new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).exclude('iframe').setLegacyMode();
+  const axe = new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).setLegacyMode().exclude('iframe');
+  // What lies behind a dialog is dimmed on purpose.
+  if (await page.locator('[aria-modal]').count()) axe.include('[aria-modal]');
   return (await axe.analyze()).violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html }) => `${id}: ${html}`),
   );
@@ -32,9 +24,7 @@ const smallTargets = (page) =>
     .evaluateAll(
       (targets, least) =>
         targets
-          .filter(
-            (target) => target.role !== 'switch' && Math.min(target.offsetWidth, target.offsetHeight) < least,
-          )
+          .filter((target) => Math.min(target.offsetWidth, target.offsetHeight) < least)
           .map(
             (target) =>
               `${target.ariaLabel ?? target.textContent}: ${target.offsetWidth} × ${target.offsetHeight}`,
@@ -42,17 +32,25 @@ const smallTargets = (page) =>
       SMALLEST_TARGET,
     );
 
+async function faultsOn(page, colorScheme, screen) {
+  await page.waitForTimeout(200);
+  await picture(page, colorScheme, screen);
+  return [...(await violations(page)), ...(await smallTargets(page))].map((fault) => `${screen}: ${fault}`);
+}
+
+test.setTimeout(180_000);
+
 for (const colorScheme of ['light', 'dark']) {
   test.describe(colorScheme, () => {
     test.use({ colorScheme, contextOptions: { reducedMotion: 'reduce' } });
 
-    for (const [name, open] of Object.entries(SCREENS)) {
-      test(`${name} passes axe and has large targets`, async ({ page }) => {
-        await onboard(page);
-        await open(page);
-        await page.waitForTimeout(300);
-        expect([...(await violations(page)), ...(await smallTargets(page))]).toEqual([]);
-      });
-    }
+    test('every screen, dialog and sheet passes axe and has large targets', async ({ page, context }) => {
+      const faults = [];
+      await tour(page, 'en', async (screen) => faults.push(...(await faultsOn(page, colorScheme, screen))));
+      const secondTab = await context.newPage();
+      await secondTab.goto('/');
+      await expect(control(secondTab, 'trouble')).toBeVisible();
+      expect([...faults, ...(await faultsOn(secondTab, colorScheme, 'trouble'))]).toEqual([]);
+    });
   });
 }

@@ -2,6 +2,10 @@ import { readFile } from 'node:fs/promises';
 
 import { expect } from '@playwright/test';
 
+import { BACKUP_FORMAT, BACKUP_VERSION } from '@/services/backup/format';
+
+import { monthOfReports, sampleSetup } from '../../tests/pdf/samples';
+
 /** Screens lower in the stack stay in the page, hidden. */
 export const control = (page, id) => page.getByTestId(id).filter({ visible: true });
 export const tap = (page, id) => control(page, id).last().click();
@@ -77,9 +81,16 @@ export async function exportBackup(page) {
   return readFile(await (await download).path(), 'utf8');
 }
 
-export async function pickBackup(page, text) {
+export function backupOf(count, month = undefined, language = 'en') {
+  const setup = sampleSetup(language);
+  const reports = monthOfReports(setup, count, month);
+  const head = { format: BACKUP_FORMAT, version: BACKUP_VERSION, exportedAt: new Date().toISOString() };
+  return JSON.stringify({ ...head, ...setup, reports });
+}
+
+export async function pickBackup(page, text, button = 'backup-import') {
   const chooser = page.waitForEvent('filechooser');
-  await tap(page, 'backup-import');
+  await tap(page, button);
   await (
     await chooser
   ).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) });
