@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 
 import type { DictationRun } from '@/platform/contracts';
@@ -13,6 +13,7 @@ import { useAppLanguage, useWords } from './useWords';
 export function useDictation() {
   const t = useWords();
   const language = useAppLanguage();
+  const navigation = useNavigation();
   const [run, setRun] = useState<DictationRun>();
   const [partial, setPartial] = useState('');
   const starting = useRef(false);
@@ -33,6 +34,8 @@ export function useDictation() {
         },
       });
       setRun(started);
+      // Starting takes a moment, in which the screen may have been left.
+      if (!navigation.isFocused()) started?.stop();
     }, 'dictation.failed');
     starting.current = false;
   }

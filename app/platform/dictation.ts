@@ -53,16 +53,26 @@ export const startDictation: StartDictation = async (language, listener) => {
     closeSegment();
     listener.onEnd(failure);
   });
+  // On iOS a stop can overtake the start: it reports the end, and then the microphone opens.
+  let microphoneOpen = false;
+  let stopWanted = false;
+  const stopOnceOpen = () => microphoneOpen && stopWanted && recognizer.stop();
   const subscriptions = [
+    recognizer.addListener('audiostart', () => {
+      microphoneOpen = true;
+      stopOnceOpen();
+    }),
     recognizer.addListener('result', ({ isFinal, results }) => {
       heard = results[0]?.transcript.trim() || heard;
       if (isFinal) closeSegment();
       listener.onPartial(heard);
     }),
     // iOS can send an error with no end after it.
-    recognizer.addListener('error', ({ error }) =>
-      finish(QUIET_ENDS.includes(error) ? undefined : (FAILURES[error] ?? 'failed')),
-    ),
+    recognizer.addListener('error', ({ error }) => {
+      // Android answers a stop in mid-sentence with this error instead of a final result.
+      const quiet = QUIET_ENDS.includes(error) || (stopWanted && error === 'client');
+      finish(quiet ? undefined : (FAILURES[error] ?? 'failed'));
+    }),
     recognizer.addListener('end', () => finish()),
   ];
   recognizer.start({
@@ -72,5 +82,9 @@ export const startDictation: StartDictation = async (language, listener) => {
     continuous: true,
     addsPunctuation: true,
   });
-  return { locale, stop: () => recognizer.stop() };
+  function stop() {
+    stopWanted = true;
+    stopOnceOpen();
+  }
+  return { locale, stop };
 };

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 const listeners = new Set();
 
 export const emit = (name, event) =>
@@ -7,8 +9,11 @@ export const ExpoSpeechRecognitionModule = {
   supportsOnDeviceRecognition: jest.fn(() => true),
   getSupportedLocales: jest.fn(async () => ({ locales: ['en-GB', 'fr-FR'], installedLocales: ['en-GB'] })),
   requestMicrophonePermissionsAsync: jest.fn(async () => ({ granted: true })),
-  start: jest.fn(),
-  stop: jest.fn(() => emit('end')),
+  start: jest.fn(() => emit('audiostart')),
+  stop: jest.fn(() => {
+    if (Platform.OS === 'android') emit('error', { error: 'client' });
+    emit('end');
+  }),
   addListener(name, listener) {
     const entry = { name, listener };
     listeners.add(entry);

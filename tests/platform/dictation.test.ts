@@ -64,3 +64,27 @@ test('each segment is heard once, and an error keeps the last words', async () =
   expect(listener.onHeard.mock.calls).toEqual([['valve replaced'], ['tested']]);
   expect(listener.onEnd.mock.calls).toEqual([['failed']]);
 });
+
+test('stopping in mid-sentence on Android keeps the words and is no failure', async () => {
+  const run = await startDictation('fr', listener);
+  hear('valve replaced', false);
+  run.stop();
+  expect(listener.onHeard.mock.calls).toEqual([['valve replaced']]);
+  expect(listener.onEnd.mock.calls).toEqual([[undefined]]);
+});
+
+test('the same error without a stop is a failure', async () => {
+  await startDictation('fr', listener);
+  emit('error', { error: 'client' });
+  expect(listener.onEnd.mock.calls).toEqual([['failed']]);
+});
+
+test('a stop waits for the microphone to open', async () => {
+  runOn('ios', 26);
+  recognizer.start.mockImplementationOnce(() => {});
+  (await startDictation('fr', listener)).stop();
+  expect(recognizer.stop).not.toHaveBeenCalled();
+  emit('audiostart');
+  expect(recognizer.stop).toHaveBeenCalledTimes(1);
+  expect(listener.onEnd.mock.calls).toEqual([[undefined]]);
+});
