@@ -1,6 +1,7 @@
 jest.mock('@react-native-async-storage/async-storage', () => require('./mocks/asyncStorage'));
 jest.mock('expo-crypto', () => require('./mocks/crypto'));
 jest.mock('expo-file-system', () => require('./mocks/fileSystem'));
+jest.mock('expo-file-system/legacy', () => require('./mocks/fileSystem').legacy);
 jest.mock('expo-iap', () => require('./mocks/iap'));
 jest.mock('expo-image-manipulator', () => require('./mocks/images'));
 jest.mock('expo-print', () => require('./mocks/print'));

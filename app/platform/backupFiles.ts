@@ -1,5 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, FileMode, Paths } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
+import { Platform } from 'react-native';
 
 import type { BackupFiles } from './contracts';
 import { outboxFile, shareFile } from './outbox';
@@ -9,7 +11,9 @@ const PIECE_BYTES = 512 * 1024;
 async function* readInPieces(source: File): AsyncGenerator<Uint8Array> {
   // A copy, since not every Android document provider allows reading at a position.
   const copy = new File(Paths.cache, 'incoming-backup');
-  await source.copy(copy, { overwrite: true });
+  // File.copy takes a provider's pipe for an empty file, whereas the older call reads to the end.
+  if (Platform.OS === 'android') await copyAsync({ from: source.uri, to: copy.uri });
+  else await source.copy(copy, { overwrite: true });
   const handle = copy.open(FileMode.ReadOnly);
   try {
     for (let piece; (piece = handle.readBytes(PIECE_BYTES)).length > 0;) {

@@ -3,6 +3,9 @@ import { Buffer } from 'node:buffer';
 /** Bytes by URI; a folder holds null. */
 export const disk = new Map();
 
+/** An Android document provider that hands its files over through a pipe, which has no size. */
+export const PIPE_PROVIDER = 'content://pipes';
+
 /** As in the library, the URL parser does most of the escaping, and skips brackets and bars. */
 function join(first, ...names) {
   const escaped = names.map((name) => name.replace(/[%\\?# ]/g, encodeURIComponent));
@@ -67,7 +70,7 @@ export class File extends Entry {
   }
   async copy(target, { overwrite = false } = {}) {
     if (target.exists && !overwrite) throw new Error(`${target.uri} already exists`);
-    disk.set(target.uri, bytesOf(this));
+    disk.set(target.uri, this.uri.startsWith(PIPE_PROVIDER) ? Buffer.alloc(0) : bytesOf(this));
   }
   async move(target) {
     await this.copy(target);
@@ -82,3 +85,5 @@ export class File extends Entry {
     };
   }
 }
+
+export const legacy = { copyAsync: async ({ from, to }) => void disk.set(to, bytesOf({ uri: from })) };
