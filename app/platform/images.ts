@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import pTimeout from 'p-timeout';
@@ -31,8 +32,10 @@ async function toSmallPng(uri: string, area: Box, most: Size): Promise<string> {
     })
     .resize({ width: Math.ceil(width * scale), height: Math.ceil(height * scale) })
     .renderAsync();
-  const { base64 } = await image.saveAsync({ format: SaveFormat.PNG, base64: true });
+  const { base64, uri: saved } = await image.saveAsync({ format: SaveFormat.PNG, base64: true });
   for (const native of [image, source, context]) native.release();
+  // Phones also write the image to the cache, where a signature would outlive its report.
+  if (Platform.OS !== 'web') new File(saved).delete();
   return pngSchema.parse(base64);
 }
 

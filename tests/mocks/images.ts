@@ -1,3 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
+import { File, Paths } from './fileSystem';
+
 // Two different one-pixel images.
 export const SIGNATURE_PNG =
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
@@ -9,7 +13,12 @@ export const SaveFormat = { PNG: 'png' };
 /** Hands a data URI's image back as it came. */
 export const ImageManipulator = {
   manipulate: jest.fn((uri) => {
-    const saveAsync = async () => ({ base64: uri.split('base64,')[1] ?? LOGO_PNG });
+    async function saveAsync() {
+      const base64 = uri.split('base64,')[1] ?? LOGO_PNG;
+      const file = new File(Paths.cache, 'ImageManipulator', `${randomUUID()}.png`);
+      file.write(base64, { encoding: 'base64' });
+      return { base64, uri: file.uri };
+    }
     const context = {
       crop: jest.fn(() => context),
       resize: jest.fn(() => context),

@@ -5,7 +5,7 @@ import { shareAsync } from 'expo-sharing';
 import { pickLogo, snapshotSignature } from '@/platform/images';
 import { makePdf } from '@/platform/pdfFile';
 
-import { File } from '../mocks/fileSystem';
+import { disk, File } from '../mocks/fileSystem';
 import { SIGNATURE_PNG } from '../mocks/images';
 import { printToFileAsync } from '../mocks/print';
 
@@ -77,6 +77,12 @@ describe('the snapshot of a signature', () => {
 
   test('takes base64 with line breaks', async () => {
     expect(await snapshot((done) => done(SIGNATURE_PNG.replace(/.{64}/g, '$&\r\n')))).toBe(SIGNATURE_PNG);
+  });
+
+  test('leaves no file behind', async () => {
+    disk.clear();
+    await snapshot((done) => done(SIGNATURE_PNG));
+    expect([...disk.keys()]).toEqual([]);
   });
 
   test.each([
