@@ -14,10 +14,13 @@ const listen = (listeners) => (listener) => {
 };
 const storeError = (code) => Object.assign(new Error(code), { code });
 
-function answer(value) {
-  if (!store.online) throw storeError('network-error');
+function answer(value, code = 'network-error') {
+  if (!store.online) throw storeError(code);
   return value;
 }
+
+/** Only product queries and purchases keep the store's error code. */
+const answerUncoded = (value) => answer(value, Platform.OS === 'ios' ? 'ERR_UNEXPECTED' : 'service-error');
 
 export function deliver(purchaseState = 'purchased', productId = PRO_PRODUCT_ID) {
   const purchase = { id: 'order-1', productId, purchaseState, purchaseToken: 'token-1' };
@@ -41,9 +44,9 @@ export const purchaseUpdatedListener = listen(updated);
 export const purchaseErrorListener = listen(errored);
 export const initConnection = jest.fn(async () => true);
 export const fetchProducts = jest.fn(async () => answer([{ id: PRO_PRODUCT_ID, displayPrice: 'CHF 29.00' }]));
-export const getAvailablePurchases = jest.fn(async () => answer(store.purchases));
-export const restorePurchases = jest.fn(async () => answer(undefined));
-export const finishTransaction = jest.fn(async () => answer(undefined));
+export const getAvailablePurchases = jest.fn(async () => answerUncoded(store.purchases));
+export const restorePurchases = jest.fn(async () => answerUncoded(undefined));
+export const finishTransaction = jest.fn(async () => answerUncoded(undefined));
 export const requestPurchase = jest.fn(async () => {
   const ios = Platform.OS === 'ios';
   if (store.purchases.length > 0) return fail('already-owned');

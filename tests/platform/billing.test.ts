@@ -64,6 +64,12 @@ describe.each(['ios', 'android'])('buying on %s', (system) => {
     expect(isPro()).toBe(true);
   });
 
+  test('restoring without a connection says so', async () => {
+    store.online = false;
+    await restorePro();
+    expect(outcome()).toEqual({ pro: false, failure: 'offline' });
+  });
+
   test('another product unlocks nothing', async () => {
     deliver('purchased', 'another.product');
     await restorePro();

@@ -21,6 +21,8 @@ const REASONS: Partial<Record<string, BillingFailure>> = {
   'service-timeout': 'offline',
   'service-error': 'offline',
   'query-product': 'offline',
+  // On iOS a restore loses its error's code, so no connection and a dismissed sign-in both arrive as this.
+  ERR_UNEXPECTED: 'offline',
   'deferred-payment': 'pending',
   pending: 'pending',
   'billing-unavailable': 'noStore',
@@ -118,7 +120,7 @@ export class StoreBilling implements Billing {
         failed('nothingToRestore')
       );
     } catch (error) {
-      return codeOf(error) === 'user-cancelled' ? { status: 'cancelled' } : toFailure(error);
+      return toFailure(error);
     }
   }
 
