@@ -13,6 +13,8 @@ import { BottomSheet } from './Overlays';
 import { Tappable } from './Tappable';
 import { useFieldLook } from './TextField';
 
+const UNPADDED = { paddingHorizontal: 0, paddingVertical: 0, justifyContent: 'center' } as const;
+
 export function RatePicker({ rate, onPick }: { rate: Rate; onPick: (rate: Rate) => void }) {
   const label = useWords()('field.rate');
   const { text } = usePalette();
@@ -22,11 +24,12 @@ export function RatePicker({ rate, onPick }: { rate: Rate; onPick: (rate: Rate) 
   const picker = (
     <Picker
       testID={ios ? 'rate-wheel' : 'time-rate'}
-      aria-label={label}
+      // The library drops aria-label on phones.
+      accessibilityLabel={label}
       mode="dropdown"
       dropdownIconColor={text}
       itemStyle={{ color: text }}
-      style={ios ? undefined : box}
+      style={Platform.OS === 'web' ? box : { color: text }}
       selectedValue={String(rate)}
       onValueChange={(value) => onPick(RATES.find((known) => String(known) === value) ?? rate)}
     >
@@ -40,7 +43,7 @@ export function RatePicker({ rate, onPick }: { rate: Rate; onPick: (rate: Rate) 
       <AppText variant="tag" tone="secondary">
         {label}
       </AppText>
-      {ios ? (
+      {ios && (
         <Tappable
           testID="time-rate"
           aria-label={`${label} ${printRate(rate)}`}
@@ -49,9 +52,10 @@ export function RatePicker({ rate, onPick }: { rate: Rate; onPick: (rate: Rate) 
         >
           <AppText>{printRate(rate)}</AppText>
         </Tappable>
-      ) : (
-        picker
       )}
+      {/* Android's spinner draws no border and brings its own padding. */}
+      {Platform.OS === 'android' && <View style={[box, UNPADDED]}>{picker}</View>}
+      {Platform.OS === 'web' && picker}
       {open && (
         <BottomSheet title={label} onClose={() => setOpen(false)}>
           {picker}
