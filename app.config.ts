@@ -67,7 +67,6 @@ const config: ExpoConfig = {
         speechRecognitionPermission: en.ios.NSSpeechRecognitionUsageDescription,
       },
     ],
-    'expo-mail-composer',
     'expo-iap',
   ],
 };

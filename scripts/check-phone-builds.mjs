@@ -76,6 +76,7 @@ function checkIos(project) {
   const info = read(target, 'Info.plist');
   assert.deepEqual(captures(info, /<key>(\w+UsageDescription)<\/key>/g), IOS_USAGE_KEYS);
   assert.match(info, /<key>UIApplicationSceneManifest<\/key>/);
+  assert.doesNotMatch(info, /LSApplicationQueriesSchemes/, 'The app asks which other apps are installed');
   assert.match(read(target, 'Supporting/Expo.plist'), /<key>EXUpdatesEnabled<\/key>\s*<false\/>/);
   for (const language of LANGUAGES) {
     const texts = JSON.parse(read(ROOT, `assets/permissions/${language}.json`)).ios;
