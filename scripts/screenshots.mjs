@@ -1,17 +1,12 @@
-// Walks through the web build and pictures it. Usage: npm run screenshots [-- FOLDER LANGUAGE SCHEME WIDTH]
-// Without arguments it writes the README's pictures; with a folder, every screen.
+// Walks through the web build and writes the README's pictures.
 import { execFileSync } from 'node:child_process';
-import { mkdirSync } from 'node:fs';
 
 import { launchChromium, openWebBuild } from './webBuild.mjs';
 
-const [folder, language = 'en', colorScheme = 'light', width = '390'] = process.argv.slice(2);
-const target = folder ?? 'docs/images';
-const README_PICTURES = ['home', 'editor', 'signature'];
-mkdirSync(target, { recursive: true });
+const FOLDER = 'docs/images';
 
 const browser = await launchChromium();
-const page = await openWebBuild(browser, { viewport: { width: Number(width), height: 844 }, colorScheme });
+const page = await openWebBuild(browser, { viewport: { width: 390, height: 844 } });
 page.setDefaultTimeout(10_000);
 
 const control = (id) => page.getByTestId(id).filter({ visible: true }).first();
@@ -22,20 +17,17 @@ async function fill(values) {
   for (const [id, value] of Object.entries(values)) await control(id).fill(value);
 }
 async function picture(name) {
-  if (!folder && !README_PICTURES.includes(name)) return;
   await page.waitForTimeout(400);
-  await page.screenshot({ path: `${target}/${name}.png` });
+  await page.screenshot({ path: `${FOLDER}/${name}.png` });
 }
 
-await tap(`language-${language}`);
+await tap('language-en');
 await fill({
   'onboarding-company': 'Muster Sanitär',
   'onboarding-address': 'Werkstrasse 1\n8004 Zürich',
   'onboarding-name': 'M. Muster',
 });
-await picture('welcome');
 await tap('onboarding-done');
-await picture('empty');
 await tap('new-report', 'add-time');
 await fill({
   'time-start': '7',
@@ -49,13 +41,9 @@ await control('type-site').scrollIntoViewIfNeeded();
 await picture('editor');
 await tap('add-material');
 await fill({ 'material-name': 'Kupferrohr 15 mm', 'material-qty': '1,5', 'material-unit': 'm' });
-await picture('materials');
 await tap('task');
 await fill({ notes: 'Leitung ersetzt. Dichtheit geprüft.' });
-await picture('tasks');
-await tap('add-material');
-await picture('upgrade');
-await tap('back', 'sign');
+await tap('sign');
 await fill({ 'signer-name': 'R. Keller' });
 const pad = await control('signature-pad').boundingBox();
 for (let step = 0; step <= 90; step++) {
@@ -70,34 +58,13 @@ await page.mouse.up();
 await picture('signature');
 await tap('signature-confirm');
 const html = await control('pdf-pages').getAttribute('srcdoc');
-await picture('preview');
-await tap('back');
-await picture('signed');
-await tap('edit-signed');
-await picture('dialog');
-await tap('dialog-cancel', 'back', 'new-report', 'date-yesterday');
-await picture('suggestions');
+await tap('preview-done', 'new-report', 'date-yesterday');
 await fill({ 'client-name': 'Bäckerei Muster' });
 await tap('span-suggestion', 'back');
 await picture('home');
-await tap('tab-monthly');
-await picture('monthly');
-await tap('open-settings');
-await picture('settings');
-for (const name of ['technicians', 'template', 'language', 'backup', 'about']) {
-  await tap(`settings-${name}`);
-  await picture(name);
-  if (name === 'template') {
-    await page.getByTestId('slot-row').nth(5).scrollIntoViewIfNeeded();
-    await picture('slots');
-  }
-  await tap('back');
-}
-await tap('settings-companies', 'company-row');
-await picture('company');
 
 const sheet = await browser.newPage();
 await sheet.setContent(html);
 const input = await sheet.pdf({ preferCSSPageSize: true });
-execFileSync('pdftoppm', ['-png', '-r', '80', '-singlefile', '-', `${target}/pdf`], { input });
+execFileSync('pdftoppm', ['-png', '-r', '80', '-singlefile', '-', `${FOLDER}/pdf`], { input });
 await browser.close();

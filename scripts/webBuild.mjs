@@ -3,7 +3,7 @@ import { extname } from 'node:path';
 
 import { chromium } from '@playwright/test';
 
-export const APP_URL = 'http://localhost/';
+const APP_URL = 'http://localhost/';
 
 export const launchChromium = () =>
   chromium.launch({ executablePath: execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim() });

@@ -44,6 +44,9 @@ function TableLine({
   );
 }
 
+/** The total of a single row would only repeat it. */
+const linesOf = ({ rows, total }: TableBlock) => (total ? [...(rows.length > 1 ? rows : []), total] : rows);
+
 function blockBody(block: Block) {
   switch (block.kind) {
     case 'facts':
@@ -60,7 +63,7 @@ function blockBody(block: Block) {
         </Inline>
       );
     case 'table':
-      return [...block.rows, ...(block.total ? [block.total] : [])].map((cells, index) => (
+      return linesOf(block).map((cells, index) => (
         <TableLine key={index} table={block} cells={cells} bold={cells === block.total} />
       ));
     case 'tasks':

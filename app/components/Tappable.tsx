@@ -13,7 +13,7 @@ export type TappableProps = Omit<PressableProps, 'style' | 'onPress'> & {
 export function Tappable({ style, onPress, disabled, ...pressable }: TappableProps) {
   const running = useRef(false);
   const [waiting, setWaiting] = useState(false);
-  const run = () =>
+  const respond = () =>
     attempt(async () => {
       if (running.current) return;
       const outcome = onPress();
@@ -30,7 +30,7 @@ export function Tappable({ style, onPress, disabled, ...pressable }: TappablePro
       role="button"
       {...pressable}
       disabled={disabled}
-      onPress={() => void run()}
+      onPress={() => void respond()}
       style={({ pressed }) => [
         { minHeight: TARGET.min, minWidth: TARGET.min, justifyContent: 'center' },
         style,

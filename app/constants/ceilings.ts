@@ -1,3 +1,5 @@
+export const BACKUP_MEGABYTES = 500;
+
 /** Technical ceilings for every user. The free tier's limits are in domain/limits.ts. */
 export const CEILINGS = {
   name: 200,
@@ -8,5 +10,5 @@ export const CEILINGS = {
   rows: 1000,
   typedNumber: 16,
   imageBase64: 2_000_000,
-  backupBytes: 500 * 1024 * 1024,
+  backupBytes: BACKUP_MEGABYTES * 2 ** 20,
 } as const;

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import { BACKUP_MEGABYTES, CEILINGS } from '@/constants/ceilings';
 import type { Setup } from '@/domain/schemas';
 import type { Translate } from '@/locales';
 import { backupFiles } from '@/platform/backupFiles';
@@ -43,12 +44,13 @@ export const exportBackup = () =>
     const draftStored = await flushDraft();
     const file = await backupFiles.create(`${BACKUP_FORMAT}_${refreshToday()}.json`);
     const source = { setup: currentSetup(), reports: repository().reports, loadLogo, onProgress };
-    const { lostReports, lostSignatures } = await writeBackup(file, source);
+    const { bytes, lostReports, lostSignatures } = await writeBackup(file, source);
     await file.handOver();
     const gaps = [
       lostReports !== undefined && t('backup.lostReports'),
       lostSignatures > 0 && t('backup.lostSignatures', { count: lostSignatures }),
       !draftStored && t('backup.lostDraft'),
+      bytes > CEILINGS.backupBytes && t('backup.tooLarge', { megabytes: BACKUP_MEGABYTES }),
     ].filter(Boolean);
     showToast({
       message: [t('backup.exported'), ...gaps].join(' '),

@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs';
 
 import unescape from 'lodash/unescape';
 
-const run = (command, ...args) => execFileSync(command, args, { maxBuffer: 2 ** 28, stdio: 'pipe' });
+const outputOf = (command, ...args) => execFileSync(command, args, { maxBuffer: 2 ** 28, stdio: 'pipe' });
 
 export async function printWithChromium(page, html, file) {
   await page.setContent(html);
@@ -13,7 +13,7 @@ export async function printWithChromium(page, html, file) {
 
 export async function printWithWebKit(_page, html, file) {
   writeFileSync(`${file}.html`, html);
-  run('xvfb-run', '-a', process.env.PRINT_WEBKIT, `${file}.html`, file);
+  outputOf('xvfb-run', '-a', process.env.PRINT_WEBKIT, `${file}.html`, file);
   return file;
 }
 
@@ -21,7 +21,7 @@ const WORD = /<word xMin="(.+?)" yMin="(.+?)" xMax="(.+?)" yMax="(.+?)">(.*?)<\/
 
 /** Each page's size and words, in points. */
 export function readPdf(file) {
-  const pages = run('pdftotext', '-raw', '-bbox', file, '-').toString().split('<page ').slice(1);
+  const pages = outputOf('pdftotext', '-raw', '-bbox', file, '-').toString().split('<page ').slice(1);
   return pages.map((page) => {
     const [width, height] = page.match(/[\d.]+/g).map(Number);
     const words = [...page.matchAll(WORD)].map((match) => {
@@ -33,10 +33,10 @@ export function readPdf(file) {
 }
 
 export const countImages = (file) =>
-  run('pdfimages', '-list', file)
+  outputOf('pdfimages', '-list', file)
     .toString()
     .match(/^ +\d+ +\d+ image/gm)?.length ?? 0;
 
 /** A page's pixels, from 0 for black to 255 for white. */
 export const greysOf = (file, page) =>
-  run('pdftoppm', '-gray', '-r', '30', '-f', `${page}`, '-l', `${page}`, file);
+  outputOf('pdftoppm', '-gray', '-r', '30', '-f', `${page}`, '-l', `${page}`, file);

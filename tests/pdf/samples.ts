@@ -8,7 +8,7 @@ import { contextOf, withSignature } from '@/domain/signing';
 import { monthDocument } from '@/services/pdf/monthDocument';
 import { reportDocument } from '@/services/pdf/reportDocument';
 
-export const NOW = new Date('2027-01-26T15:30:00Z');
+const NOW = new Date('2027-01-26T15:30:00Z');
 
 function pngChunk(type, data) {
   const chunk = Buffer.concat([Buffer.alloc(4), Buffer.from(type), data, Buffer.alloc(4)]);

@@ -62,3 +62,16 @@ test.each([
   expect(byId(field)).toHaveDisplayValue('x'.repeat(most));
   expect(await act(flushDraft)).toBe(true);
 });
+
+test('an export says so exactly when the file is too large to import', async () => {
+  await launch();
+  await tap('open-settings', 'settings-backup', 'backup-export');
+  const bytes = Buffer.byteLength(await lastShared());
+  const ceiling = jest.replaceProperty(CEILINGS, 'backupBytes', bytes);
+  await tap('backup-export');
+  expect(byId('toast')).not.toHaveTextContent(/cannot import/);
+  ceiling.replaceValue(bytes - 1);
+  await tap('backup-export');
+  expect(byId('toast')).toHaveTextContent(/cannot import/);
+  ceiling.restore();
+});

@@ -37,7 +37,7 @@ export function HistoryTab({ navigation }: TabProps) {
         months: damage.months.map((month) => monthTitle(month, t)).join(', '),
       })
     : '';
-  const start = async () => (await startReport()) && navigation.navigate('Editor');
+  const beginReport = async () => (await startReport()) && navigation.navigate('Editor');
 
   const notices = (
     <Stacked>
@@ -67,7 +67,9 @@ export function HistoryTab({ navigation }: TabProps) {
       navigation={navigation}
       icon="document-text"
       title={t('home.reports')}
-      mainAction={<ActionButton testID="new-report" icon="add" label={t('home.newReport')} onPress={start} />}
+      mainAction={
+        <ActionButton testID="new-report" icon="add" label={t('home.newReport')} onPress={beginReport} />
+      }
     >
       <FlatList
         data={reports}

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { Keyboard, ScrollView, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
@@ -9,7 +9,7 @@ import { Inline } from '@/components/Arrangement';
 import { BlockCards } from '@/components/BlockCards';
 import { NameChips } from '@/components/Chips';
 import { ReportLanguage } from '@/components/ReportLanguage';
-import { bodyPadding, ScreenFrame } from '@/components/ScreenFrame';
+import { ScreenFrame } from '@/components/ScreenFrame';
 import { TextField } from '@/components/TextField';
 import { isBlank } from '@/domain/formats';
 import { contextOf } from '@/domain/signing';
@@ -28,6 +28,7 @@ import { isPro, setupOf, useSession } from '@/stores/session';
 import type { RouteProps } from '../routes';
 import { createDrawing } from './drawing';
 import { SignaturePad, type PadHandle } from './SignaturePad';
+import { SummaryScroller } from './SummaryScroller';
 
 const PAD_SHARE_OF_SCREEN = 0.26;
 /** Below this height at the standard text size, a fixed name field would leave no room for the summary. */
@@ -42,12 +43,10 @@ export function SignatureScreen({ navigation }: RouteProps<'Signature'>) {
   const hasRealInk = useStore(drawing, (ink) => ink.hasRealInk);
   const [signerName, setSignerName] = useState('');
   const pad = useRef<PadHandle>(null);
-  const summary = useRef<ScrollView>(null);
   const { height } = useWindowDimensions();
   const padHeight = height * PAD_SHARE_OF_SCREEN;
   const cramped = height < ROOMY_HEIGHT * useTextScale();
   const nameMissing = hasRealInk && isBlank(signerName);
-  const revealName = () => cramped && summary.current?.scrollToEnd();
   const saveAndUnguard = useLeaveGuard(navigation, hasRealInk, 'sign.leave');
   const memory = useMemory(report.id);
   const signers = findClient(memory, report.clientName)?.signers ?? [];
@@ -112,18 +111,10 @@ export function SignatureScreen({ navigation }: RouteProps<'Signature'>) {
         footer={footer}
         action={<ReportLanguage language={language} />}
       >
-        <ScrollView
-          ref={summary}
-          onContentSizeChange={() => nameMissing && revealName()}
-          onLayout={() => Keyboard.isVisible() && revealName()}
-          tabIndex={0}
-          persistentScrollbar
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={bodyPadding}
-        >
+        <SummaryScroller moreLabel={t('sign.more')} endsInField={cramped} showEnd={nameMissing}>
           <BlockCards blocks={confirmedBlocks(report, contextOf(report, setup, isPro()), language)} />
           {cramped && signer}
-        </ScrollView>
+        </SummaryScroller>
       </ScreenFrame>
     </KeyboardAvoidingView>
   );

@@ -1,4 +1,4 @@
-import { CEILINGS } from '@/constants/ceilings';
+import { BACKUP_MEGABYTES } from '@/constants/ceilings';
 import type { Translate } from '@/locales';
 
 import type { BackupFault } from './format';
@@ -18,7 +18,7 @@ function describePlace(path: PropertyKey[], t: Translate): string {
 export function describeFault(fault: BackupFault, t: Translate): string {
   const cause = t(`backupFault.${fault.kind}`, {
     place: 'path' in fault ? describePlace(fault.path, t) : '',
-    megabytes: CEILINGS.backupBytes / 2 ** 20,
+    megabytes: BACKUP_MEGABYTES,
   });
   return `${cause} ${t('backupFault.unchanged')}`;
 }

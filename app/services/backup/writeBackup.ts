@@ -21,10 +21,15 @@ const withMinutes = (report: Report) => ({
 
 const lostItsImage = (report: Report) => isSigned(report) && !report.signaturePng;
 
-/** Writes a page at a time. Returns what damage kept out of the file. */
+/** Writes a page at a time. Returns the file's size, and what damage kept out of it. */
 export async function writeBackup(file: Pick<OutgoingFile, 'append'>, source: Source) {
   const { settings, template, companies, technicians, slots } = source.setup;
   const { reports } = source;
+  let bytes = 0;
+  function append(text: string) {
+    bytes += new TextEncoder().encode(text).length;
+    return file.append(text);
+  }
   const head = {
     format: BACKUP_FORMAT,
     version: BACKUP_VERSION,
@@ -35,7 +40,7 @@ export async function writeBackup(file: Pick<OutgoingFile, 'append'>, source: So
     technicians,
     slots,
   };
-  await file.append(`${JSON.stringify(head).slice(0, -1)},"reports":[`);
+  await append(`${JSON.stringify(head).slice(0, -1)},"reports":[`);
 
   const logoNames = new Set(companies.map((company) => company.logoUri));
   const total = reports.count;
@@ -49,16 +54,16 @@ export async function writeBackup(file: Pick<OutgoingFile, 'append'>, source: So
       return `${written++ > 0 ? ',' : ''}\n${JSON.stringify(record)}`;
     });
     lostSignatures += whole.filter(lostItsImage).length;
-    await file.append(lines.join(''));
+    await append(lines.join(''));
     source.onProgress?.(written / total);
   }
 
-  await file.append('\n],"logos":[');
+  await append('\n],"logos":[');
   let logos = 0;
   for (const name of logoNames) {
     const png = name && (await source.loadLogo(name));
-    if (png) await file.append(`${logos++ > 0 ? ',' : ''}\n${JSON.stringify({ name, png })}`);
+    if (png) await append(`${logos++ > 0 ? ',' : ''}\n${JSON.stringify({ name, png })}`);
   }
-  await file.append('\n]}\n');
-  return { lostSignatures, lostReports: reports.damage()?.reports };
+  await append('\n]}\n');
+  return { bytes, lostSignatures, lostReports: reports.damage()?.reports };
 }

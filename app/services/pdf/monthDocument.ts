@@ -3,7 +3,7 @@ import { entriesOf, type MonthSheet } from '@/domain/month';
 import type { Report, Setup } from '@/domain/schemas';
 import { technicianName } from '@/domain/setup';
 import { sumEntries } from '@/domain/totals';
-import { dayTitle, incompleteNotice, monthTitle } from '@/domain/wording';
+import { dayTitle, incompleteNotice, monthTitle, reportTitle } from '@/domain/wording';
 import { translator, type Translate } from '@/locales';
 
 import type { Block, PrintDocument, TableBlock } from './document';
@@ -14,7 +14,7 @@ const isDraft = (report: Report) => report.status === 'draft';
 function entryTable(reports: Report[], setup: Setup, t: Translate): TableBlock {
   const rows = reports.flatMap((report) => {
     const number = `${printNumber(report.number)}${isDraft(report) ? '*' : ''}`;
-    const lead = [dayTitle(report.date, t), number, report.clientName];
+    const lead = [dayTitle(report.date, t), number, reportTitle(report, t)];
     const entries = report.timeEntries.flatMap((entry) => {
       const cells = timeCells(entry);
       return cells ? [[...lead, technicianName(setup.technicians, entry.technicianId), ...cells]] : [];
