@@ -4,7 +4,7 @@ export interface KeyValueStore {
   /** False while another instance of the app, such as a second tab, uses the store. */
   claim(): Promise<boolean>;
   get(key: string): Promise<string | undefined>;
-  /** Only each single entry is atomic. */
+  /** Only each single entry is atomic. A short value may come back with spaces after it. */
   set(entries: [string, string][]): Promise<void>;
   remove(keys: string[]): Promise<void>;
   keys(): Promise<readonly string[]>;

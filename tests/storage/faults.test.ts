@@ -30,15 +30,41 @@ const reopened = async (store) => allReports(await Repository.open(store.restart
 
 describe.each(['android', 'ios'])('a full disk on %s', (platform) => {
   test('rejects the save, and a later try stores it once', async () => {
-    for (const allowed of [0, 1, 2]) {
+    for (let allowed = 0; ; allowed++) {
       const { random, history, setup, store, repository } = await filled(25, platform);
       const report = random.sign(random.report(setup), setup);
       store.failFrom = store.writes + allowed;
-      await expect(repository.reports.save(report)).rejects.toThrow('full');
+      const failure = await repository.reports.save(report).catch((error) => error.message);
+      if (allowed > 2 && failure === 26) break;
+      expect(failure).toBe('The disk is full');
       expect(await reopened(store)).toEqual(history.reports);
       store.failFrom = Infinity;
       await repository.reports.save(report);
       expect(await reopened(store)).toEqual([...history.reports, { ...report, number: 26 }]);
+    }
+  });
+
+  test('keeps a long value whose second try was confirmed', async () => {
+    const text = 'a'.repeat(2000);
+    for (const allowed of [0, 1]) {
+      const store = new FaultyStore(platform);
+      const values = new Values(store);
+      store.failFrom = allowed;
+      await values.write('key', text).catch(() => {});
+      store.failFrom = Infinity;
+      await values.write('key', text);
+      expect(await new Values(store.restarted()).read('key', z.string())).toBe(text);
+    }
+  });
+
+  test('never loses a long value that a short one replaces', async () => {
+    for (const allowed of [0, 1, 2]) {
+      const store = new FaultyStore(platform);
+      const values = new Values(store);
+      await values.write('key', 'a'.repeat(2000));
+      store.failFrom = store.writes + allowed;
+      await values.write('key', 'b').catch(() => {});
+      expect(await new Values(store.restarted()).read('key', z.string())).toMatch(/^(a{2000}|b)$/);
     }
   });
 
@@ -128,7 +154,7 @@ describe('one damaged value', () => {
   test.each(['g1:setup', 'g1:catalog'])(
     'that %s only seemed to be loses nothing once it can be read again',
     async (key) => {
-      const { random, history, setup, store } = await filled(50, 'ios');
+      const { random, history, setup, store } = await filled(50);
       const before = store.disk.get(key);
       store.spoilt.add(key);
       const repository = await Repository.open(store);
@@ -182,7 +208,7 @@ describe('opening', () => {
     const get = store.get.bind(store);
     store.spoilt.add(key);
     store.get = (name) => get(name).finally(() => store.spoilt.delete(name));
-    await expect(Repository.open(store)).rejects.toThrow('Failed to read');
+    await expect(Repository.open(store)).rejects.toThrow('unreadable');
   });
 
   test('refuses a newer format untouched', async () => {

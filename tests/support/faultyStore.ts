@@ -1,10 +1,15 @@
 import type { KeyValueStore } from '@/platform/contracts';
+import { guardIosWrites, LONGEST_INLINE_VALUE } from '@/platform/iosWrites';
 
 const ANDROID_READ_LIMIT = 1024 * 1024;
 
+type Change = [string, string | undefined];
+const isLong = (value) => value?.length > LONGEST_INLINE_VALUE;
+
 /**
  * AsyncStorage as each phone has it. Android commits a batch whole and cannot read a large value back.
- * iOS stores a batch key by key, and keeps a failed write in memory until the next one succeeds.
+ * iOS writes long values to files one by one and then, if it changed, its list of keys and short values.
+ * A change to that list which could not be stored stays in memory until the list is next stored.
  */
 export class FaultyStore implements KeyValueStore {
   /** Atomic writes so far. */
@@ -14,12 +19,14 @@ export class FaultyStore implements KeyValueStore {
   failFrom = Infinity;
   /** Every read from this count on fails. */
   failReadsFrom = Infinity;
-  /** Keys whose every read is rejected, as a spoilt file is on iOS. */
+  /** Keys whose every read is rejected, as a spoilt row is on Android. */
   spoilt = new Set<string>();
   reads = 0;
   claimed = false;
   disk: Map<string, string>;
   private unflushed = new Map<string, string | undefined>();
+  private cachedOnly = new Map<string, string>();
+  private setOnIos = guardIosWrites((entries) => this.applyOnIos(entries));
 
   constructor(
     readonly platform: 'android' | 'ios' = 'android',
@@ -39,8 +46,8 @@ export class FaultyStore implements KeyValueStore {
 
   async get(key: string) {
     this.countRead();
-    if (this.spoilt.has(key)) throw new Error('Failed to read storage file.');
-    const value = this.unflushed.has(key) ? this.unflushed.get(key) : this.disk.get(key);
+    if (this.spoilt.has(key)) throw new Error('The row is unreadable');
+    const value = this.cachedOnly.get(key) ?? this.listed(key);
     if (this.platform === 'android' && value && Buffer.byteLength(value) > ANDROID_READ_LIMIT) {
       throw new Error('Row too big to fit into CursorWindow');
     }
@@ -49,33 +56,67 @@ export class FaultyStore implements KeyValueStore {
 
   async keys() {
     this.countRead();
-    return [...new Set([...this.disk.keys(), ...this.unflushed.keys()])];
+    return [...new Set([...this.disk.keys(), ...this.unflushed.keys()])].filter(
+      (key) => this.listed(key) !== undefined,
+    );
   }
 
   async set(entries: [string, string][]) {
-    this.apply(entries);
+    await (this.platform === 'ios' ? this.setOnIos(entries) : this.applyOnAndroid(entries));
   }
 
   async remove(keys: string[]) {
-    this.apply(keys.map((key) => [key, undefined]));
+    const changes = keys.map((key): Change => [key, undefined]);
+    await (this.platform === 'ios' ? this.applyOnIos(changes) : this.applyOnAndroid(changes));
+  }
+
+  private listed(key: string) {
+    return this.unflushed.has(key) ? this.unflushed.get(key) : this.disk.get(key);
   }
 
   private countRead() {
     if (this.reads++ >= this.failReadsFrom) throw new Error('The read failed');
   }
 
-  private apply(changes: [string, string | undefined][]) {
-    for (const step of this.platform === 'ios' ? changes.map((change) => [change]) : [changes]) {
-      if (this.writes++ >= this.failFrom) {
-        if (this.platform === 'ios') step.forEach(([key, value]) => this.unflushed.set(key, value));
-        throw new Error('The disk is full');
+  /** Whether the next atomic write happens. */
+  private nextWriteWorks() {
+    return this.writes++ < this.failFrom;
+  }
+
+  private store(key: string, value: string | undefined) {
+    if (value === undefined) this.disk.delete(key);
+    else this.disk.set(key, value);
+    this.bytesWritten += Buffer.byteLength(value ?? '');
+  }
+
+  private async applyOnAndroid(changes: Change[]) {
+    if (!this.nextWriteWorks()) throw new Error('The disk is full');
+    for (const [key, value] of changes) this.store(key, value);
+  }
+
+  private async applyOnIos(changes: Change[]) {
+    let failed = false;
+    let listChanged = false;
+    for (const [key, value] of changes) {
+      const hasFile = isLong(this.listed(key));
+      this.cachedOnly.delete(key);
+      if (!isLong(value)) {
+        if (hasFile && this.nextWriteWorks() && isLong(this.disk.get(key))) this.disk.delete(key);
+        listChanged ||= value !== undefined || this.listed(key) !== undefined || hasFile;
+        this.unflushed.set(key, value);
+      } else if (!this.nextWriteWorks()) {
+        failed = true;
+        if (hasFile) this.cachedOnly.set(key, value);
+      } else if (hasFile && !this.unflushed.has(key)) this.store(key, value);
+      else {
+        listChanged ||= !hasFile;
+        this.unflushed.set(key, value);
       }
-      for (const [key, value] of [...this.unflushed, ...step]) {
-        if (value === undefined) this.disk.delete(key);
-        else this.disk.set(key, value);
-        this.bytesWritten += Buffer.byteLength(value ?? '');
-      }
-      this.unflushed.clear();
     }
+    if (listChanged && this.nextWriteWorks()) {
+      this.unflushed.forEach((value, key) => this.store(key, value));
+      this.unflushed.clear();
+    } else failed ||= listChanged;
+    if (failed) throw new Error('The disk is full');
   }
 }

@@ -31,7 +31,7 @@ export class Pages {
   private unsettled = new Set<number>();
   /** Undefined where both catalogs are damaged, and therefore left alone. */
   private catalogKey?: string;
-  /** What the stored catalog says. */
+  /** The catalog as last written here. One that was read may have come from iOS's cache of a failed write. */
   private written?: Catalog;
 
   constructor(
@@ -40,8 +40,7 @@ export class Pages {
   ) {}
 
   async open(store: KeyValueStore): Promise<void> {
-    await this.findCatalog();
-    const catalog = this.written ?? (await this.guessCatalog(store));
+    const catalog = (await this.findCatalog()) ?? (await this.guessCatalog(store));
     this.counters = catalog.counters;
     this.months = catalog.pages;
     this.unsettled = new Set(catalog.unsettled);
@@ -129,12 +128,12 @@ export class Pages {
     this.unreadable.delete(index);
   }
 
-  private async findCatalog(): Promise<void> {
+  private async findCatalog(): Promise<Catalog | undefined> {
     const rebuilt = await this.values.read(this.keys.rebuiltCatalog, catalogSchema).catch(asDamaged);
-    if (rebuilt === 'damaged') return;
+    if (rebuilt === 'damaged') return undefined;
     const first = rebuilt ? 'damaged' : await this.values.readReplaceable(this.keys.catalog, catalogSchema);
     this.catalogKey = first === 'damaged' ? this.keys.rebuiltCatalog : this.keys.catalog;
-    this.written = first === 'damaged' ? rebuilt : first;
+    return first === 'damaged' ? rebuilt : first;
   }
 
   /** A catalog that trusts nothing, so that opening reads every page. */

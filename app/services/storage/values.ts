@@ -53,8 +53,8 @@ export class Values {
   }
 
   /**
-   * For a value that has a stand-in. iOS rejects every read of a spoilt file, so a key that fails twice
-   * while the store answers is damaged. Any other failure may pass, and stays an error.
+   * For a value that has a stand-in. A key that fails twice while the store answers is damaged.
+   * Any other failure may pass, and stays an error.
    */
   readReplaceable<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | undefined | 'damaged'> {
     return this.read(key, schema).catch(async (error: unknown) => {
