@@ -12,7 +12,7 @@ const PERMISSION_TEXTS = { de, en, fr, it };
 const config: ExpoConfig = {
   name: 'Timesheet Service Report',
   slug: 'timesheet-service-report',
-  version: '1.0.0',
+  version: '1.1.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
@@ -20,13 +20,13 @@ const config: ExpoConfig = {
   locales: PERMISSION_TEXTS,
   ios: {
     bundleIdentifier: APP_ID,
-    buildNumber: '1',
+    buildNumber: '2',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
-    versionCode: 1,
+    versionCode: 2,
     // Android would otherwise copy the reports and signatures to Google Drive.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_BLUE },

@@ -19,7 +19,7 @@ export function useDictation() {
   const starting = useRef(false);
   useFocusEffect(useCallback(() => run?.stop, [run]));
 
-  async function start() {
+  async function listen() {
     if (starting.current) return;
     starting.current = true;
     const { id } = currentReport();
@@ -39,5 +39,5 @@ export function useDictation() {
     }, 'dictation.failed');
     starting.current = false;
   }
-  return { run, partial, start };
+  return { run, partial, listen };
 }

@@ -3,6 +3,8 @@ import { getLocales } from 'expo-localization';
 import once from 'lodash/once';
 import { Platform } from 'react-native';
 
+import { LANGUAGES } from '@/constants/languages';
+
 import type { DictationFailure, StartDictation } from './contracts';
 
 type SpeechPackage = typeof import('expo-speech-recognition');
@@ -22,8 +24,9 @@ const FAILURES: Partial<Record<string, DictationFailure>> = {
 async function privateLocale(recognizer: Recognizer, language: string): Promise<string | undefined> {
   if (!recognizer.supportsOnDeviceRecognition()) return undefined;
   const device = getLocales()[0];
-  // iOS answers the check above for the device's own locale only.
-  if (Platform.OS === 'ios') return device.languageTag;
+  // iOS answers the check above for its default locale only. That is the device's where the app speaks it.
+  if (Platform.OS === 'ios')
+    return LANGUAGES.some((spoken) => spoken === device.languageCode) ? device.languageTag : undefined;
   if (Number(Platform.Version) < FIRST_PRIVATE_ANDROID) return undefined;
   const { installedLocales } = await recognizer.getSupportedLocales({});
   return [`${language}-CH`, `${language}-`, device.languageTag, `${device.languageCode}-`]
@@ -82,9 +85,9 @@ export const startDictation: StartDictation = async (language, listener) => {
     continuous: true,
     addsPunctuation: true,
   });
-  function stop() {
+  function askToStop() {
     stopWanted = true;
     stopOnceOpen();
   }
-  return { locale, stop };
+  return { locale, stop: askToStop };
 };

@@ -1,4 +1,5 @@
 import { requireOptionalNativeModule } from 'expo';
+import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 
 import { startDictation } from '@/platform/dictation';
@@ -40,6 +41,14 @@ test.each([
     () => recognizer.getSupportedLocales.mockResolvedValueOnce({ installedLocales: [] }),
   ],
   ['on Android 12', 'unavailable', () => runOn('android', 32)],
+  [
+    'on an iPhone in a language that the app lacks',
+    'unavailable',
+    () => {
+      runOn('ios', 26);
+      getLocales.mockReturnValueOnce([{ languageCode: 'pt', languageTag: 'pt-PT' }]);
+    },
+  ],
   ['in Expo Go', 'needsFullBuild', () => requireOptionalNativeModule.mockReturnValueOnce(null)],
   [
     'without the microphone',

@@ -17,14 +17,14 @@ function spokenLanguage(locale: string): string {
 export function NotesCard() {
   const t = useWords();
   const notes = useReportPart((report) => report.notes);
-  const { run, partial, start } = useDictation();
+  const { run, partial, listen } = useDictation();
   const microphone = (
     <RoundButton
       testID="dictate"
       icon={run ? 'stop' : 'mic'}
       tone={run ? 'error' : 'primary'}
       label={t(run ? 'dictation.stop' : 'dictation.start')}
-      onPress={run?.stop ?? start}
+      onPress={run?.stop ?? listen}
     />
   );
   return (
