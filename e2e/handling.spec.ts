@@ -99,4 +99,8 @@ test('on a short screen an arrow leads through the summary, and ink brings the n
   await drawSignature(page);
   await expect(control(page, 'signer-name')).toBeInViewport({ ratio: 1 });
   await expect(control(page, 'summary-more')).toHaveCount(0);
+  // As when a keyboard opens.
+  await type(page, 'signer-name', 'R. Keller');
+  await page.setViewportSize({ width: 320, height: 440 });
+  await expect(control(page, 'signer-name')).toBeInViewport({ ratio: 1 });
 });

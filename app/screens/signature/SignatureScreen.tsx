@@ -42,6 +42,7 @@ export function SignatureScreen({ navigation }: RouteProps<'Signature'>) {
   const [drawing] = useState(createDrawing);
   const hasRealInk = useStore(drawing, (ink) => ink.hasRealInk);
   const [signerName, setSignerName] = useState('');
+  const [typingName, setTypingName] = useState(false);
   const pad = useRef<PadHandle>(null);
   const { height } = useWindowDimensions();
   const padHeight = height * PAD_SHARE_OF_SCREEN;
@@ -70,6 +71,8 @@ export function SignatureScreen({ navigation }: RouteProps<'Signature'>) {
         label={t('sign.name')}
         value={signerName}
         error={nameMissing && t('common.required')}
+        onFocus={() => setTypingName(true)}
+        onBlur={() => setTypingName(false)}
         onChangeText={setSignerName}
       />
       <NameChips
@@ -111,7 +114,7 @@ export function SignatureScreen({ navigation }: RouteProps<'Signature'>) {
         footer={footer}
         action={<ReportLanguage language={language} />}
       >
-        <SummaryScroller moreLabel={t('sign.more')} endsInField={cramped} showEnd={nameMissing}>
+        <SummaryScroller moreLabel={t('sign.more')} showEnd={cramped && (nameMissing || typingName)}>
           <BlockCards blocks={confirmedBlocks(report, contextOf(report, setup, isPro()), language)} />
           {cramped && signer}
         </SummaryScroller>

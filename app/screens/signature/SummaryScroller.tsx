@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { RoundButton } from '@/components/ActionButton';
 import { Fill } from '@/components/Arrangement';
@@ -20,15 +20,13 @@ const useLook = themed((palette) => ({
 
 interface SummaryScrollerProps {
   moreLabel: string;
-  /** The content ends in a field, which the keyboard must not hide. */
-  endsInField: boolean;
-  /** That field is waiting for the customer. */
+  /** Keeps the end in view while the room or the content changes. */
   showEnd: boolean;
   children: ReactNode;
 }
 
 /** Shows an arrow while the customer has not seen all that they confirm. */
-export function SummaryScroller({ moreLabel, endsInField, showEnd, children }: SummaryScrollerProps) {
+export function SummaryScroller({ moreLabel, showEnd, children }: SummaryScrollerProps) {
   const look = useLook();
   const scroller = useRef<ScrollView>(null);
   const extent = useRef({ offset: 0, frame: 0, length: 0 });
@@ -37,7 +35,7 @@ export function SummaryScroller({ moreLabel, endsInField, showEnd, children }: S
     const { offset, frame, length } = Object.assign(extent.current, change);
     setHasMore(frame > 0 && length - offset - frame > SPACE.lg);
   }
-  const toEndIf = (wanted: boolean) => endsInField && wanted && scroller.current?.scrollToEnd();
+  const followEnd = () => showEnd && scroller.current?.scrollToEnd();
   const pageDown = () =>
     scroller.current?.scrollTo({ y: extent.current.offset + extent.current.frame - SPACE.xxl });
   return (
@@ -52,11 +50,11 @@ export function SummaryScroller({ moreLabel, endsInField, showEnd, children }: S
         onScroll={({ nativeEvent }) => note({ offset: nativeEvent.contentOffset.y })}
         onLayout={({ nativeEvent }) => {
           note({ frame: nativeEvent.layout.height });
-          toEndIf(Keyboard.isVisible());
+          followEnd();
         }}
         onContentSizeChange={(_width, length) => {
           note({ length });
-          toEndIf(showEnd);
+          followEnd();
         }}
       >
         {children}
