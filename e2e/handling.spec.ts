@@ -19,6 +19,8 @@ test.beforeEach(({ page }) => onboard(page));
 test('Next leads through a time entry and a material', async ({ page }) => {
   async function typeThrough(...texts) {
     for (const text of texts) {
+      // The browser build selects a field's text a moment after the focus.
+      await page.waitForTimeout(200);
       await page.keyboard.type(text);
       await page.keyboard.press('Enter');
     }

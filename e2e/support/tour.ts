@@ -22,14 +22,17 @@ export async function tour(page, language, visit) {
   const taps = async (...ids) => {
     for (const id of ids) await tap(page, id);
   };
+  const until = (id) => expect(control(page, id).first()).toBeVisible();
   await page.clock.setSystemTime(new Date('2027-01-26T10:00:00+01:00'));
   await page.goto('/');
   await taps(`language-${language}`, 'onboarding-done');
   await visit('welcome');
   await fill(page, { 'onboarding-company': TYPED.company, 'onboarding-name': TYPED.person });
   await taps('onboarding-done');
+  await until('empty-state');
   await visit('home-empty');
   await taps('tab-monthly');
+  await until('month-total-raw');
   await visit('month-empty');
   await taps('month-title');
   await visit('month-sheet');
@@ -45,7 +48,7 @@ export async function tour(page, language, visit) {
   await control(page, 'time-rate').selectOption('150');
   await taps('add-material', 'remove-material');
   await visit('editor-undo');
-  await taps('undo');
+  await taps('add-material');
   await fill(page, { 'material-name': TYPED.material, 'material-qty': '12.75', 'material-unit': TYPED.unit });
   await visit('editor-material');
   await taps('add-material');
@@ -53,8 +56,10 @@ export async function tour(page, language, visit) {
   await taps('back', 'task');
   await visit('editor-tasks');
   await taps('create-pdf');
+  await until('pdf-pages');
   await visit('preview-unsigned');
   await taps('back', 'sign');
+  await until('signature-pad');
   await visit('signature');
   await taps('report-language');
   await visit('language-sheet');
@@ -63,7 +68,7 @@ export async function tour(page, language, visit) {
   await visit('signature-nameless');
   await fill(page, { 'signer-name': TYPED.signer });
   await taps('signature-confirm');
-  await expect(control(page, 'pdf-pages')).toBeVisible();
+  await until('pdf-pages');
   await visit('preview');
   await taps('back');
   await visit('signed');
@@ -72,9 +77,11 @@ export async function tour(page, language, visit) {
   await taps('dialog-cancel', 'delete-report');
   await visit('delete-dialog');
   await taps('dialog-cancel', 'back');
+  await until('report-row');
   await visit('home');
 
   await taps('new-report');
+  await until('client-suggestion');
   await visit('editor-suggestions');
   await taps('back', 'open-settings');
   await visit('settings');
@@ -97,25 +104,29 @@ export async function tour(page, language, visit) {
   await taps('settings-backup');
   await visit('backup');
   await pickBackup(page, backupOf(40, '2027-01', language));
-  await expect(control(page, 'dialog-confirm')).toBeVisible();
+  await until('dialog-confirm');
   await visit('import-dialog');
   await taps('dialog-confirm');
-  await expect(control(page, 'toast')).toBeVisible();
+  await until('toast');
   await page.reload();
-  await expect(control(page, 'history-banner')).toBeVisible();
+  await until('history-banner');
   await visit('home-banner');
   await taps('tab-monthly');
+  await until('month-incomplete');
   await visit('month-incomplete');
 
   await openSetting(page, 'technicians');
   await taps('add-technician');
   await buyFromPrompt(page);
   await fill(page, { 'technician-name': TYPED.person });
-  await taps('save', 'back', 'back', 'tab-reports', 'new-report', 'date-yesterday');
+  await taps('save');
+  await until('technician-row');
+  await taps('back', 'back', 'tab-reports', 'new-report', 'date-yesterday');
   await taps('report-technician', 'span-suggestion', 'same-times');
   await control(page, 'time-rate').first().selectOption('100');
   await control(page, 'time-rate').last().selectOption('200');
   await visit('editor-crew');
   await taps('back', 'tab-monthly');
+  await until('day-total');
   await visit('month');
 }
