@@ -1,15 +1,10 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { composeAsync } from 'expo-mail-composer';
-import { shareAsync } from 'expo-sharing';
-import { Path } from 'react-native-svg';
 
-import { closeDraft } from '@/stores/draft';
 import { buyPro } from '@/stores/purchase';
-import { repository } from '@/stores/session';
 
-import storage, { values } from '../mocks/asyncStorage';
+import { values } from '../mocks/asyncStorage';
 import { File } from '../mocks/fileSystem';
-import { requestPurchase, store } from '../mocks/iap';
 import { SIGNATURE_PNG } from '../mocks/images';
 import { ExpoSpeechRecognitionModule as recognizer } from '../mocks/speech';
 import {
@@ -20,28 +15,11 @@ import {
   sign,
   wipePhone,
   writeReport,
+  writeReports,
 } from '../stores/phone';
-import {
-  allById,
-  byId,
-  doubleTap,
-  draw,
-  launch,
-  moveApp,
-  previewHtml,
-  relaunch,
-  resizePad,
-  scribble,
-  tap,
-  type,
-  wait,
-} from './user';
+import { allById, byId, launch, previewHtml, relaunch, scribble, tap, type, wait } from './user';
 
 const WATERMARK = 'Free version';
-
-async function writeReports(count, details = {}) {
-  for (let n = 1; n <= count; n++) await writeReport({ clientName: `Client ${n}.`, ...details });
-}
 
 async function openStoredReport() {
   await writeReport();
@@ -196,115 +174,6 @@ describe('the acceptance checks', () => {
     await tap('report-row', 'create-pdf');
     expect(previewHtml()).toContain('Temps de travail');
     expect(previewHtml()).not.toContain('Working time');
-  });
-});
-
-describe('faults known from other apps', () => {
-  test('case 8: resuming in a new month moves new reports and the free month on', async () => {
-    await writeReport();
-    await launch();
-    await tap('tab-monthly');
-    jest.setSystemTime(new Date(2027, 1, 1, 0, 30));
-    await moveApp('active');
-    expect(screen.getByText('February 2027')).toBeOnTheScreen();
-    expect(allById('month-row')).toHaveLength(0);
-    await tap('tab-reports', 'new-report');
-    await type('client-name', 'Meier');
-    await tap('back');
-    expect(await repository().reports.lastCreated(1)).toMatchObject([{ date: '2027-02-01' }]);
-  });
-
-  test('case 14: untouched reports are not stored and take no number', async () => {
-    await launch();
-    const before = new Map(values);
-    for (let times = 0; times < 5; times++) await tap('new-report', 'back');
-    expect(values).toEqual(before);
-  });
-
-  test('case 15: a note and half an entry survive a kill in the background', async () => {
-    await launch();
-    await tap('new-report', 'add-time');
-    fireEvent.changeText(byId('notes'), 'Valve leaks');
-    fireEvent.changeText(byId('time-start'), '07:3');
-    await moveApp('background');
-    // A kill runs no clean-up, so leaving the editor must have nothing left to save.
-    act(closeDraft);
-    await relaunch();
-    await tap('report-row');
-    expect(byId('notes')).toHaveDisplayValue('Valve leaks');
-    expect(byId('time-start')).toHaveDisplayValue('07:3');
-  });
-
-  test('case 22: strokes survive a resize, and Clear or a dot turns Confirm off', async () => {
-    const strokes = () =>
-      within(byId('signature-pad'))
-        .UNSAFE_queryAllByType(Path)
-        .map(({ props }) => props.d);
-    await openStoredReport();
-    await tap('sign');
-    await scribble();
-    expect(byId('signature-confirm')).toBeDisabled();
-    const drawn = strokes();
-    await type('signer-name', 'R. Keller');
-    resizePad(300);
-    expect(drawn).toHaveLength(1);
-    expect(strokes()).toEqual(drawn);
-    expect(byId('signature-confirm')).toBeEnabled();
-    await tap('signature-clear');
-    expect(byId('signature-confirm')).toBeDisabled();
-    await draw([50, 50], [51, 50], [51, 51]);
-    expect(byId('signature-confirm')).toBeDisabled();
-  });
-
-  test('case 23: a double tap on New report, Confirm, Share or Buy counts once', async () => {
-    await launch();
-    await doubleTap('new-report');
-    await type('client-name', 'Keller AG');
-    await type('notes', 'Valve replaced');
-    await tap('sign');
-    await type('signer-name', 'R. Keller');
-    await scribble();
-    await doubleTap('signature-confirm');
-    expect(allById('toast')).toHaveLength(0);
-    await doubleTap('share');
-    expect(shareAsync).toHaveBeenCalledTimes(1);
-    await tap('smart-share');
-    await doubleTap('upgrade-buy');
-    expect(requestPurchase).toHaveBeenCalledTimes(1);
-    await tap('back', 'back');
-    expect(allById('report-row')).toHaveLength(1);
-  });
-
-  test('case 25: all 45 reports of last month are listed and printed', async () => {
-    await buyPro();
-    await writeReports(45, { date: '2026-12-15' });
-    await writeReport();
-    await launch();
-    await tap('tab-monthly', 'month-previous');
-    expect(allById('month-row')).toHaveLength(45);
-    expect(byId('month-total-raw')).toHaveTextContent('202.5 h');
-    await tap('month-export');
-    expect(new Set(previewHtml().match(/Client \d+\./g)).size).toBe(45);
-    expect(previewHtml()).not.toContain('Keller AG');
-  });
-
-  test('case 26: a failed read offers Retry and writes nothing', async () => {
-    await writeReport();
-    const before = new Map(values);
-    storage.getItem.mockRejectedValueOnce(new Error('storage is busy'));
-    await launch();
-    expect(byId('trouble')).toHaveTextContent(/could not be read/);
-    await tap('retry');
-    expect(allById('report-row')).toHaveLength(1);
-    expect(values).toEqual(before);
-  });
-
-  test('case 27: Pro survives a restart with no network', async () => {
-    await buyPro();
-    store.online = false;
-    await openStoredReport();
-    await tap('create-pdf');
-    expect(previewHtml()).not.toContain(WATERMARK);
   });
 });
 

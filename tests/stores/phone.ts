@@ -67,3 +67,7 @@ export async function importFile(text) {
   // As Home does: only a listed report can be opened.
   await loadHistory(50);
 }
+
+export async function writeReports(count, details = {}) {
+  for (let n = 1; n <= count; n++) await writeReport({ clientName: `Client ${n}.`, ...details });
+}
