@@ -64,6 +64,14 @@ module.exports = defineConfig([
   {
     files: ['app/**'],
     rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXText[value=/\\S|^ +$/], :matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal',
+          message: 'Text comes from locales/, and phones refuse even a space outside a Text element.',
+        },
+      ],
       'no-restricted-properties': [
         'error',
         ...MISSING_IN_HERMES.map((entry) => ({ ...entry, message: 'Hermes does not have it.' })),

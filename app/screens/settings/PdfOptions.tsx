@@ -54,7 +54,6 @@ export function PdfOptions({
         <Inline wrap>
           {ACCENT_NAMES.map((name) => (
             <Column key={name} least={80}>
-              {' '}
               <Chip
                 grow
                 label={t(`color.${name}`)}
