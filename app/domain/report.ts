@@ -1,6 +1,6 @@
 import { isBlank, printNumber } from './formats';
 import { isEmptyMaterial, isUnfinishedMaterial, tidyQuantity } from './material';
-import type { Report } from './schemas';
+import type { Report, Setup } from './schemas';
 import { tickedSlotIds } from './slots';
 import { isEmptyEntry, isUnfinishedEntry, tidyTimes } from './timeEntry';
 
@@ -8,6 +8,9 @@ import { isEmptyEntry, isUnfinishedEntry, tidyTimes } from './timeEntry';
 export const UNNUMBERED = 0;
 
 export const isSigned = (report: Report) => report.signedAt !== undefined;
+
+/** The language of its signing screen and PDF. */
+export const customerLanguage = (report: Report, setup: Setup) => report.language ?? setup.settings.language;
 
 type Origin = Pick<Report, 'id' | 'companyId' | 'type' | 'date' | 'technicianIds'>;
 

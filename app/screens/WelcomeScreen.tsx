@@ -3,7 +3,8 @@ import type { TextInput } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
-import { Card, Notice } from '@/components/Card';
+import { BackupProgress } from '@/components/BackupProgress';
+import { Card } from '@/components/Card';
 import { LanguageChips } from '@/components/Chips';
 import { ScreenFrame, ScrollBody } from '@/components/ScreenFrame';
 import { TextField } from '@/components/TextField';
@@ -17,8 +18,7 @@ import { finishOnboarding } from '@/stores/startup';
 export function WelcomeScreen() {
   const t = useWords();
   const language = useAppLanguage();
-  const { task, percent } = useBackupRun();
-  const importing = task === 'import';
+  const importing = useBackupRun((run) => run.task === 'import');
   const nameField = useRef<TextInput>(null);
   const addressField = useRef<TextInput>(null);
   const [companyName, setCompanyName] = useState('');
@@ -86,7 +86,7 @@ export function WelcomeScreen() {
           label={t('onboarding.restore')}
           onPress={importBackup}
         />
-        {percent !== undefined && <Notice tone="secondary" text={t('backup.working', { percent })} />}
+        <BackupProgress />
       </ScrollBody>
     </ScreenFrame>
   );

@@ -1,5 +1,6 @@
 import { permits } from '@/domain/limits';
 import type { MonthChoice } from '@/domain/month';
+import { customerLanguage } from '@/domain/report';
 import { contextOf } from '@/domain/signing';
 import { loadLogo } from '@/services/logos';
 import type { PrintDocument } from '@/services/pdf/document';
@@ -18,7 +19,7 @@ async function openReportDocument(): Promise<PrintDocument> {
   return reportDocument(
     report,
     context,
-    report.language ?? setup.settings.language,
+    customerLanguage(report, setup),
     await loadLogo(context.company.logoUri),
   );
 }

@@ -17,15 +17,19 @@ import {
   writeReport,
   writeReports,
 } from '../stores/phone';
-import { allById, byId, launch, previewHtml, relaunch, scribble, tap, type, wait } from './user';
-
-const WATERMARK = 'Free version';
-
-async function openStoredReport() {
-  await writeReport();
-  await launch();
-  await tap('report-row');
-}
+import {
+  allById,
+  byId,
+  launch,
+  previewHtml,
+  relaunch,
+  scribble,
+  tap,
+  type,
+  wait,
+  openStoredReport,
+  WATERMARK,
+} from './user';
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(2027, 0, 31, 10) });

@@ -109,3 +109,9 @@ test('an unreachable store gives a message and keeps the free tier', async () =>
   await tap('back', 'back', 'report-row');
   expect(allById('task')).toHaveLength(6);
 });
+
+test('a tap beside a sheet closes it', async () => {
+  await tap('tab-monthly', 'month-title');
+  await tap(screen.getByTestId('sheet-backdrop', { includeHiddenElements: true }));
+  expect(allById('sheet-done')).toHaveLength(0);
+});

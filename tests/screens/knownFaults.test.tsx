@@ -22,15 +22,9 @@ import {
   scribble,
   tap,
   type,
+  openStoredReport,
+  WATERMARK,
 } from './user';
-
-const WATERMARK = 'Free version';
-
-async function openStoredReport() {
-  await writeReport();
-  await launch();
-  await tap('report-row');
-}
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(2027, 0, 31, 10) });

@@ -4,6 +4,10 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { AppRoot } from '@/navigation/AppRoot';
 
+import { writeReport } from '../stores/phone';
+
+export const WATERMARK = 'Free version';
+
 export const byId = (id) => screen.getByTestId(id);
 export const allById = (id) => screen.queryAllByTestId(id);
 export const previewHtml = () => byId('pdf-pages').props.source.html;
@@ -25,6 +29,12 @@ export async function tap(...targets) {
     fireEvent.press(typeof target === 'string' ? byId(target) : target);
     await wait();
   }
+}
+
+export async function openStoredReport() {
+  await writeReport();
+  await launch();
+  await tap('report-row');
 }
 
 export async function doubleTap(id) {

@@ -10,19 +10,18 @@ import { sumEntries } from '@/domain/totals';
 import { dayTitle, reportTitle } from '@/domain/wording';
 import { usePalette } from '@/hooks/usePalette';
 import { useAppLanguage, useWords } from '@/hooks/useWords';
-import { openReport } from '@/stores/reportLifecycle';
 
+import { openInEditor } from '../openInEditor';
 import type { TabProps } from '../routes';
 
 export function ReportCard({ navigation, report }: TabProps & { report: Report }) {
   const t = useWords();
   const tone = STATUS_TONES[report.status];
   const hours = printShortHours(sumEntries(report.timeEntries).raw, useAppLanguage());
-  const open = async () => (await openReport(report.id)) && navigation.navigate('Editor');
   return (
     <Tappable
       testID="report-row"
-      onPress={open}
+      onPress={() => openInEditor(navigation, report)}
       style={[useCardLook().card, { gap: SPACE.xs, borderLeftWidth: 5, borderColor: usePalette()[tone] }]}
     >
       <Inline wrap style={{ alignItems: 'flex-start', rowGap: 0 }}>

@@ -9,14 +9,13 @@ import { Chip, ChipStrip } from '@/components/Chips';
 import { bodyPadding } from '@/components/ScreenFrame';
 import { TotalFigures } from '@/components/TotalFigures';
 import { monthOf } from '@/domain/calendar';
-import type { Report } from '@/domain/schemas';
 import { dayTitle, incompleteNotice } from '@/domain/wording';
 import { useStoredReports } from '@/hooks/useStoredReports';
 import { useWords } from '@/hooks/useWords';
 import { loadMonth, narrowMonth, useMonthChoice } from '@/stores/month';
-import { openReport } from '@/stores/reportLifecycle';
 import { setupOf, useSession } from '@/stores/session';
 
+import { openInEditor } from '../openInEditor';
 import type { TabProps } from '../routes';
 import { TAB_CLEARANCE, TabFrame } from '../TabFrame';
 import { DayTable } from './DayTable';
@@ -56,7 +55,6 @@ export function MonthlyTab({ navigation }: TabProps) {
   );
   const incomplete = sheet && incompleteNotice(sheet, t);
   const rates = sheet?.totals.byRate.map(({ rate }) => rate) ?? [];
-  const open = async ({ id }: Report) => (await openReport(id)) && navigation.navigate('Editor');
   const head = (
     <Stacked style={{ gap: 12 }}>
       <MonthStepper month={month} />
@@ -94,7 +92,12 @@ export function MonthlyTab({ navigation }: TabProps) {
         ListHeaderComponent={head}
         ListEmptyComponent={sheet && <EmptyState icon="calendar-outline" text={t('month.empty')} />}
         renderItem={({ item: [day, reports] }) => (
-          <DayTable title={dayTitle(day, t)} reports={reports} rates={rates} onOpen={open} />
+          <DayTable
+            title={dayTitle(day, t)}
+            reports={reports}
+            rates={rates}
+            onOpen={(report) => openInEditor(navigation, report)}
+          />
         )}
       />
     </TabFrame>

@@ -7,15 +7,15 @@ import { PdfPages } from '@/components/PdfPages';
 import { ReportLanguage } from '@/components/ReportLanguage';
 import { RetryNotice } from '@/components/RetryNotice';
 import { ScreenFrame } from '@/components/ScreenFrame';
-import { isSigned } from '@/domain/report';
-import { useAppLanguage, useWords } from '@/hooks/useWords';
+import { customerLanguage, isSigned } from '@/domain/report';
+import { useWords } from '@/hooks/useWords';
 import type { PdfHandle } from '@/platform/contracts';
 import { makePdf } from '@/platform/pdfFile';
 import { attempt } from '@/stores/attempt';
 import { useDraft } from '@/stores/draft';
 import { buildPages } from '@/stores/printing';
 import { markExported } from '@/stores/reportLifecycle';
-import { useSession } from '@/stores/session';
+import { setupOf, useSession } from '@/stores/session';
 import { promptUpgrade, withinLimit } from '@/stores/upgrade';
 
 import type { RouteProps } from '../routes';
@@ -29,10 +29,10 @@ export function PreviewScreen({ navigation, route }: RouteProps<'Preview'>) {
   const t = useWords();
   const month = route.params?.month;
   const pro = useSession((session) => session.pro);
-  const appLanguage = useAppLanguage();
+  const setup = useSession(setupOf);
   // Without a signing screen, this is the place to choose the customer's language.
   const openLanguage = useDraft(({ report }) =>
-    !month && report && !isSigned(report) ? (report.language ?? appLanguage) : undefined,
+    !month && report && !isSigned(report) ? customerLanguage(report, setup) : undefined,
   );
   const [html, setHtml] = useState<string>();
   const [failed, setFailed] = useState(false);

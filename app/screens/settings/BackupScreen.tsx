@@ -2,7 +2,8 @@ import { usePreventRemove } from '@react-navigation/native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
-import { Card, Notice } from '@/components/Card';
+import { BackupProgress } from '@/components/BackupProgress';
+import { Card } from '@/components/Card';
 import { ScreenFrame, ScrollBody } from '@/components/ScreenFrame';
 import { lastExportText } from '@/domain/wording';
 import { useWords } from '@/hooks/useWords';
@@ -38,7 +39,7 @@ export function BackupScreen({ navigation }: RouteProps<'Backup'>) {
             label={t('backup.import')}
             onPress={importBackup}
           />
-          {percent !== undefined && <Notice tone="secondary" text={t('backup.working', { percent })} />}
+          <BackupProgress />
         </Card>
       </ScrollBody>
     </ScreenFrame>

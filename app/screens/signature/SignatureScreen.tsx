@@ -12,6 +12,7 @@ import { ReportLanguage } from '@/components/ReportLanguage';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { TextField } from '@/components/TextField';
 import { isBlank } from '@/domain/formats';
+import { customerLanguage } from '@/domain/report';
 import { contextOf } from '@/domain/signing';
 import { findClient, narrow } from '@/domain/suggestions';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -37,7 +38,7 @@ const ROOMY_HEIGHT = 720;
 export function SignatureScreen({ navigation }: RouteProps<'Signature'>) {
   const report = useDraft(reportOf);
   const setup = useSession(setupOf);
-  const language = report.language ?? setup.settings.language;
+  const language = customerLanguage(report, setup);
   const t = translator(language);
   const [drawing] = useState(createDrawing);
   const hasRealInk = useStore(drawing, (ink) => ink.hasRealInk);
