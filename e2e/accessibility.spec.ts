@@ -22,9 +22,9 @@ const smallTargets = (page) =>
   page
     .locator(TARGETS)
     .evaluateAll(
-      (targets, least) =>
+      (targets, minSize) =>
         targets
-          .filter((target) => Math.min(target.offsetWidth, target.offsetHeight) < least)
+          .filter((target) => Math.min(target.offsetWidth, target.offsetHeight) < minSize)
           .map(
             (target) =>
               `${target.ariaLabel ?? target.textContent}: ${target.offsetWidth} × ${target.offsetHeight}`,

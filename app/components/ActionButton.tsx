@@ -5,12 +5,12 @@ import { RADIUS, SPACE, TARGET, tint } from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
 
 import { AppText } from './AppText';
-import { Inline } from './Arrangement';
-import { Glyph, GlyphCircle, type GlyphName } from './Glyph';
+import { HStack } from './Stack';
+import { Icon, IconCircle, type IconName } from './Icon';
 import { ProBadge, type Lock } from './ProBadge';
-import { Tappable, type TappableProps } from './Tappable';
+import { AppPressable, type AppPressableProps } from './AppPressable';
 
-type ButtonProps = TappableProps & { label: string; icon?: GlyphName; tone?: 'primary' | 'error' };
+type ButtonProps = AppPressableProps & { label: string; icon?: IconName; tone?: 'primary' | 'error' };
 type ActionButtonProps = ButtonProps & {
   kind?: 'filled' | 'tinted' | 'gradient';
   /** One of two in a wrapping row: they halve it, or take a line each where a label needs more. */
@@ -27,16 +27,16 @@ export function ActionButton({
   half,
   busy,
   lock,
-  ...tappable
+  ...pressable
 }: ActionButtonProps) {
   const palette = usePalette();
   const color = kind === 'tinted' ? tone : 'onFilled';
   const backgroundColor =
     kind !== 'tinted' ? palette[tone] : tone === 'error' ? palette.card : tint(palette[tone]);
   return (
-    <Tappable
+    <AppPressable
       aria-busy={busy}
-      {...tappable}
+      {...pressable}
       style={{
         backgroundColor,
         minHeight: TARGET.main,
@@ -53,25 +53,25 @@ export function ActionButton({
           style={StyleSheet.absoluteFill}
         />
       )}
-      <Inline style={{ justifyContent: 'center' }}>
+      <HStack style={{ justifyContent: 'center' }}>
         {busy ? (
           <ActivityIndicator aria-label={label} color={palette[color]} />
         ) : (
-          icon && <Glyph name={icon} color={color} />
+          icon && <Icon name={icon} color={color} />
         )}
         <AppText variant={half ? 'label' : 'strong'} centered style={{ color: palette[color] }}>
           {label}
         </AppText>
         {lock && <ProBadge {...lock} />}
-      </Inline>
-    </Tappable>
+      </HStack>
+    </AppPressable>
   );
 }
 
-export function RoundButton({ label, icon, tone, ...tappable }: ButtonProps & { icon: GlyphName }) {
+export function IconButton({ label, icon, tone, ...pressable }: ButtonProps & { icon: IconName }) {
   return (
-    <Tappable aria-label={label} {...tappable}>
-      <GlyphCircle name={icon} color={tone} />
-    </Tappable>
+    <AppPressable aria-label={label} {...pressable}>
+      <IconCircle name={icon} color={tone} />
+    </AppPressable>
   );
 }

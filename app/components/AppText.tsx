@@ -3,9 +3,9 @@ import { Text, type TextProps } from 'react-native';
 import type { Tone } from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
 
-import { LETTERING } from './lettering';
+import { TYPOGRAPHY } from './typography';
 
-type AppTextProps = TextProps & { variant?: keyof typeof LETTERING; tone?: Tone; centered?: boolean };
+type AppTextProps = TextProps & { variant?: keyof typeof TYPOGRAPHY; tone?: Tone; centered?: boolean };
 
 export function AppText({ variant = 'body', tone = 'text', centered, style, ...text }: AppTextProps) {
   const color = usePalette()[tone];
@@ -14,10 +14,10 @@ export function AppText({ variant = 'body', tone = 'text', centered, style, ...t
   const hasFigures = typeof text.children === 'string' && /\d/.test(text.children);
   return (
     <Text
-      {...LETTERING[variant]}
+      {...TYPOGRAPHY[variant]}
       {...text}
       style={[
-        LETTERING[variant].style,
+        TYPOGRAPHY[variant].style,
         { color, textAlign, flexShrink: 1, fontVariant: hasFigures ? ['tabular-nums'] : undefined },
         style,
       ]}

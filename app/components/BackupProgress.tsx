@@ -1,10 +1,10 @@
-import { useWords } from '@/hooks/useWords';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useBackupRun } from '@/stores/backup';
 
 import { Notice } from './Card';
 
 export function BackupProgress() {
-  const t = useWords();
+  const t = useTranslate();
   const percent = useBackupRun((run) => run.percent);
   return percent === undefined ? null : <Notice tone="secondary" text={t('backup.working', { percent })} />;
 }

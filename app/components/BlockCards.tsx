@@ -5,9 +5,9 @@ import { SPACE } from '@/constants/tokens';
 import type { Block, TableBlock } from '@/services/pdf/document';
 
 import { AppText } from './AppText';
-import { Column, Inline } from './Arrangement';
+import { FlexItem, HStack } from './Stack';
 import { Card } from './Card';
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 
 function TableLine({
   table: { columns },
@@ -29,12 +29,12 @@ function TableLine({
     .join(' · ');
   return (
     <View>
-      <Inline wrap style={{ rowGap: 0 }}>
-        <Column least={110}>
+      <HStack wrap style={{ rowGap: 0 }}>
+        <FlexItem minWidth={110}>
           <AppText variant={bold ? 'strong' : 'body'}>{joined('title')}</AppText>
-        </Column>
+        </FlexItem>
         <AppText variant="strong">{joined('figure')}</AppText>
-      </Inline>
+      </HStack>
       {details !== '' && (
         <AppText variant="small" tone="secondary">
           {details}
@@ -51,7 +51,7 @@ function blockBody(block: Block) {
   switch (block.kind) {
     case 'facts':
       return (
-        <Inline wrap style={{ columnGap: SPACE.lg, alignItems: 'flex-start' }}>
+        <HStack wrap style={{ columnGap: SPACE.lg, alignItems: 'flex-start' }}>
           {[...block.left, ...block.right].map(({ label, value }) => (
             <View key={label} style={{ maxWidth: '100%' }}>
               <AppText variant="small" tone="secondary">
@@ -60,7 +60,7 @@ function blockBody(block: Block) {
               <AppText variant="label">{value}</AppText>
             </View>
           ))}
-        </Inline>
+        </HStack>
       );
     case 'table':
       return linesOf(block).map((cells, index) => (
@@ -73,10 +73,10 @@ function blockBody(block: Block) {
             {label}
           </AppText>
           {items.map((item, index) => (
-            <Inline key={index}>
-              <Glyph name="checkbox" color="success" />
+            <HStack key={index}>
+              <Icon name="checkbox" color="success" />
               <AppText>{item}</AppText>
-            </Inline>
+            </HStack>
           ))}
         </Fragment>
       ));

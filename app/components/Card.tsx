@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { RADIUS, SOFT_SHADOW, SPACE, type Tone } from '@/constants/tokens';
-import { themed } from '@/hooks/usePalette';
+import { makeStyles } from '@/hooks/usePalette';
 
 import { AppText } from './AppText';
-import { Column, Inline } from './Arrangement';
-import { Glyph, GlyphCircle, type GlyphName } from './Glyph';
+import { FlexItem, HStack } from './Stack';
+import { Icon, IconCircle, type IconName } from './Icon';
 
-export const useCardLook = themed((palette) => ({
+export const useCardStyles = makeStyles((palette) => ({
   card: {
     backgroundColor: palette.card,
     borderRadius: RADIUS.card,
@@ -26,19 +26,19 @@ export function Card({
   children,
   style,
   ...view
-}: ViewProps & { title?: string; icon?: GlyphName; aside?: ReactNode }) {
+}: ViewProps & { title?: string; icon?: IconName; aside?: ReactNode }) {
   return (
-    <View {...view} style={[useCardLook().card, style]}>
+    <View {...view} style={[useCardStyles().card, style]}>
       {title !== undefined && (
-        <Inline wrap>
-          {icon && <GlyphCircle name={icon} size={36} />}
-          <Column least={110}>
+        <HStack wrap>
+          {icon && <IconCircle name={icon} size={36} />}
+          <FlexItem minWidth={110}>
             <AppText role="heading" variant="strong">
               {title}
             </AppText>
-          </Column>
+          </FlexItem>
           {aside}
-        </Inline>
+        </HStack>
       )}
       {children}
     </View>
@@ -47,19 +47,19 @@ export function Card({
 
 export function Notice({ text, tone = 'warning', testID }: { text: string; tone?: Tone; testID?: string }) {
   return (
-    <Inline testID={testID} role={tone === 'error' ? 'alert' : undefined}>
-      <Glyph name={tone === 'error' ? 'alert-circle' : 'information-circle'} color={tone} size={20} />
+    <HStack testID={testID} role={tone === 'error' ? 'alert' : undefined}>
+      <Icon name={tone === 'error' ? 'alert-circle' : 'information-circle'} color={tone} size={20} />
       <AppText variant="detail" tone={tone}>
         {text}
       </AppText>
-    </Inline>
+    </HStack>
   );
 }
 
-export function EmptyState({ icon, text, testID }: { icon: GlyphName; text: string; testID?: string }) {
+export function EmptyState({ icon, text, testID }: { icon: IconName; text: string; testID?: string }) {
   return (
     <View testID={testID} style={{ alignItems: 'center', gap: SPACE.md, padding: SPACE.xl }}>
-      <GlyphCircle name={icon} size={96} />
+      <IconCircle name={icon} size={96} />
       <AppText variant="heading" centered>
         {text}
       </AppText>

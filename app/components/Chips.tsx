@@ -8,33 +8,33 @@ import { usePalette } from '@/hooks/usePalette';
 import { useTextScale } from '@/hooks/useTextScale';
 
 import { AppText } from './AppText';
-import { Column, Inline } from './Arrangement';
+import { FlexItem, HStack } from './Stack';
 import { ProBadge, type Lock } from './ProBadge';
-import { Tappable, type TappableProps } from './Tappable';
+import { AppPressable, type AppPressableProps } from './AppPressable';
 
-const LONGEST_CHIP = 290;
+const MAX_CHIP_WIDTH = 290;
 
-type ChipProps = TappableProps & { label: string; selected?: boolean; grow?: boolean; lock?: Lock };
+type ChipProps = AppPressableProps & { label: string; selected?: boolean; grow?: boolean; lock?: Lock };
 
-export function Chip({ label, selected, grow, lock, ...tappable }: ChipProps) {
+export function Chip({ label, selected, grow, lock, ...pressable }: ChipProps) {
   const palette = usePalette();
   const scale = useTextScale();
   const { width } = useWindowDimensions();
   return (
-    <Tappable
+    <AppPressable
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
-      {...tappable}
+      {...pressable}
       style={{
         backgroundColor: selected ? palette.primary : tint(palette.primary),
         borderRadius: RADIUS.control,
         paddingHorizontal: grow ? SPACE.sm : 12,
         paddingVertical: SPACE.xs,
-        maxWidth: grow ? '100%' : Math.min(LONGEST_CHIP * scale, width - 4 * SPACE.md),
+        maxWidth: grow ? '100%' : Math.min(MAX_CHIP_WIDTH * scale, width - 4 * SPACE.md),
         flexGrow: grow ? 1 : 0,
       }}
     >
-      <Inline style={{ justifyContent: 'center' }}>
+      <HStack style={{ justifyContent: 'center' }}>
         <AppText
           variant="label"
           centered={grow}
@@ -43,8 +43,8 @@ export function Chip({ label, selected, grow, lock, ...tappable }: ChipProps) {
           {label}
         </AppText>
         {lock && <ProBadge {...lock} />}
-      </Inline>
-    </Tappable>
+      </HStack>
+    </AppPressable>
   );
 }
 
@@ -90,9 +90,9 @@ export function LanguageChips({
   onPick: (language: Language) => unknown;
 }) {
   return chunk(LANGUAGES, 2).map((pair) => (
-    <Inline wrap key={pair.join()}>
+    <HStack wrap key={pair.join()}>
       {pair.map((language) => (
-        <Column key={language} least={90}>
+        <FlexItem key={language} minWidth={90}>
           <Chip
             grow
             testID={`language-${language}`}
@@ -100,8 +100,8 @@ export function LanguageChips({
             selected={language === value}
             onPress={() => onPick(language)}
           />
-        </Column>
+        </FlexItem>
       ))}
-    </Inline>
+    </HStack>
   ));
 }

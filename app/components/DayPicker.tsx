@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { Platform } from 'react-native';
 
 import { dayOf, noonOf } from '@/domain/calendar';
-import { printDay } from '@/domain/formats';
-import { useAppLanguage } from '@/hooks/useWords';
+import { formatDay } from '@/domain/formats';
+import { useAppLanguage } from '@/hooks/useTranslate';
 
 import { Chip } from './Chips';
 import { BottomSheet } from './Overlays';
@@ -30,8 +30,8 @@ export function DayPicker({ label, day, onPick }: DayPickerProps) {
       <Chip
         grow
         testID="report-date"
-        aria-label={`${label} ${printDay(day)}`}
-        label={printDay(day)}
+        aria-label={`${label} ${formatDay(day)}`}
+        label={formatDay(day)}
         onPress={show}
       />
       {open && (

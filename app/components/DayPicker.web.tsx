@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { RADIUS, SPACE, TARGET, tint } from '@/constants/tokens';
-import { printDay } from '@/domain/formats';
+import { formatDay } from '@/domain/formats';
 import { usePalette } from '@/hooks/usePalette';
 
 import { AppText } from './AppText';
@@ -28,7 +28,7 @@ export function DayPicker({ label, day, onPick }: DayPickerProps) {
       }}
     >
       <AppText centered variant="label" tone="primary">
-        {printDay(day)}
+        {formatDay(day)}
       </AppText>
       <input
         type="date"

@@ -4,19 +4,19 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACE } from '@/constants/tokens';
-import { themed } from '@/hooks/usePalette';
-import { useWords } from '@/hooks/useWords';
+import { makeStyles } from '@/hooks/usePalette';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useFeedback } from '@/stores/feedback';
 
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
-import { Inline, readingWidth } from './Arrangement';
-import { GlyphCircle } from './Glyph';
+import { HStack, contentWidth } from './Stack';
+import { IconCircle } from './Icon';
 
-const useLook = themed((palette) => ({
+const useStyles = makeStyles((palette) => ({
   scrim: { flex: 1, backgroundColor: palette.scrim, padding: SPACE.md, justifyContent: 'center' },
   panel: {
-    ...readingWidth,
+    ...contentWidth,
     maxWidth: 420,
     flexGrow: 0,
     backgroundColor: palette.card,
@@ -35,7 +35,7 @@ function Overlay({
   low?: boolean;
   children: ReactNode;
 }) {
-  const look = useLook();
+  const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
@@ -47,7 +47,7 @@ function Overlay({
     >
       <View
         style={[
-          look.scrim,
+          styles.scrim,
           { paddingTop: top + SPACE.md, paddingBottom: bottom + SPACE.md },
           low && { justifyContent: 'flex-end' },
         ]}
@@ -61,7 +61,7 @@ function Overlay({
             onPress={onClose}
           />
         )}
-        <ScrollView tabIndex={0} style={look.panel} contentContainerStyle={{ padding: SPACE.lg, gap: 12 }}>
+        <ScrollView tabIndex={0} style={styles.panel} contentContainerStyle={{ padding: SPACE.lg, gap: 12 }}>
           {children}
         </ScrollView>
       </View>
@@ -78,7 +78,7 @@ export function BottomSheet({
   onClose: () => void;
   children: ReactNode;
 }) {
-  const t = useWords();
+  const t = useTranslate();
   return (
     <Overlay low title={title} onClose={onClose}>
       <AppText role="heading" variant="heading">
@@ -90,15 +90,15 @@ export function BottomSheet({
   );
 }
 
-export function QuestionDialog() {
-  const t = useWords();
+export function ConfirmDialog() {
+  const t = useTranslate();
   const question = useFeedback((feedback) => feedback.question);
   if (!question) return null;
   const tone = question.destructive ? 'error' : 'primary';
   return (
     <Overlay title={question.title} onClose={() => question.answer(false)}>
       <View style={{ alignSelf: 'center' }}>
-        <GlyphCircle name={question.destructive ? 'warning' : 'help'} color={tone} size={64} />
+        <IconCircle name={question.destructive ? 'warning' : 'help'} color={tone} size={64} />
       </View>
       <AppText role="heading" variant="heading" centered>
         {question.title}
@@ -111,7 +111,7 @@ export function QuestionDialog() {
       <AppText variant="detail" tone="secondary" centered>
         {question.message}
       </AppText>
-      <Inline wrap>
+      <HStack wrap>
         <ActionButton
           half
           kind="tinted"
@@ -126,7 +126,7 @@ export function QuestionDialog() {
           label={question.confirm}
           onPress={() => question.answer(true)}
         />
-      </Inline>
+      </HStack>
     </Overlay>
   );
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { PAGE } from '@/services/pdf/geometry';
 
-import { Fill } from './Arrangement';
+import { Fill } from './Stack';
 import type { PdfPagesProps } from './PdfPages';
 
 export function PdfPages({ html, title }: PdfPagesProps) {

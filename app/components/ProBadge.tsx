@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/tokens';
-import { permits, type Limit } from '@/domain/limits';
+import { isAllowed, type Limit } from '@/domain/limits';
 import { usePalette } from '@/hooks/usePalette';
-import { useWords } from '@/hooks/useWords';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useSession } from '@/stores/session';
 
 import { AppText } from './AppText';
@@ -15,9 +15,9 @@ export interface Lock {
 
 /** Shows only while the tier does not allow having `count` of the thing. */
 export function ProBadge({ limit, count }: Lock) {
-  const t = useWords();
+  const t = useTranslate();
   const { pro, onPro } = usePalette();
-  if (useSession((session) => permits(limit, session.pro, count))) return null;
+  if (useSession((session) => isAllowed(limit, session.pro, count))) return null;
   return (
     <View
       testID="pro-badge"

@@ -3,22 +3,22 @@ import { useState } from 'react';
 import { Platform, View } from 'react-native';
 
 import { SPACE } from '@/constants/tokens';
-import { printRate } from '@/domain/formats';
-import { RATES, type Rate } from '@/domain/vocabulary';
+import { formatRate } from '@/domain/formats';
+import { RATES, type Rate } from '@/domain/enums';
 import { usePalette } from '@/hooks/usePalette';
-import { useWords } from '@/hooks/useWords';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { AppText } from './AppText';
 import { BottomSheet } from './Overlays';
-import { Tappable } from './Tappable';
-import { useFieldLook } from './TextField';
+import { AppPressable } from './AppPressable';
+import { useFieldStyles } from './TextField';
 
 const UNPADDED = { paddingHorizontal: 0, paddingVertical: 0, justifyContent: 'center' } as const;
 
 export function RatePicker({ rate, onPick }: { rate: Rate; onPick: (rate: Rate) => void }) {
-  const label = useWords()('field.rate');
+  const label = useTranslate()('field.rate');
   const { text } = usePalette();
-  const { box } = useFieldLook();
+  const { box } = useFieldStyles();
   const [open, setOpen] = useState(false);
   const ios = Platform.OS === 'ios';
   const picker = (
@@ -34,7 +34,7 @@ export function RatePicker({ rate, onPick }: { rate: Rate; onPick: (rate: Rate) 
       onValueChange={(value) => onPick(RATES.find((known) => String(known) === value) ?? rate)}
     >
       {RATES.map((known) => (
-        <Picker.Item key={known} label={printRate(known)} value={String(known)} />
+        <Picker.Item key={known} label={formatRate(known)} value={String(known)} />
       ))}
     </Picker>
   );
@@ -44,14 +44,14 @@ export function RatePicker({ rate, onPick }: { rate: Rate; onPick: (rate: Rate) 
         {label}
       </AppText>
       {ios && (
-        <Tappable
+        <AppPressable
           testID="time-rate"
-          aria-label={`${label} ${printRate(rate)}`}
+          aria-label={`${label} ${formatRate(rate)}`}
           style={box}
           onPress={() => setOpen(true)}
         >
-          <AppText>{printRate(rate)}</AppText>
-        </Tappable>
+          <AppText>{formatRate(rate)}</AppText>
+        </AppPressable>
       )}
       {/* Android's spinner draws no border and brings its own padding. */}
       {Platform.OS === 'android' && <View style={[box, UNPADDED]}>{picker}</View>}

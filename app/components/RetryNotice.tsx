@@ -1,6 +1,6 @@
-import { useWords } from '@/hooks/useWords';
+import { useTranslate } from '@/hooks/useTranslate';
 
-import { Column, Inline } from './Arrangement';
+import { FlexItem, HStack } from './Stack';
 import { Notice } from './Card';
 import { Chip } from './Chips';
 
@@ -13,13 +13,13 @@ export function RetryNotice({
   testID?: string;
   onRetry: () => unknown;
 }) {
-  const t = useWords();
+  const t = useTranslate();
   return (
-    <Inline wrap testID={testID}>
-      <Column least={150}>
+    <HStack wrap testID={testID}>
+      <FlexItem minWidth={150}>
         <Notice tone="error" text={text} />
-      </Column>
+      </FlexItem>
       <Chip testID="retry" label={t('common.retry')} onPress={onRetry} />
-    </Inline>
+    </HStack>
   );
 }

@@ -1,20 +1,20 @@
 import { haptics } from '@/platform/haptics';
 
 import { AppText } from './AppText';
-import { Fill, Inline } from './Arrangement';
-import { Glyph, GlyphCircle, type GlyphName } from './Glyph';
-import { Tappable, type TappableProps } from './Tappable';
+import { Fill, HStack } from './Stack';
+import { Icon, IconCircle, type IconName } from './Icon';
+import { AppPressable, type AppPressableProps } from './AppPressable';
 
 export function LinkRow({
   icon,
   title,
   detail,
-  ...tappable
-}: TappableProps & { icon: GlyphName; title: string; detail?: string }) {
+  ...pressable
+}: AppPressableProps & { icon: IconName; title: string; detail?: string }) {
   return (
-    <Tappable {...tappable}>
-      <Inline style={{ gap: 12 }}>
-        <GlyphCircle name={icon} />
+    <AppPressable {...pressable}>
+      <HStack style={{ gap: 12 }}>
+        <IconCircle name={icon} />
         <Fill>
           <AppText variant="strong">{title}</AppText>
           {!!detail && (
@@ -23,9 +23,9 @@ export function LinkRow({
             </AppText>
           )}
         </Fill>
-        <Glyph name="chevron-forward" color="secondary" size={20} />
-      </Inline>
-    </Tappable>
+        <Icon name="chevron-forward" color="secondary" size={20} />
+      </HStack>
+    </AppPressable>
   );
 }
 
@@ -34,27 +34,27 @@ export function CheckRow({
   checked,
   hideLabel,
   onPress,
-  ...tappable
-}: TappableProps & { label: string; checked: boolean; hideLabel?: boolean }) {
+  ...pressable
+}: AppPressableProps & { label: string; checked: boolean; hideLabel?: boolean }) {
   return (
-    <Tappable
+    <AppPressable
       role="checkbox"
       aria-checked={checked}
       aria-label={label}
-      {...tappable}
+      {...pressable}
       onPress={() => {
         haptics.tick();
         return onPress();
       }}
     >
-      <Inline style={{ gap: 12 }}>
-        <Glyph
+      <HStack style={{ gap: 12 }}>
+        <Icon
           name={checked ? 'checkbox' : 'square-outline'}
           color={checked ? 'success' : 'secondary'}
           size={34}
         />
         {!hideLabel && <AppText variant={checked ? 'strong' : 'body'}>{label}</AppText>}
-      </Inline>
-    </Tappable>
+      </HStack>
+    </AppPressable>
   );
 }

@@ -1,6 +1,6 @@
 import type { Report } from '@/domain/schemas';
-import { statusTitle } from '@/domain/wording';
-import { useWords } from '@/hooks/useWords';
+import { statusTitle } from '@/domain/labels';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { AppText } from './AppText';
 
@@ -9,7 +9,7 @@ export const STATUS_TONES = { draft: 'warning', signed: 'success', exported: 'pr
 export function StatusTag({ report, testID }: { report: Report; testID?: string }) {
   return (
     <AppText testID={testID} variant="tag" tone={STATUS_TONES[report.status]}>
-      {statusTitle(report, useWords())}
+      {statusTitle(report, useTranslate())}
     </AppText>
   );
 }

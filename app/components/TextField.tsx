@@ -1,18 +1,18 @@
 import { useState, type Ref } from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
-import { CEILINGS } from '@/constants/ceilings';
+import { INPUT_LIMITS } from '@/constants/inputLimits';
 import { RADIUS, SPACE, TARGET } from '@/constants/tokens';
-import { themed, usePalette } from '@/hooks/usePalette';
-import { useWords } from '@/hooks/useWords';
+import { makeStyles, usePalette } from '@/hooks/usePalette';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import { AppText } from './AppText';
 import { Notice } from './Card';
-import { LETTERING } from './lettering';
+import { TYPOGRAPHY } from './typography';
 
-export const useFieldLook = themed((palette) => ({
+export const useFieldStyles = makeStyles((palette) => ({
   box: {
-    ...LETTERING.body.style,
+    ...TYPOGRAPHY.body.style,
     color: palette.text,
     backgroundColor: palette.well,
     borderColor: palette.outline,
@@ -23,7 +23,7 @@ export const useFieldLook = themed((palette) => ({
     paddingVertical: 12,
     width: '100%',
   },
-  large: { ...LETTERING.title.style, textAlign: 'center', paddingHorizontal: SPACE.xs },
+  large: { ...TYPOGRAPHY.title.style, textAlign: 'center', paddingHorizontal: SPACE.xs },
   invalid: { borderColor: palette.error, borderWidth: 2 },
   // Phones grow a multi-line field by themselves.
   growing: { textAlignVertical: 'top', ...(Platform.OS === 'web' && { fieldSizing: 'content' }) },
@@ -33,7 +33,7 @@ type TextFieldProps = TextInputProps & {
   label: string;
   onChangeText: (text: string) => void;
   ref?: Ref<TextInput>;
-  most?: number;
+  maxLength?: number;
   /** True marks the field, for an error that is spelled out elsewhere. */
   error?: string | boolean;
   large?: boolean;
@@ -44,7 +44,7 @@ type TextFieldProps = TextInputProps & {
 
 export function TextField({
   label,
-  most = CEILINGS.name,
+  maxLength = INPUT_LIMITS.name,
   error,
   large,
   hideLabel,
@@ -53,10 +53,10 @@ export function TextField({
   style,
   ...input
 }: TextFieldProps) {
-  const t = useWords();
-  const look = useFieldLook();
+  const t = useTranslate();
+  const styles = useFieldStyles();
   const [overflowed, setOverflowed] = useState(false);
-  const message = overflowed ? t('common.tooLong', { most }) : error;
+  const message = overflowed ? t('common.tooLong', { maxLength }) : error;
   return (
     <View style={{ gap: SPACE.xs }}>
       {!hideLabel && (
@@ -66,7 +66,7 @@ export function TextField({
       )}
       <TextInput
         aria-label={label}
-        maxFontSizeMultiplier={LETTERING[large ? 'title' : 'body'].maxFontSizeMultiplier}
+        maxFontSizeMultiplier={TYPOGRAPHY[large ? 'title' : 'body'].maxFontSizeMultiplier}
         placeholderTextColor={usePalette().secondary}
         {...(onNext && {
           enterKeyHint: 'next',
@@ -76,14 +76,14 @@ export function TextField({
         })}
         {...input}
         onChangeText={(text) => {
-          setOverflowed(text.length > most);
-          if (text.length <= most) onChangeText(text);
+          setOverflowed(text.length > maxLength);
+          if (text.length <= maxLength) onChangeText(text);
         }}
         style={[
-          look.box,
-          large && look.large,
-          input.multiline && look.growing,
-          !!message && look.invalid,
+          styles.box,
+          large && styles.large,
+          input.multiline && styles.growing,
+          !!message && styles.invalid,
           style,
         ]}
       />

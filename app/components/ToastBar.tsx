@@ -3,21 +3,21 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LIFTED_SHADOW, RADIUS, SPACE } from '@/constants/tokens';
-import { themed } from '@/hooks/usePalette';
-import { useWords } from '@/hooks/useWords';
+import { makeStyles } from '@/hooks/usePalette';
+import { useTranslate } from '@/hooks/useTranslate';
 import { showToast, useFeedback } from '@/stores/feedback';
 
 import { AppText } from './AppText';
-import { Column, Inline, readingWidth } from './Arrangement';
+import { FlexItem, HStack, contentWidth } from './Stack';
 import { Chip } from './Chips';
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 
 const TOAST_MS = { plain: 3000, lingering: 7000 };
 
-const useLook = themed((palette) => ({
+const useStyles = makeStyles((palette) => ({
   layer: { position: 'absolute', left: SPACE.md, right: SPACE.md, pointerEvents: 'box-none' },
   toast: {
-    ...readingWidth,
+    ...contentWidth,
     backgroundColor: palette.card,
     borderWidth: 1,
     borderColor: palette.outline,
@@ -29,8 +29,8 @@ const useLook = themed((palette) => ({
 
 /** At the top, where no keyboard hides it. Taps pass through unless it offers Undo. */
 export function ToastBar() {
-  const t = useWords();
-  const look = useLook();
+  const t = useTranslate();
+  const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const toast = useFeedback((feedback) => feedback.toast);
   useEffect(() => {
@@ -45,19 +45,19 @@ export function ToastBar() {
   if (!toast) return null;
   const { undo } = toast;
   return (
-    <View style={[look.layer, { top: top + 64 }]}>
-      <Inline
+    <View style={[styles.layer, { top: top + 64 }]}>
+      <HStack
         wrap
         testID="toast"
         role="alert"
-        style={[look.toast, { pointerEvents: undo ? 'auto' : 'none' }]}
+        style={[styles.toast, { pointerEvents: undo ? 'auto' : 'none' }]}
       >
-        <Column least={130}>
-          <Inline>
-            <Glyph name={toast.tone === 'error' ? 'alert-circle' : 'checkmark-circle'} color={toast.tone} />
+        <FlexItem minWidth={130}>
+          <HStack>
+            <Icon name={toast.tone === 'error' ? 'alert-circle' : 'checkmark-circle'} color={toast.tone} />
             <AppText variant="label">{toast.message}</AppText>
-          </Inline>
-        </Column>
+          </HStack>
+        </FlexItem>
         {undo && (
           <Chip
             testID="undo"
@@ -68,7 +68,7 @@ export function ToastBar() {
             }}
           />
         )}
-      </Inline>
+      </HStack>
     </View>
   );
 }

@@ -1,37 +1,37 @@
-import { printDuration, printHours, printRate, printShortHours } from '@/domain/formats';
+import { formatDuration, formatDecimalHours, formatRate, formatShortHours } from '@/domain/formats';
 import type { Totals } from '@/domain/totals';
-import { useAppLanguage, useWords } from '@/hooks/useWords';
+import { useAppLanguage, useTranslate } from '@/hooks/useTranslate';
 
 import { AppText } from './AppText';
-import { Column, Inline, Stacked } from './Arrangement';
+import { FlexItem, HStack, VStack } from './Stack';
 
 export function TotalFigures({ totals, idPrefix = '' }: { totals: Totals; idPrefix?: string }) {
-  const t = useWords();
+  const t = useTranslate();
   const language = useAppLanguage();
   return (
-    <Stacked>
-      <Inline wrap style={{ alignItems: 'flex-start' }}>
+    <VStack>
+      <HStack wrap style={{ alignItems: 'flex-start' }}>
         {(['raw', 'weighted'] as const).map((kind) => (
-          <Column key={kind} least={110}>
+          <FlexItem key={kind} minWidth={110}>
             <AppText
               centered
               variant="figure"
               tone={kind === 'raw' ? 'text' : 'primary'}
               testID={`${idPrefix}total-${kind}`}
             >
-              {printShortHours(totals[kind], language)}
+              {formatShortHours(totals[kind], language)}
             </AppText>
             <AppText centered variant="small" tone="secondary">
               {t(`field.${kind}`)}
             </AppText>
-          </Column>
+          </FlexItem>
         ))}
-      </Inline>
+      </HStack>
       {totals.byRate.map(({ rate, minutes, raw, weighted }) => (
         <AppText key={rate} centered variant="detail" tone="secondary">
-          {`${printDuration(minutes)} (${printHours(raw, language)}) × ${printRate(rate)} = ${printHours(weighted, language)}`}
+          {`${formatDuration(minutes)} (${formatDecimalHours(raw, language)}) × ${formatRate(rate)} = ${formatDecimalHours(weighted, language)}`}
         </AppText>
       ))}
-    </Stacked>
+    </VStack>
   );
 }

@@ -51,19 +51,19 @@ export const tint = (color: string) => `${color}1A`;
 
 export const FONTS = { regular: 'Inter-Regular', semibold: 'Inter-SemiBold', bold: 'Inter-Bold' } as const;
 
-/** Text follows the system's size up to this factor. Headings stop at their `largest`, as their words would break. */
-export const TEXT_GROWTH = 2;
+/** Text follows the system's size up to this factor. Headings stop at their `maxFontSize`, as their words would break. */
+export const MAX_TEXT_SCALE = 2;
 
 export const TYPE_SCALE = {
-  figure: { fontFamily: FONTS.bold, fontSize: 28, lineHeight: 34, largest: 36 },
-  title: { fontFamily: FONTS.semibold, fontSize: 22, lineHeight: 28, largest: 30 },
-  heading: { fontFamily: FONTS.semibold, fontSize: 20, lineHeight: 25, largest: 28 },
-  strong: { fontFamily: FONTS.semibold, fontSize: 17, lineHeight: 22, largest: 30 },
+  figure: { fontFamily: FONTS.bold, fontSize: 28, lineHeight: 34, maxFontSize: 36 },
+  title: { fontFamily: FONTS.semibold, fontSize: 22, lineHeight: 28, maxFontSize: 30 },
+  heading: { fontFamily: FONTS.semibold, fontSize: 20, lineHeight: 25, maxFontSize: 28 },
+  strong: { fontFamily: FONTS.semibold, fontSize: 17, lineHeight: 22, maxFontSize: 30 },
   body: { fontFamily: FONTS.regular, fontSize: 17, lineHeight: 22 },
   label: { fontFamily: FONTS.semibold, fontSize: 15, lineHeight: 20 },
   detail: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 20 },
   tag: { fontFamily: FONTS.semibold, fontSize: 13, lineHeight: 18 },
-  tab: { fontFamily: FONTS.semibold, fontSize: 13, lineHeight: 18, largest: 18 },
+  tab: { fontFamily: FONTS.semibold, fontSize: 13, lineHeight: 18, maxFontSize: 18 },
   small: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
 } as const;
 

@@ -14,7 +14,7 @@ const FREE_LIMITS = {
 export type Limit = keyof typeof FREE_LIMITS;
 export const LIMITS = Object.keys(FREE_LIMITS) as Limit[];
 
-export const allowance = (limit: Limit, pro: boolean): number => (pro ? Infinity : FREE_LIMITS[limit]);
+export const limitFor = (limit: Limit, pro: boolean): number => (pro ? Infinity : FREE_LIMITS[limit]);
 
 /** Whether the tier allows having `count` of the thing. */
-export const permits = (limit: Limit, pro: boolean, count = 1) => count <= allowance(limit, pro);
+export const isAllowed = (limit: Limit, pro: boolean, count = 1) => count <= limitFor(limit, pro);

@@ -1,5 +1,5 @@
 import { isBlank } from './formats';
-import { readQuantity } from './parsing';
+import { parseQuantity } from './parsing';
 import type { MaterialLine } from './schemas';
 
 export const STARTING_QUANTITY = 1;
@@ -9,14 +9,14 @@ export const isEmptyMaterial = ({ name, qty, unit }: MaterialLine) =>
 
 export const materialProblems = (line: MaterialLine) => ({
   name: !isEmptyMaterial(line) && isBlank(line.name),
-  qty: !isEmptyMaterial(line) && readQuantity(line.qty) === undefined,
+  qty: !isEmptyMaterial(line) && parseQuantity(line.qty) === undefined,
 });
 
 export const isUnfinishedMaterial = (line: MaterialLine) =>
   Object.values(materialProblems(line)).includes(true);
 
-export const tidyQuantity = (qty: MaterialLine['qty']) => readQuantity(qty) ?? qty;
+export const normalizeQuantity = (qty: MaterialLine['qty']) => parseQuantity(qty) ?? qty;
 
 /** One more or one less, or undefined where that would be no quantity. */
 export const stepQuantity = (qty: MaterialLine['qty'], step: 1 | -1) =>
-  readQuantity(((readQuantity(qty) ?? 0) + step).toFixed(3));
+  parseQuantity(((parseQuantity(qty) ?? 0) + step).toFixed(3));

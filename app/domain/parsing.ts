@@ -5,7 +5,7 @@ export const MINUTES_PER_DAY = 24 * 60;
 const CLOCK = /^(\d{1,2}?)(?:\s*[:.,h ]?\s*(\d{2}))?\s*(?:h|uhr|[:.,])?$/i;
 
 /** Minutes since midnight, up to 24:00. */
-export function readClock(text: string): number | undefined {
+export function parseClock(text: string): number | undefined {
   const match = CLOCK.exec(text.trim());
   if (!match) return undefined;
   const minutes = Number(match[2] ?? 0);
@@ -14,9 +14,9 @@ export function readClock(text: string): number | undefined {
 }
 
 /** Whole minutes, or h:mm. An empty field is no break. */
-export function readBreak(typed: string | number): number | undefined {
+export function parseBreak(typed: string | number): number | undefined {
   const text = String(typed).trim();
-  if (/^\d+\s*[:h]/i.test(text)) return readClock(text);
+  if (/^\d+\s*[:h]/i.test(text)) return parseClock(text);
   const match = /^(\d{0,4})\s*(?:min\.?|['’])?$/i.exec(text);
   return match ? Number(match[1]) : undefined;
 }
@@ -24,7 +24,7 @@ export function readBreak(typed: string | number): number | undefined {
 const QUANTITY = /^(\d{0,9}|\d{1,3}(?:['’\s]\d{3}){1,2})(?:[.,](\d{0,3}))?$/;
 
 /** Above 0, with up to three decimals after a comma or a point. */
-export function readQuantity(typed: string | number): number | undefined {
+export function parseQuantity(typed: string | number): number | undefined {
   const match = QUANTITY.exec(String(typed).trim());
   if (!match) return undefined;
   const quantity = Number(`0${match[1]?.replace(/\D/g, '')}.${match[2] ?? ''}`);

@@ -1,8 +1,8 @@
-import { isBlank, printNumber } from './formats';
-import { isEmptyMaterial, isUnfinishedMaterial, tidyQuantity } from './material';
+import { isBlank, formatNumber } from './formats';
+import { isEmptyMaterial, isUnfinishedMaterial, normalizeQuantity } from './material';
 import type { Report, Setup } from './schemas';
 import { tickedSlotIds } from './slots';
-import { isEmptyEntry, isUnfinishedEntry, tidyTimes } from './timeEntry';
+import { isEmptyEntry, isUnfinishedEntry, normalizeTimes } from './timeEntry';
 
 /** The number of a report that has not been stored yet. */
 export const UNNUMBERED = 0;
@@ -36,12 +36,12 @@ export const withoutEmptyRows = (report: Report): Report => ({
 });
 
 /** Without empty rows, and with every readable number in its standard spelling. */
-export function tidied(report: Report): Report {
+export function normalizeReport(report: Report): Report {
   const { timeEntries, materials } = withoutEmptyRows(report);
   return {
     ...report,
-    timeEntries: timeEntries.map((entry) => ({ ...entry, ...tidyTimes(entry) })),
-    materials: materials.map((line) => ({ ...line, qty: tidyQuantity(line.qty) })),
+    timeEntries: timeEntries.map((entry) => ({ ...entry, ...normalizeTimes(entry) })),
+    materials: materials.map((line) => ({ ...line, qty: normalizeQuantity(line.qty) })),
   };
 }
 
@@ -52,18 +52,18 @@ const recordsWork = (report: Report) =>
   !isBlank(report.notes);
 
 /** Until this holds, a new report is not stored and takes no number. */
-export const isWorthStoring = (report: Report) =>
+export const hasContent = (report: Report) =>
   recordsWork(report) || !isBlank(report.clientName) || !isBlank(report.siteAddress);
 
 export const lacksClient = (report: Report) => report.type === 'site' && isBlank(report.clientName);
 
-export interface Obstacle {
+export interface ValidationIssue {
   kind: 'client' | 'time' | 'material' | 'content';
   rowId?: string;
 }
 
 /** The first thing, from the top, that keeps a report from being signed or printed. */
-export function findObstacle(report: Report): Obstacle | undefined {
+export function findValidationIssue(report: Report): ValidationIssue | undefined {
   if (lacksClient(report)) return { kind: 'client' };
   const entry = report.timeEntries.find(isUnfinishedEntry);
   if (entry) return { kind: 'time', rowId: entry.id };
@@ -74,4 +74,4 @@ export function findObstacle(report: Report): Obstacle | undefined {
 
 /** How lists, dialogs and mail subjects name a report. */
 export const reportCaption = (report: Report) =>
-  [printNumber(report.number), report.clientName.trim()].filter(Boolean).join(' – ');
+  [formatNumber(report.number), report.clientName.trim()].filter(Boolean).join(' – ');

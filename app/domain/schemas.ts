@@ -1,17 +1,17 @@
 import { z } from 'zod';
 
-import { CEILINGS } from '@/constants/ceilings';
+import { INPUT_LIMITS } from '@/constants/inputLimits';
 import { LANGUAGES } from '@/constants/languages';
 
-import { DEFAULT_TASK_KEYS, LAYOUT_BLOCKS, OPTIONAL_BLOCKS, RATES, SECTIONS } from './vocabulary';
+import { DEFAULT_TASK_KEYS, LAYOUT_BLOCKS, OPTIONAL_BLOCKS, RATES, SECTIONS } from './enums';
 
 const id = z.guid();
 const instant = z.iso.datetime({ offset: true });
-const shortText = z.string().max(CEILINGS.name);
+const shortText = z.string().max(INPUT_LIMITS.name);
 const requiredText = shortText.regex(/\S/);
-const addressText = z.string().max(CEILINGS.address);
+const addressText = z.string().max(INPUT_LIMITS.address);
 /** Whatever is in a numeric field while it is typed, valid or not. */
-const typedNumber = z.string().max(CEILINGS.typedNumber);
+const typedNumber = z.string().max(INPUT_LIMITS.typedNumber);
 
 export const daySchema = z.iso.date().regex(/^(19|20|21)/);
 export const colorSchema = z.string().regex(/^#[0-9a-f]{6}$/i);
@@ -20,7 +20,7 @@ export const reportNumberSchema = z.int().min(1).max(999_999_999);
 const PNG_START = 'iVBORw0KGgo';
 export const pngSchema = z
   .string()
-  .max(CEILINGS.imageBase64)
+  .max(INPUT_LIMITS.imageBase64)
   .refine((png) => png.startsWith(PNG_START) && png.length % 4 === 0 && !/[^A-Za-z0-9+/=]/.test(png));
 
 export const companySchema = z.object({
@@ -59,8 +59,8 @@ const layoutSchema = z.object({
 });
 
 const templateSchema = z.object({
-  headerText: z.string().max(CEILINGS.letterText),
-  footerText: z.string().max(CEILINGS.letterText),
+  headerText: z.string().max(INPUT_LIMITS.letterText),
+  footerText: z.string().max(INPUT_LIMITS.letterText),
   accentColor: colorSchema,
   layout: layoutSchema.optional(),
 });
@@ -94,7 +94,7 @@ const materialSchema = z.object({
   id,
   name: shortText,
   qty: z.union([z.number().min(0), typedNumber]),
-  unit: z.string().max(CEILINGS.unit),
+  unit: z.string().max(INPUT_LIMITS.unit),
 });
 
 /** Everything outside a report that its PDF shows. */
@@ -113,7 +113,7 @@ export const reportSchema = z.object({
   date: daySchema,
   clientName: shortText,
   siteAddress: addressText.default(''),
-  notes: z.string().max(CEILINGS.notes),
+  notes: z.string().max(INPUT_LIMITS.notes),
   status: z.enum(['draft', 'signed', 'exported']),
   language: z.enum(LANGUAGES).optional(),
   revision: z.int().min(1).default(1),
@@ -127,9 +127,9 @@ export const reportSchema = z.object({
   createdAt: instant,
   updatedAt: instant,
   technicianIds: z.array(id),
-  timeEntries: z.array(timeEntrySchema).max(CEILINGS.rows),
-  materials: z.array(materialSchema).max(CEILINGS.rows),
-  checks: z.array(z.object({ slotId: id, checked: z.boolean() })).max(CEILINGS.rows),
+  timeEntries: z.array(timeEntrySchema).max(INPUT_LIMITS.rows),
+  materials: z.array(materialSchema).max(INPUT_LIMITS.rows),
+  checks: z.array(z.object({ slotId: id, checked: z.boolean() })).max(INPUT_LIMITS.rows),
 });
 
 export type Company = z.infer<typeof companySchema>;

@@ -3,18 +3,18 @@ import { PDF_ACCENTS } from '@/constants/tokens';
 import { translator } from '@/locales';
 
 import type { FieldLayout, Setup, Slot, Technician } from './schemas';
-import { DEFAULT_TASKS, LAYOUT_BLOCKS, SECTIONS } from './vocabulary';
+import { DEFAULT_TASKS, LAYOUT_BLOCKS, SECTIONS } from './enums';
 
 export const STANDARD_LAYOUT: FieldLayout = { order: [...LAYOUT_BLOCKS], hidden: [] };
 
-export interface FirstAnswers {
+export interface OnboardingAnswers {
   language: Language;
   companyName: string;
   address: string;
   ownName: string;
 }
 
-export function firstSetup(answers: FirstAnswers, newId: () => string, now: Date): Setup {
+export function initialSetup(answers: OnboardingAnswers, newId: () => string, now: Date): Setup {
   const { language } = answers;
   const name = answers.companyName.trim();
   return {

@@ -1,9 +1,9 @@
 import omit from 'lodash/omit';
 
 import { clockOf, dayOf } from './calendar';
-import { permits } from './limits';
-import { Refusal } from './refusal';
-import { tidied } from './report';
+import { isAllowed } from './limits';
+import { RuleError } from './ruleError';
+import { normalizeReport } from './report';
 import type { Report, ReportContext, Setup } from './schemas';
 import { STANDARD_LAYOUT } from './setup';
 import { tickedSlotIds } from './slots';
@@ -12,9 +12,9 @@ import { tickedSlotIds } from './slots';
 export function contextOf(report: Report, setup: Setup, pro: boolean): ReportContext {
   if (report.frozen) return report.frozen;
   const company = setup.companies.find(({ id }) => id === report.companyId);
-  if (!company) throw new Refusal('unreadable');
+  if (!company) throw new RuleError('unreadable');
   const ticked = tickedSlotIds(report.checks);
-  const ownLayout = permits('ownLayout', pro) ? setup.template.layout : undefined;
+  const ownLayout = isAllowed('ownLayout', pro) ? setup.template.layout : undefined;
   return {
     company,
     technicians: setup.technicians.filter(({ id }) => report.technicianIds.includes(id)),
@@ -40,7 +40,7 @@ export const withSignature = (
   context: ReportContext,
   now: Date,
 ): Report => ({
-  ...tidied(report),
+  ...normalizeReport(report),
   status: 'signed',
   signerName: signature.signerName.trim(),
   signaturePng: signature.signaturePng,

@@ -1,8 +1,8 @@
 import sortBy from 'lodash/sortBy';
 
-import { allowance } from './limits';
+import { limitFor } from './limits';
 import type { Report, Slot } from './schemas';
-import { SECTIONS, type Section } from './vocabulary';
+import { SECTIONS, type Section } from './enums';
 
 const inOrder = (slots: Slot[]) => sortBy(slots, [(slot) => SECTIONS.indexOf(slot.section), 'order']);
 
@@ -10,7 +10,7 @@ export const enabledSlots = (slots: Slot[]) => inOrder(slots.filter((slot) => sl
 
 /** The slots that this tier can tick. */
 export const usableSlots = (slots: Slot[], pro: boolean) =>
-  enabledSlots(slots).slice(0, allowance('tasks', pro));
+  enabledSlots(slots).slice(0, limitFor('tasks', pro));
 
 export const tickedSlotIds = (checks: Report['checks']) =>
   checks.filter((check) => check.checked).map((check) => check.slotId);

@@ -1,5 +1,5 @@
-import { isBlank, printClock } from './formats';
-import { MINUTES_PER_DAY, readBreak, readClock } from './parsing';
+import { isBlank, formatClock } from './formats';
+import { MINUTES_PER_DAY, parseBreak, parseClock } from './parsing';
 import type { TimeEntry } from './schemas';
 
 export type TimeField = 'start' | 'end' | 'breakMin';
@@ -16,10 +16,10 @@ export interface Span {
 }
 
 /** A row's span, or what is wrong with it. Arithmetic is by the clock, whatever summer time does. */
-export function assessEntry(entry: TypedTimes): { span?: Span; problems: TimeProblems } {
-  const from = readClock(entry.start);
-  const end = readClock(entry.end);
-  const breakMin = readBreak(entry.breakMin);
+export function validateEntry(entry: TypedTimes): { span?: Span; problems: TimeProblems } {
+  const from = parseClock(entry.start);
+  const end = parseClock(entry.end);
+  const breakMin = parseBreak(entry.breakMin);
   const problems: TimeProblems = {};
   if (from === undefined || from === MINUTES_PER_DAY) {
     problems.start = isBlank(entry.start) ? 'missingStart' : 'badClock';
@@ -39,32 +39,33 @@ export function assessEntry(entry: TypedTimes): { span?: Span; problems: TimePro
 const spans = new WeakMap<TypedTimes, Span | undefined>();
 
 export function spanOf(entry: TypedTimes): Span | undefined {
-  if (!spans.has(entry)) spans.set(entry, assessEntry(entry).span);
+  if (!spans.has(entry)) spans.set(entry, validateEntry(entry).span);
   return spans.get(entry);
 }
 
 export const isEmptyEntry = (entry: TypedTimes) =>
-  isBlank(entry.start) && isBlank(entry.end) && readBreak(entry.breakMin) === 0;
+  isBlank(entry.start) && isBlank(entry.end) && parseBreak(entry.breakMin) === 0;
 
 export const isUnfinishedEntry = (entry: TypedTimes) => !isEmptyEntry(entry) && !spanOf(entry);
 
-export const endsNextDay = (entry: TypedTimes) => (readClock(entry.end) ?? 0) < (readClock(entry.start) ?? 0);
+export const endsNextDay = (entry: TypedTimes) =>
+  (parseClock(entry.end) ?? 0) < (parseClock(entry.start) ?? 0);
 
-function tidyClock(text: string): string {
-  const minutes = readClock(text);
-  return minutes === undefined ? text : printClock(minutes);
+function normalizeClock(text: string): string {
+  const minutes = parseClock(text);
+  return minutes === undefined ? text : formatClock(minutes);
 }
 
 /** Readable fields in their standard spelling; the others stay as typed. */
-export const tidyTimes = (entry: TypedTimes): TypedTimes => ({
-  start: tidyClock(entry.start),
-  end: tidyClock(entry.end),
-  breakMin: readBreak(entry.breakMin) ?? entry.breakMin,
+export const normalizeTimes = (entry: TypedTimes): TypedTimes => ({
+  start: normalizeClock(entry.start),
+  end: normalizeClock(entry.end),
+  breakMin: parseBreak(entry.breakMin) ?? entry.breakMin,
 });
 
 /** Where a further entry of this technician starts. */
 export function nextStart(entries: TimeEntry[], technicianId: string): string {
   const last = entries.filter((entry) => entry.technicianId === technicianId).at(-1);
-  const end = last && readClock(last.end);
-  return end === undefined ? '' : printClock(end % MINUTES_PER_DAY);
+  const end = last && parseClock(last.end);
+  return end === undefined ? '' : formatClock(end % MINUTES_PER_DAY);
 }

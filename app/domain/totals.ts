@@ -2,7 +2,7 @@ import sumBy from 'lodash/sumBy';
 
 import type { TimeEntry } from './schemas';
 import { spanOf } from './timeEntry';
-import { RATES, type Rate } from './vocabulary';
+import { RATES, type Rate } from './enums';
 
 export interface Hours {
   minutes: number;

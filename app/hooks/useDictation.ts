@@ -3,15 +3,15 @@ import { useCallback, useRef, useState } from 'react';
 
 import type { DictationRun } from '@/platform/contracts';
 import { startDictation } from '@/platform/dictation';
-import { attempt } from '@/stores/attempt';
+import { runAction } from '@/stores/runAction';
 import { currentReport } from '@/stores/draft';
 import { showToast } from '@/stores/feedback';
 import { appendToNotes } from '@/stores/reportEdits';
 
-import { useAppLanguage, useWords } from './useWords';
+import { useAppLanguage, useTranslate } from './useTranslate';
 
 export function useDictation() {
-  const t = useWords();
+  const t = useTranslate();
   const language = useAppLanguage();
   const navigation = useNavigation();
   const [run, setRun] = useState<DictationRun>();
@@ -23,10 +23,10 @@ export function useDictation() {
     if (starting.current) return;
     starting.current = true;
     const { id } = currentReport();
-    await attempt(async () => {
+    await runAction(async () => {
       const started = await startDictation(language, {
         onPartial: setPartial,
-        onHeard: (text) => void attempt(() => currentReport().id === id && appendToNotes(text)),
+        onResult: (text) => void runAction(() => currentReport().id === id && appendToNotes(text)),
         onEnd(failure) {
           setRun(undefined);
           setPartial('');

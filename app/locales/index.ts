@@ -17,14 +17,14 @@ export type Translate = (key: MessageKey, values?: Record<string, string | numbe
 // This type makes a key that one language lacks fail the type check.
 const phrases: Record<Language, Messages> = { de, en, fr, it };
 
-const phrasebook = new I18n(phrases);
+const i18n = new I18n(phrases);
 
 // In one pass: the library's own version would also fill placeholders inside users' text.
-phrasebook.interpolate = (_, message, values) =>
+i18n.interpolate = (_, message, values) =>
   message.replace(/%\{(\w+)\}/g, (_placeholder, name: string) => String(values[name]));
 
 export const translator = memoize(
   (locale: Language): Translate =>
     (key, values) =>
-      phrasebook.t(key, { ...values, locale }),
+      i18n.t(key, { ...values, locale }),
 );

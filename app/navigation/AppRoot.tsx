@@ -11,11 +11,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { QuestionDialog } from '@/components/Overlays';
+import { ConfirmDialog } from '@/components/Overlays';
 import { ToastBar } from '@/components/ToastBar';
 import { FONTS } from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
-import { TroubleScreen } from '@/screens/TroubleScreen';
+import { ErrorScreen } from '@/screens/ErrorScreen';
 import { flushDraft } from '@/stores/draft';
 import { refreshToday, useSession } from '@/stores/session';
 import { restartApp, resumeApp, startApp } from '@/stores/startup';
@@ -55,13 +55,13 @@ export function AppRoot() {
       <SafeAreaProvider>
         <KeyboardProvider>
           <StatusBar style="auto" />
-          {failure && <TroubleScreen onRetry={startApp} />}
+          {failure && <ErrorScreen onRetry={startApp} />}
           {repository && (fontsLoaded || fontError) && (
-            <ErrorBoundary resetKeys={[repository]} fallback={<TroubleScreen onRetry={restartApp} />}>
+            <ErrorBoundary resetKeys={[repository]} fallback={<ErrorScreen onRetry={restartApp} />}>
               <MainStack />
             </ErrorBoundary>
           )}
-          <QuestionDialog />
+          <ConfirmDialog />
           <ToastBar />
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -40,7 +40,7 @@ export const backupFiles: BackupFiles = {
     file.create();
     return {
       append: async (text) => file.write(text, { append: true }),
-      handOver: () => shareFile(file, { mimeType: 'application/json', UTI: 'public.json' }),
+      share: () => shareFile(file, { mimeType: 'application/json', UTI: 'public.json' }),
     };
   },
 };

@@ -22,7 +22,7 @@ export const backupFiles: BackupFiles = {
     const parts: Blob[] = [];
     return {
       append: async (text) => void parts.push(new Blob([text])),
-      async handOver() {
+      async share() {
         const href = URL.createObjectURL(new Blob(parts, { type: 'application/json' }));
         Object.assign(document.createElement('a'), { href, download: name }).click();
         setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_GRACE_MS);

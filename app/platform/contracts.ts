@@ -24,7 +24,7 @@ export interface IncomingFile {
 
 export interface OutgoingFile {
   append(text: string): Promise<void>;
-  handOver(): Promise<void>;
+  share(): Promise<void>;
 }
 
 export interface BackupFiles {
@@ -42,7 +42,7 @@ export type MakePdf = (html: string, fileName: string) => Promise<PdfHandle>;
 export type DictationFailure = 'denied' | 'unavailable' | 'needsFullBuild' | 'failed';
 
 export interface DictationListener {
-  onHeard(text: string): void;
+  onResult(text: string): void;
   /** Called once, also when dictation could not start. */
   onEnd(failure?: DictationFailure): void;
   onPartial(text: string): void;

@@ -3,7 +3,7 @@ import { getLocales } from 'expo-localization';
 
 import { LANGUAGES, type Language } from '@/constants/languages';
 
-export const releaseVersion = () => Constants.expoConfig?.version ?? '';
+export const appVersion = () => Constants.expoConfig?.version ?? '';
 
 /** The first of the device's languages that the app speaks. */
 export const preferredLanguage = (): Language =>

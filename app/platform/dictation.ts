@@ -48,7 +48,7 @@ export const startDictation: StartDictation = async (language, listener) => {
   // Interim results replace each other; a final one closes a segment and may be empty.
   let heard = '';
   const closeSegment = () => {
-    if (heard) listener.onHeard(heard);
+    if (heard) listener.onResult(heard);
     heard = '';
   };
   const finish = once((failure?: DictationFailure) => {

@@ -16,13 +16,13 @@ const SIGNATURE_SIZE: Size = { width: 440, height: 136 };
 const WHOLE_IMAGE: Box = { x: 0, y: 0, width: 1, height: 1 };
 const SNAPSHOT_TIMEOUT_MS = 5000;
 
-/** The part `area` of an image, given in fractions, as a base64 PNG no larger than `most`. */
-async function toSmallPng(uri: string, area: Box, most: Size): Promise<string> {
+/** The part `area` of an image, given in fractions, as a base64 PNG no larger than `maxSize`. */
+async function toSmallPng(uri: string, area: Box, maxSize: Size): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   const source = await context.renderAsync();
   const width = Math.floor(area.width * source.width);
   const height = Math.floor(area.height * source.height);
-  const scale = Math.min(1, most.width / width, most.height / height);
+  const scale = Math.min(1, maxSize.width / width, maxSize.height / height);
   const image = await context
     .crop({
       originX: Math.floor(area.x * source.width),

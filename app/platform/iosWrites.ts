@@ -1,7 +1,7 @@
 import type { KeyValueStore } from './contracts';
 
 /** AsyncStorage on iOS keeps values up to this length in its list of keys, and longer ones in files. */
-export const LONGEST_INLINE_VALUE = 1024;
+export const MAX_INLINE_LENGTH = 1024;
 
 /** Being short, it makes iOS store its list of keys. */
 const NUDGE: [string, string] = ['key-list-nudge', '1'];
@@ -16,7 +16,7 @@ export function guardIosWrites(write: KeyValueStore['set']): KeyValueStore['set'
   return async (entries) => {
     const padded = entries.map(([key, value]): [string, string] => [
       key,
-      value.padEnd(LONGEST_INLINE_VALUE + 1),
+      value.padEnd(MAX_INLINE_LENGTH + 1),
     ]);
     const nudges = listMayLag;
     try {

@@ -3,28 +3,28 @@ import { useEffect, useState } from 'react';
 
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
-import { Fill, Inline, Stacked } from '@/components/Arrangement';
+import { Fill, HStack, VStack } from '@/components/Stack';
 import { Card, Notice } from '@/components/Card';
-import { Glyph, GlyphCircle } from '@/components/Glyph';
-import { ScreenFrame, ScrollBody } from '@/components/ScreenFrame';
+import { Icon, IconCircle } from '@/components/Icon';
+import { ScreenLayout, ScrollBody } from '@/components/ScreenLayout';
 import { LIMITS } from '@/domain/limits';
-import { useWords } from '@/hooks/useWords';
+import { useTranslate } from '@/hooks/useTranslate';
 import { billing } from '@/platform/billing';
 import { buyPro, loadProduct, restorePro, usePurchase } from '@/stores/purchase';
 import { isPro, useSession } from '@/stores/session';
-import { settlePrompt, useUpgrade } from '@/stores/upgrade';
+import { resolvePrompt, useUpgrade } from '@/stores/upgrade';
 
 import type { RouteProps } from './routes';
 
 export function UpgradeScreen({ navigation }: RouteProps<'Upgrade'>) {
-  const t = useWords();
+  const t = useTranslate();
   const pro = useSession((session) => session.pro);
   const { price, busy, failure } = usePurchase();
   const [limit] = useState(() => useUpgrade.getState().prompt?.limit);
 
   useEffect(() => {
     if (!isPro()) void loadProduct();
-    return settlePrompt;
+    return resolvePrompt;
   }, []);
   useEffect(() => {
     if (pro && limit) navigation.goBack();
@@ -59,36 +59,36 @@ export function UpgradeScreen({ navigation }: RouteProps<'Upgrade'>) {
     </>
   );
   return (
-    <ScreenFrame
+    <ScreenLayout
       testID="upgrade-screen"
       title={t('upgrade.title')}
       onBack={navigation.goBack}
       footer={footer}
     >
       <ScrollBody>
-        <Stacked style={{ alignItems: 'center' }}>
-          <GlyphCircle name="star" color="pro" size={72} />
+        <VStack style={{ alignItems: 'center' }}>
+          <IconCircle name="star" color="pro" size={72} />
           <AppText role="heading" variant="title" centered>
             {t(pro ? 'upgrade.active' : limit ? `limitMet.${limit}` : 'upgrade.general')}
           </AppText>
           <AppText tone="secondary" centered>
             {t('upgrade.oneTime')}
           </AppText>
-        </Stacked>
+        </VStack>
         <Card>
           {union(limit ? [limit] : [], LIMITS).map((benefit) => (
-            <Inline key={benefit} testID="upgrade-benefit">
-              <Glyph name="checkmark-circle" color="success" />
+            <HStack key={benefit} testID="upgrade-benefit">
+              <Icon name="checkmark-circle" color="success" />
               <Fill>
                 <AppText variant="label">{t(`withPro.${benefit}`)}</AppText>
                 <AppText variant="small" tone="secondary">
                   {t('upgrade.free', { allowance: t(`withFree.${benefit}`) })}
                 </AppText>
               </Fill>
-            </Inline>
+            </HStack>
           ))}
         </Card>
       </ScrollBody>
-    </ScreenFrame>
+    </ScreenLayout>
   );
 }

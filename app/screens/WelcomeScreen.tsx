@@ -6,17 +6,17 @@ import { AppText } from '@/components/AppText';
 import { BackupProgress } from '@/components/BackupProgress';
 import { Card } from '@/components/Card';
 import { LanguageChips } from '@/components/Chips';
-import { ScreenFrame, ScrollBody } from '@/components/ScreenFrame';
+import { ScreenLayout, ScrollBody } from '@/components/ScreenLayout';
 import { TextField } from '@/components/TextField';
-import { CEILINGS } from '@/constants/ceilings';
+import { INPUT_LIMITS } from '@/constants/inputLimits';
 import { isBlank } from '@/domain/formats';
-import { useAppLanguage, useWords } from '@/hooks/useWords';
+import { useAppLanguage, useTranslate } from '@/hooks/useTranslate';
 import { importBackup, useBackupRun } from '@/stores/backup';
 import { useSession } from '@/stores/session';
 import { finishOnboarding } from '@/stores/startup';
 
 export function WelcomeScreen() {
-  const t = useWords();
+  const t = useTranslate();
   const language = useAppLanguage();
   const importing = useBackupRun((run) => run.task === 'import');
   const nameField = useRef<TextInput>(null);
@@ -31,7 +31,7 @@ export function WelcomeScreen() {
     nameField.current?.focus();
   }
   return (
-    <ScreenFrame
+    <ScreenLayout
       icon="document-text"
       title={t('onboarding.title')}
       footer={
@@ -64,7 +64,7 @@ export function WelcomeScreen() {
             multiline
             ref={addressField}
             testID="onboarding-address"
-            most={CEILINGS.address}
+            maxLength={INPUT_LIMITS.address}
             label={t('common.optional', { label: t('field.address') })}
             value={address}
             onChangeText={setAddress}
@@ -88,6 +88,6 @@ export function WelcomeScreen() {
         />
         <BackupProgress />
       </ScrollBody>
-    </ScreenFrame>
+    </ScreenLayout>
   );
 }

@@ -1,11 +1,11 @@
 import { pngSchema } from '@/domain/schemas';
-import { fingerprint } from '@/platform/ids';
+import { sha256 } from '@/platform/ids';
 import { logoFolder } from '@/platform/logoFolder';
 
 /** Named after its bytes, so that a logo that a signed report uses is never overwritten. */
-export const logoName = async (png: string) => `${await fingerprint(png)}.png`;
+export const logoName = async (png: string) => `${await sha256(png)}.png`;
 
-export async function keepLogo(png: string): Promise<string> {
+export async function saveLogo(png: string): Promise<string> {
   const name = await logoName(png);
   await logoFolder.add(name, png);
   return name;

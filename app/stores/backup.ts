@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { BACKUP_MEGABYTES, CEILINGS } from '@/constants/ceilings';
+import { BACKUP_MEGABYTES, INPUT_LIMITS } from '@/constants/inputLimits';
 import type { Setup } from '@/domain/schemas';
 import type { Translate } from '@/locales';
 import { backupFiles } from '@/platform/backupFiles';
@@ -9,10 +9,10 @@ import { logoFolder } from '@/platform/logoFolder';
 import { BACKUP_FORMAT } from '@/services/backup/format';
 import { readBackup } from '@/services/backup/readBackup';
 import { writeBackup } from '@/services/backup/writeBackup';
-import { keepLogo, loadLogo, logoName } from '@/services/logos';
+import { saveLogo, loadLogo, logoName } from '@/services/logos';
 import { highestCounters } from '@/services/storage/layout';
 
-import { attempt } from './attempt';
+import { runAction } from './runAction';
 import { closeDraft, flushDraft } from './draft';
 import { ask, showToast } from './feedback';
 import { useMonthChoice } from './month';
@@ -34,7 +34,7 @@ const onProgress = (share: number) =>
 async function runTask(task: 'export' | 'import', work: () => Promise<void>): Promise<void> {
   if (useBackupRun.getState().task) return;
   useBackupRun.setState({ task });
-  await attempt(work, `failure.${task}`);
+  await runAction(work, `failure.${task}`);
   useBackupRun.setState({}, true);
 }
 
@@ -45,12 +45,12 @@ export const exportBackup = () =>
     const file = await backupFiles.create(`${BACKUP_FORMAT}_${refreshToday()}.json`);
     const source = { setup: currentSetup(), reports: repository().reports, loadLogo, onProgress };
     const { bytes, lostReports, lostSignatures } = await writeBackup(file, source);
-    await file.handOver();
+    await file.share();
     const gaps = [
       lostReports !== undefined && t('backup.lostReports'),
       lostSignatures > 0 && t('backup.lostSignatures', { count: lostSignatures }),
       !draftStored && t('backup.lostDraft'),
-      bytes > CEILINGS.backupBytes && t('backup.tooLarge', { megabytes: BACKUP_MEGABYTES }),
+      bytes > INPUT_LIMITS.backupBytes && t('backup.tooLarge', { megabytes: BACKUP_MEGABYTES }),
     ].filter(Boolean);
     showToast({
       message: [t('backup.exported'), ...gaps].join(' '),
@@ -87,7 +87,7 @@ async function restoreFrom(file: IncomingFile): Promise<void> {
     const read = await readBackup(file, { addImages: replacement.addImages, logoName, onProgress });
     if (!(await confirmImport(read.setup, read.reports.length))) return await replacement.abandon();
     const logos: string[] = [];
-    for (const png of read.logoPngs) logos.push(await keepLogo(png));
+    for (const png of read.logoPngs) logos.push(await saveLogo(png));
     await flushDraft();
     const old = repository().setup;
     const setup = { ...read.setup, lastExportAt: old?.lastExportAt };

@@ -2,8 +2,8 @@ import { Mutex } from 'async-mutex';
 import debounce from 'lodash/debounce';
 import { create } from 'zustand';
 
-import { Refusal } from '@/domain/refusal';
-import { isSigned, isWorthStoring, UNNUMBERED, withoutEmptyRows, type Obstacle } from '@/domain/report';
+import { RuleError } from '@/domain/ruleError';
+import { isSigned, hasContent, UNNUMBERED, withoutEmptyRows, type ValidationIssue } from '@/domain/report';
 import type { Report } from '@/domain/schemas';
 
 import { announceReportChange, repository } from './session';
@@ -17,7 +17,7 @@ interface DraftState {
   saveFailed?: boolean;
   removed?: boolean;
   /** Set by Sign or Create PDF; from then on untouched fields show their errors too. */
-  obstacle?: Obstacle;
+  validationIssue?: ValidationIssue;
   /** The row that the user is working in. */
   activeRowId?: string;
   /** A row added empty, whose first field takes the focus. */
@@ -39,7 +39,7 @@ const turns = new Mutex();
 async function saveIfDirty(): Promise<void> {
   const { report, dirty, removed } = useDraft.getState();
   if (!report || !dirty || removed) return;
-  const needsStoring = report.number !== UNNUMBERED || isWorthStoring(report);
+  const needsStoring = report.number !== UNNUMBERED || hasContent(report);
   const number = needsStoring ? await repository().reports.save(withoutEmptyRows(report)) : UNNUMBERED;
   useDraft.setState(({ report: latest }) =>
     latest?.id === report.id
@@ -81,7 +81,7 @@ let committing = false;
 /** The one way to change a report's content, and so the place of the signature lock. */
 export function editReport(change: (report: Report) => Partial<Report>): void {
   const report = currentReport();
-  if (isSigned(report) || committing) throw new Refusal('signed');
+  if (isSigned(report) || committing) throw new RuleError('signed');
   useDraft.setState({
     report: { ...report, ...change(report), status: 'draft', updatedAt: new Date().toISOString() },
     dirty: true,

@@ -1,10 +1,10 @@
 import uniq from 'lodash/uniq';
 
 import { monthOf } from '@/domain/calendar';
-import { allowance } from '@/domain/limits';
-import { recall } from '@/domain/suggestions';
+import { limitFor } from '@/domain/limits';
+import { buildSuggestions } from '@/domain/suggestions';
 import { surroundingDays } from '@/domain/timeHints';
-import { newestFirst } from '@/services/storage/reportShelf';
+import { newestFirst } from '@/services/storage/reportRepository';
 
 import { isPro, repository } from './session';
 
@@ -13,30 +13,30 @@ const REMEMBERED_REPORTS = 150;
 
 /** The reports that the free tier shows; undefined with Pro, which shows all. */
 export async function freeHistory() {
-  const most = allowance('history', isPro());
-  return most === Infinity ? undefined : repository().reports.lastCreated(most);
+  const maxReports = limitFor('history', isPro());
+  return maxReports === Infinity ? undefined : repository().reports.lastCreated(maxReports);
 }
 
 export async function loadHistory(wanted: number) {
-  const shelf = repository().reports;
+  const reportRepository = repository().reports;
   const limited = await freeHistory();
-  const reports = limited ? newestFirst(limited) : await shelf.latestDated(wanted);
-  const damage = shelf.damage();
+  const reports = limited ? newestFirst(limited) : await reportRepository.latestDated(wanted);
+  const damage = reportRepository.damage();
   return {
     reports,
     damage,
     hasMore: !limited && reports.length === wanted,
     /** Undefined until the free history is full. */
     hidden:
-      reports.length === allowance('history', !limited)
-        ? shelf.count - reports.length - (damage?.reports ?? 0)
+      reports.length === limitFor('history', !limited)
+        ? reportRepository.count - reports.length - (damage?.reports ?? 0)
         : undefined,
   };
 }
 
-export async function loadMemory(openReportId: string) {
+export async function loadSuggestions(openReportId: string) {
   const recent = await repository().reports.lastCreated(REMEMBERED_REPORTS);
-  return recall(recent.filter(({ id }) => id !== openReportId));
+  return buildSuggestions(recent.filter(({ id }) => id !== openReportId));
 }
 
 /** The other reports whose hours can overlap those of a report on `day`. */

@@ -17,11 +17,11 @@ export function chooseMonth(month: string): void {
   );
 }
 
-export const narrowMonth = (narrowing: Omit<MonthChoice, 'month'>) => useMonthChoice.setState(narrowing);
+export const setMonthFilter = (filter: Omit<MonthChoice, 'month'>) => useMonthChoice.setState(filter);
 
 export async function loadMonth(choice: MonthChoice): Promise<MonthSheet> {
-  const shelf = repository().reports;
-  const reports = await shelf.inMonth(choice.month);
+  const reportRepository = repository().reports;
+  const reports = await reportRepository.inMonth(choice.month);
   const visible = await freeHistory();
   // The chosen company may have been deleted since.
   const companyId = currentSetup().companies.find(({ id }) => id === choice.companyId)?.id;
@@ -30,7 +30,7 @@ export async function loadMonth(choice: MonthChoice): Promise<MonthSheet> {
     {
       reports,
       isVisible: (report) => visible?.some(({ id }) => id === report.id) ?? true,
-      unreadable: shelf.damage(choice.month)?.reports ?? 0,
+      unreadable: reportRepository.damage(choice.month)?.reports ?? 0,
     },
   );
 }

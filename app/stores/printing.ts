@@ -1,4 +1,4 @@
-import { permits } from '@/domain/limits';
+import { isAllowed } from '@/domain/limits';
 import type { MonthChoice } from '@/domain/month';
 import { customerLanguage } from '@/domain/report';
 import { contextOf } from '@/domain/signing';
@@ -35,6 +35,6 @@ async function chosenMonthDocument(choice: MonthChoice): Promise<PrintDocument> 
 /** The pages of a month or, without one, of the open report. */
 export async function buildPages(month?: MonthChoice) {
   const printed = await (month ? chosenMonthDocument(month) : openReportDocument());
-  const html = renderHtml(printed, { watermark: !permits('cleanPdfs', isPro()) });
+  const html = renderHtml(printed, { watermark: !isAllowed('cleanPdfs', isPro()) });
   return { html, fileName: printed.fileName, subject: printed.subject };
 }

@@ -4,7 +4,7 @@ import { billing } from '@/platform/billing';
 import type { BillingFailure, Owned, PurchaseResult } from '@/platform/billing/contract';
 import { haptics } from '@/platform/haptics';
 
-import { attempt } from './attempt';
+import { runAction } from './runAction';
 import { showToast } from './feedback';
 import { currentTranslator, isPro, repository, useSession } from './session';
 
@@ -35,7 +35,7 @@ async function grant(owned: Owned): Promise<void> {
   );
 }
 
-const grantOrTell = (owned: Owned) => attempt(() => grant(owned), 'upgrade.notSaved');
+const tryGrant = (owned: Owned) => runAction(() => grant(owned), 'upgrade.notSaved');
 
 export async function loadProduct(): Promise<void> {
   usePurchase.setState({ failure: undefined });
@@ -43,19 +43,19 @@ export async function loadProduct(): Promise<void> {
   usePurchase.setState(product.status === 'failed' ? { failure: product.reason } : { price: product.price });
 }
 
-async function consultStore(busy: 'buy' | 'restore', consult: () => Promise<PurchaseResult>): Promise<void> {
+async function callStore(busy: 'buy' | 'restore', consult: () => Promise<PurchaseResult>): Promise<void> {
   if (usePurchase.getState().busy) return;
   usePurchase.setState({ busy, failure: undefined });
-  await attempt(async () => {
+  await runAction(async () => {
     const result = await consult();
-    if (result.status === 'owned') await grantOrTell(result);
+    if (result.status === 'owned') await tryGrant(result);
     if (result.status === 'failed') usePurchase.setState({ failure: result.reason });
   });
   usePurchase.setState({ busy: undefined });
 }
 
 export const buyPro = () =>
-  consultStore('buy', async () => {
+  callStore('buy', async () => {
     // Noted first, so that a kill between payment and saving is mended at the next launch.
     const earlier = await repository().readOpenPurchase();
     await repository().markOpenPurchase(Date.now());
@@ -68,15 +68,15 @@ export const buyPro = () =>
     return result;
   });
 
-export const restorePro = () => consultStore('restore', () => billing.restore());
+export const restorePro = () => callStore('restore', () => billing.restore());
 
 /** The store is contacted only while a purchase is open. Whatever it answers, Pro is never taken away. */
 export async function settleOpenPurchase(): Promise<void> {
-  billing.onArrival((owned) => void grantOrTell(owned));
+  billing.onArrival((owned) => void tryGrant(owned));
   const since = await repository().readOpenPurchase();
   if (!since || usePurchase.getState().busy) return;
   const result = await billing.readOwnership();
-  if (result.status === 'owned') await grantOrTell(result);
+  if (result.status === 'owned') await tryGrant(result);
   const lapsed = result.status === 'failed' && result.reason === 'nothingToRestore';
   if (lapsed && Date.now() - since > OPEN_PURCHASE_MS) await repository().markOpenPurchase(undefined);
 }

@@ -1,11 +1,11 @@
 import isMatch from 'lodash/isMatch';
 
-import { CEILINGS } from '@/constants/ceilings';
+import { INPUT_LIMITS } from '@/constants/inputLimits';
 import { isBlank } from '@/domain/formats';
-import { Refusal } from '@/domain/refusal';
+import { RuleError } from '@/domain/ruleError';
 import type { Report } from '@/domain/schemas';
 import { enabledSlots, tickedSlotIds } from '@/domain/slots';
-import { findClient, type Memory } from '@/domain/suggestions';
+import { findClient, type Suggestions } from '@/domain/suggestions';
 
 import { currentReport, editReport } from './draft';
 import { askToDiscard } from './feedback';
@@ -22,8 +22,8 @@ export function setDetails(details: Partial<Details>): void {
 }
 
 /** Brings the client's last site and language along, but never replaces a typed address. */
-export function chooseClient(memory: Memory, clientName: string): void {
-  const client = findClient(memory, clientName);
+export function chooseClient(suggestions: Suggestions, clientName: string): void {
+  const client = findClient(suggestions, clientName);
   editReport(({ siteAddress, language }) => ({
     clientName,
     siteAddress: isBlank(siteAddress) ? (client?.sites[0]?.name ?? '') : siteAddress,
@@ -34,7 +34,7 @@ export function chooseClient(memory: Memory, clientName: string): void {
 export function appendToNotes(text: string): void {
   editReport(({ notes }) => {
     const longer = `${notes}${notes === '' || /\s$/.test(notes) ? '' : ' '}${text}`;
-    if (longer.length > CEILINGS.notes) throw new Refusal('notesFull');
+    if (longer.length > INPUT_LIMITS.notes) throw new RuleError('notesFull');
     return { notes: longer };
   });
 }

@@ -1,7 +1,7 @@
 import { isBlank } from '@/domain/formats';
-import { Refusal } from '@/domain/refusal';
+import { RuleError } from '@/domain/ruleError';
 import { repeatedReport } from '@/domain/repeat';
-import { blankReport, findObstacle, isSigned } from '@/domain/report';
+import { blankReport, findValidationIssue, isSigned } from '@/domain/report';
 import { activeTechnicians } from '@/domain/setup';
 import { contextOf, withoutSignature, withSignature, type Signature } from '@/domain/signing';
 import { newId } from '@/platform/ids';
@@ -16,7 +16,7 @@ export const mayReplaceDraft = async () => (await flushDraft()) || askToDiscard(
 
 function activeIds(): string[] {
   const ids = activeTechnicians(currentSetup()).map(({ id }) => id);
-  if (ids.length === 0) throw new Refusal('noTechnician');
+  if (ids.length === 0) throw new RuleError('noTechnician');
   return ids;
 }
 
@@ -47,7 +47,7 @@ export async function openReport(id: string): Promise<boolean> {
 }
 
 export async function repeatForToday(): Promise<void> {
-  if (!(await flushDraft())) throw new Refusal('notSaved');
+  if (!(await flushDraft())) throw new RuleError('notSaved');
   const occasion = { date: refreshToday(), now: new Date(), activeIds: activeIds(), newId };
   const copy = repeatedReport(currentReport(), occasion);
   await withinLimit('materials', copy.materials.length, () =>
@@ -61,20 +61,20 @@ export async function repeatForToday(): Promise<void> {
 /** Whether the report is complete and stored, as signing and printing need. If not, the editor shows why. */
 export async function readyToIssue(): Promise<boolean> {
   const report = currentReport();
-  const obstacle = isSigned(report) ? undefined : findObstacle(report);
-  useDraft.setState({ obstacle });
-  if (obstacle) {
-    showToast({ message: currentTranslator()(`obstacle.${obstacle.kind}`), tone: 'error' });
+  const validationIssue = isSigned(report) ? undefined : findValidationIssue(report);
+  useDraft.setState({ validationIssue });
+  if (validationIssue) {
+    showToast({ message: currentTranslator()(`validation.${validationIssue.kind}`), tone: 'error' });
     return false;
   }
-  if (!(await flushDraft())) throw new Refusal('notSaved');
+  if (!(await flushDraft())) throw new RuleError('notSaved');
   return true;
 }
 
 export const signReport = (signature: Signature) =>
   commitReport((report) => {
-    if (isSigned(report)) throw new Refusal('signed');
-    if (findObstacle(report) || isBlank(signature.signerName)) throw new Refusal('incomplete');
+    if (isSigned(report)) throw new RuleError('signed');
+    if (findValidationIssue(report) || isBlank(signature.signerName)) throw new RuleError('incomplete');
     return withSignature(report, signature, contextOf(report, currentSetup(), isPro()), new Date());
   });
 

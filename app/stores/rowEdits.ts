@@ -1,15 +1,15 @@
 import isMatch from 'lodash/isMatch';
 import union from 'lodash/union';
 
-import { CEILINGS } from '@/constants/ceilings';
+import { INPUT_LIMITS } from '@/constants/inputLimits';
 import { isEmptyMaterial, STARTING_QUANTITY } from '@/domain/material';
-import { Refusal } from '@/domain/refusal';
+import { RuleError } from '@/domain/ruleError';
 import type { MaterialLine, Report, TimeEntry } from '@/domain/schemas';
 import type { SpanSuggestion } from '@/domain/suggestions';
 import { isEmptyEntry, nextStart, spanOf } from '@/domain/timeEntry';
 import { newId } from '@/platform/ids';
 
-import { attempt } from './attempt';
+import { runAction } from './runAction';
 import { currentReport, editReport, useDraft } from './draft';
 import { showToast } from './feedback';
 import { currentTranslator } from './session';
@@ -22,8 +22,8 @@ const rowsOf = <List extends RowList>(report: Report, list: List): Row<List>[] =
 
 function insertRows<List extends RowList>(list: List, added: Row<List>[], position = Infinity): void {
   editReport((report) => {
-    if (report.timeEntries.length + report.materials.length + added.length > CEILINGS.rows) {
-      throw new Refusal('tooManyRows');
+    if (report.timeEntries.length + report.materials.length + added.length > INPUT_LIMITS.rows) {
+      throw new RuleError('tooManyRows');
     }
     const rows = rowsOf(report, list);
     return { [list]: [...rows.slice(0, position), ...added, ...rows.slice(position)] };
@@ -47,7 +47,7 @@ function removeRow<List extends RowList>(
   const row = rowsOf(report, list)[position];
   if (!row) return;
   editReport(() => ({ [list]: rowsOf(report, list).filter((other) => other !== row) }));
-  const undo = () => void attempt(() => currentReport().id === report.id && restore(row, position));
+  const undo = () => void runAction(() => currentReport().id === report.id && restore(row, position));
   showToast({ message: currentTranslator()('editor.rowRemoved'), tone: 'secondary', undo });
 }
 
@@ -59,7 +59,7 @@ export function addTimeEntry(span?: SpanSuggestion): void {
   const last = timeEntries.at(-1);
   if (span && last && isEmptyEntry(last)) return updateRow('timeEntries', last.id, span);
   const technicianId = last?.technicianId ?? technicianIds[0];
-  if (!technicianId) throw new Refusal('noTechnician');
+  if (!technicianId) throw new RuleError('noTechnician');
   const id = newId();
   const times = span ?? { start: nextStart(timeEntries, technicianId), end: '', breakMin: 0, rate: 100 };
   useDraft.setState({ activeRowId: id, freshRowId: span ? undefined : id });

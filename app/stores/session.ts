@@ -19,14 +19,14 @@ interface Session {
   reportsVersion: number;
 }
 
-export const freshSession = (): Session => ({
+export const initialSession = (): Session => ({
   onboardingLanguage: preferredLanguage(),
   pro: false,
   today: dayOf(new Date()),
   reportsVersion: 0,
 });
 
-export const useSession = create<Session>(freshSession);
+export const useSession = create<Session>(initialSession);
 
 function present<Value>(value: Value | undefined): Value {
   if (!value) throw new Error('The app has not started yet');

@@ -1,10 +1,10 @@
 import isEqual from 'lodash/isEqual';
 
 import type { Language } from '@/constants/languages';
-import { Refusal } from '@/domain/refusal';
+import { RuleError } from '@/domain/ruleError';
 import type { Company, Setup, Technician } from '@/domain/schemas';
 import { activeTechnicians, upsert } from '@/domain/setup';
-import { keepLogo } from '@/services/logos';
+import { saveLogo } from '@/services/logos';
 
 import { flushDraft } from './draft';
 import { currentSetup, repository, useSession } from './session';
@@ -29,16 +29,16 @@ export async function saveCompany(
   logoPng: string | undefined,
 ): Promise<void> {
   const save = async () => {
-    const logoUri = logoPng && (await keepLogo(logoPng));
+    const logoUri = logoPng && (await saveLogo(logoPng));
     await changeSetup(({ companies }) => ({ companies: upsert(companies, { ...company, logoUri }) }));
   };
   await (currentSetup().companies.some(({ id }) => id === company.id) ? save() : whenCompanyFits(save));
 }
 
 export async function checkCompanyIsUnused(id: string): Promise<void> {
-  if (!(await flushDraft())) throw new Refusal('notSaved');
-  if (await repository().reports.usesCompany(id)) throw new Refusal('companyInUse');
-  if (currentSetup().companies.length === 1) throw new Refusal('lastCompany');
+  if (!(await flushDraft())) throw new RuleError('notSaved');
+  if (await repository().reports.usesCompany(id)) throw new RuleError('companyInUse');
+  if (currentSetup().companies.length === 1) throw new RuleError('lastCompany');
 }
 
 export async function deleteCompany(id: string): Promise<void> {

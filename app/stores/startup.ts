@@ -1,19 +1,19 @@
-import { firstSetup, type FirstAnswers } from '@/domain/setup';
+import { initialSetup, type OnboardingAnswers } from '@/domain/setup';
 import { newId } from '@/platform/ids';
 import { keyValueStore } from '@/platform/keyValueStore';
-import { Repository, StoreClosed } from '@/services/storage/repository';
+import { Repository, StoreUnavailableError } from '@/services/storage/repository';
 
 import { closeDraft } from './draft';
 import { useFeedback } from './feedback';
 import { useMonthChoice } from './month';
 import { settleOpenPurchase, usePurchase } from './purchase';
 import { mayReplaceDraft } from './reportLifecycle';
-import { freshSession, refreshToday, repository, useSession } from './session';
+import { initialSession, refreshToday, repository, useSession } from './session';
 import { useUpgrade } from './upgrade';
 
 /** Also for a restart. A failure leaves the store untouched, and never passes for an empty history. */
 export async function startApp(): Promise<void> {
-  useSession.setState(freshSession(), true);
+  useSession.setState(initialSession(), true);
   closeDraft();
   useFeedback.setState({}, true);
   useUpgrade.setState({}, true);
@@ -25,7 +25,7 @@ export async function startApp(): Promise<void> {
     useSession.setState({ repository: opened, setup: opened.setup, pro: proUnlocked });
     resumeApp();
   } catch (error) {
-    useSession.setState({ failure: error instanceof StoreClosed ? error.reason : 'unreadable' });
+    useSession.setState({ failure: error instanceof StoreUnavailableError ? error.reason : 'unreadable' });
   }
 }
 
@@ -39,8 +39,8 @@ export function resumeApp(): void {
   settleOpenPurchase().catch(() => {});
 }
 
-export async function finishOnboarding(answers: FirstAnswers): Promise<void> {
+export async function finishOnboarding(answers: OnboardingAnswers): Promise<void> {
   const replacement = await repository().beginReplacement();
-  await replacement.commit({ setup: firstSetup(answers, newId, new Date()), reports: [], counters: {} });
+  await replacement.commit({ setup: initialSetup(answers, newId, new Date()), reports: [], counters: {} });
   useSession.setState({ setup: repository().setup });
 }

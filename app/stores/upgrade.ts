@@ -1,9 +1,9 @@
 import { create } from 'zustand';
 
-import { permits, type Limit } from '@/domain/limits';
+import { isAllowed, type Limit } from '@/domain/limits';
 import { haptics } from '@/platform/haptics';
 
-import { attempt } from './attempt';
+import { runAction } from './runAction';
 import { isPro } from './session';
 
 interface UpgradePrompt {
@@ -22,14 +22,14 @@ export function promptUpgrade(limit: Limit, resume?: () => unknown): void {
 
 /** Runs `action` if the tier allows having `count` of the thing. If not, Upgrade opens and buying runs it. */
 export function withinLimit<Result>(limit: Limit, count: number, action: () => Result): Result | undefined {
-  if (permits(limit, isPro(), count)) return action();
+  if (isAllowed(limit, isPro(), count)) return action();
   promptUpgrade(limit, action);
   return undefined;
 }
 
 /** Upgrade has closed. With Pro the interrupted action is completed; without it nothing changes. */
-export function settlePrompt(): void {
+export function resolvePrompt(): void {
   const resume = useUpgrade.getState().prompt?.resume;
   useUpgrade.setState({ prompt: undefined });
-  if (resume && isPro()) void attempt(resume);
+  if (resume && isPro()) void runAction(resume);
 }

@@ -6,7 +6,7 @@ import { isPlainObject, set, sortBy } from 'lodash';
 import { LANGUAGES } from '@/constants/languages';
 import { translator } from '@/locales';
 import { describeFault } from '@/services/backup/describeFault';
-import { BackupRefused } from '@/services/backup/format';
+import { BackupError } from '@/services/backup/format';
 import { Repository } from '@/services/storage/repository';
 
 import { FaultyStore } from '../support/faultyStore';
@@ -170,7 +170,7 @@ test('a randomly damaged file is refused, or gives data that can be backed up ag
       signed.slice(at + below(4));
     const repository = await Repository.open(new FaultyStore());
     const result = await importBackup(repository, fileOf(text)).catch((error) => error);
-    if (result instanceof BackupRefused) {
+    if (result instanceof BackupError) {
       outcomes.refused++;
       continue;
     }

@@ -2,9 +2,9 @@
 import * as fc from 'fast-check';
 
 import { dayOf, monthOf, shiftDay, shiftMonth } from '@/domain/calendar';
-import { printClock, printDuration, printHours } from '@/domain/formats';
+import { formatClock, formatDuration, formatDecimalHours } from '@/domain/formats';
 import { summariseMonth } from '@/domain/month';
-import { assessEntry, endsNextDay, tidyTimes } from '@/domain/timeEntry';
+import { validateEntry, endsNextDay, normalizeTimes } from '@/domain/timeEntry';
 import { findTimeHints } from '@/domain/timeHints';
 import { sumEntries } from '@/domain/totals';
 
@@ -27,7 +27,11 @@ test.each([
   ['an unfinished row', [entry('08:00', '09:00'), entry('10:00', '')], '1:00', '1.00', '1.00'],
 ])('totals of %s', (_, entries, ...expected) => {
   const { minutes, raw, weighted } = sumEntries(entries);
-  expect([printDuration(minutes), printHours(raw, 'de'), printHours(weighted, 'de')]).toEqual(expected);
+  expect([
+    formatDuration(minutes),
+    formatDecimalHours(raw, 'de'),
+    formatDecimalHours(weighted, 'de'),
+  ]).toEqual(expected);
 });
 
 test('totals are the exact sum, rounded once', () => {
@@ -40,7 +44,7 @@ test('totals are the exact sum, rounded once', () => {
     fc.property(fc.array(row, { maxLength: 40 }), (rows) => {
       const totals = sumEntries(
         rows.map(({ from, length, rate }) =>
-          entry(printClock(from), printClock((from + length) % 1440), { rate }),
+          entry(formatClock(from), formatClock((from + length) % 1440), { rate }),
         ),
       );
       expect(totals.minutes).toBe(rows.reduce((sum, { length }) => sum + length, 0));
@@ -60,7 +64,7 @@ test.each([
   [entry('08:00', '09:00', { breakMin: 60 }), { breakMin: 'longBreak' }],
   [entry('08:00', '09:00', { breakMin: '-5' }), { breakMin: 'badBreak' }],
 ])('%j has the problem %j', (row, problems) => {
-  expect(assessEntry(row)).toEqual({ problems });
+  expect(validateEntry(row)).toEqual({ problems });
 });
 
 test('a night shift on the last of the month counts whole in that month', () => {
@@ -76,7 +80,7 @@ test('a night shift on the last of the month counts whole in that month', () => 
 
 test('the end of summer time gives a hint and shifts nothing', () => {
   const night = entry('22:00', '06:00');
-  expect(tidyTimes(night)).toEqual({ start: '22:00', end: '06:00', breakMin: 0 });
+  expect(normalizeTimes(night)).toEqual({ start: '22:00', end: '06:00', breakMin: 0 });
   expect(sumEntries([night]).minutes).toBe(480);
   expect(findTimeHints('2027-10-30', [night], []).get(night.id).clockChange).toBe(true);
   expect(findTimeHints('2027-10-23', [night], []).get(night.id).clockChange).toBeUndefined();

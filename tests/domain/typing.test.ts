@@ -1,9 +1,9 @@
 /** @jest-environment node */
 import * as fc from 'fast-check';
 
-import { printClock, printQuantity } from '@/domain/formats';
-import { readBreak, readClock, readQuantity } from '@/domain/parsing';
-import { findClient, narrow, recall } from '@/domain/suggestions';
+import { formatClock, formatQuantity } from '@/domain/formats';
+import { parseBreak, parseClock, parseQuantity } from '@/domain/parsing';
+import { findClient, filterByQuery, buildSuggestions } from '@/domain/suggestions';
 import { isValidUid } from '@/domain/uid';
 
 import { generator } from '../support/generate';
@@ -14,7 +14,7 @@ test.each([
   ['12', 720],
   ['24:00', 1440],
   ...['', '25', '24:01', '7:60', '7.5', '-7', '12345', 'abc'].map((text) => [text, undefined]),
-])('the clock time "%s" is %s', (text, minutes) => expect(readClock(text)).toBe(minutes));
+])('the clock time "%s" is %s', (text, minutes) => expect(parseClock(text)).toBe(minutes));
 
 test.each([
   ['', 0],
@@ -22,7 +22,7 @@ test.each([
   ['30 min', 30],
   ['1:15', 75],
   ['0.5', undefined],
-])('the break "%s" is %s', (text, minutes) => expect(readBreak(text)).toBe(minutes));
+])('the break "%s" is %s', (text, minutes) => expect(parseBreak(text)).toBe(minutes));
 
 test.each([
   ['1,5', 1.5],
@@ -31,20 +31,20 @@ test.each([
   ['1’250.125', 1250.125],
   [',5', 0.5],
   ...['1,2,3', '0', '-1', '1.2345', '1e3', '', "1'25"].map((text) => [text, undefined]),
-])('the quantity "%s" is %s', (text, quantity) => expect(readQuantity(text)).toBe(quantity));
+])('the quantity "%s" is %s', (text, quantity) => expect(parseQuantity(text)).toBe(quantity));
 
 test('every minute of the day reads back in every spelling', () => {
   for (let minutes = 0; minutes <= 1440; minutes++) {
-    const spellings = ['', ':', '.', ',', 'h'].map((mark) => printClock(minutes).replace(':', mark));
+    const spellings = ['', ':', '.', ',', 'h'].map((mark) => formatClock(minutes).replace(':', mark));
     const short = spellings.map((text) => text.replace(/^0/, ''));
-    expect([...spellings, ...short].map(readClock)).toEqual(Array(10).fill(minutes));
+    expect([...spellings, ...short].map(parseClock)).toEqual(Array(10).fill(minutes));
   }
 });
 
 test('a printed quantity reads back', () => {
   fc.assert(
     fc.property(fc.integer({ min: 1, max: 2e9 }), fc.constantFrom('de', 'fr'), (thousandths, language) => {
-      expect(readQuantity(printQuantity(thousandths / 1000, language))).toBe(thousandths / 1000);
+      expect(parseQuantity(formatQuantity(thousandths / 1000, language))).toBe(thousandths / 1000);
     }),
     { seed: 1, numRuns: 500 },
   );
@@ -53,9 +53,9 @@ test('a printed quantity reads back', () => {
 test('no text reads as a value out of range', () => {
   fc.assert(
     fc.property(fc.string({ unit: fc.constantFrom(..."0123456789.,:h' -e"), maxLength: 6 }), (text) => {
-      expect(readClock(text) ?? 0).toBeLessThanOrEqual(1440);
-      expect(readBreak(text) ?? 0).toBeGreaterThanOrEqual(0);
-      expect(readQuantity(text) ?? 1).toBeGreaterThan(0);
+      expect(parseClock(text) ?? 0).toBeLessThanOrEqual(1440);
+      expect(parseBreak(text) ?? 0).toBeGreaterThanOrEqual(0);
+      expect(parseQuantity(text) ?? 1).toBeGreaterThan(0);
     }),
     { seed: 1, numRuns: 1000 },
   );
@@ -73,7 +73,7 @@ test.each([
 describe('suggestions', () => {
   const random = generator(1);
   const setup = random.setup();
-  const memory = recall(
+  const suggestions = buildSuggestions(
     [
       ['Müller AG', 'Neu 1'],
       ['Keller', 'Hof 2'],
@@ -84,12 +84,12 @@ describe('suggestions', () => {
   const names = (items) => items.map(({ name }) => name);
 
   test('offer each client once, in the latest spelling, with their own sites', () => {
-    expect(names(memory.clients)).toEqual(['Müller AG', 'Keller']);
-    expect(names(findClient(memory, 'MULLER AG').sites)).toEqual(['Neu 1', 'Alt 3']);
+    expect(names(suggestions.clients)).toEqual(['Müller AG', 'Keller']);
+    expect(names(findClient(suggestions, 'MULLER AG').sites)).toEqual(['Neu 1', 'Alt 3']);
   });
 
   test('match words in any order without accents, and end at an exact match', () => {
-    expect(names(narrow(memory.clients, 'ag mul'))).toEqual(['Müller AG']);
-    expect(narrow(memory.clients, 'Keller')).toEqual([]);
+    expect(names(filterByQuery(suggestions.clients, 'ag mul'))).toEqual(['Müller AG']);
+    expect(filterByQuery(suggestions.clients, 'Keller')).toEqual([]);
   });
 });

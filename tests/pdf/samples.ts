@@ -3,7 +3,7 @@ import { crc32, deflateSync } from 'node:zlib';
 
 import { summariseMonth } from '@/domain/month';
 import { blankReport } from '@/domain/report';
-import { firstSetup } from '@/domain/setup';
+import { initialSetup } from '@/domain/setup';
 import { contextOf, withSignature } from '@/domain/signing';
 import { monthDocument } from '@/services/pdf/monthDocument';
 import { reportDocument } from '@/services/pdf/reportDocument';
@@ -42,7 +42,7 @@ export function sampleSetup(language = 'en') {
     address: 'Werkstrasse 12\n8004 Zürich',
     ownName: 'Luca Meier',
   };
-  const setup = firstSetup(answers, randomUUID, NOW);
+  const setup = initialSetup(answers, randomUUID, NOW);
   setup.companies[0].uid = 'CHE-123.456.788';
   setup.template.footerText = 'muster-sanitaer.example · 044 000 00 00';
   return setup;

@@ -6,7 +6,7 @@ import { startDictation } from '@/platform/dictation';
 
 import { emit, ExpoSpeechRecognitionModule as recognizer } from '../mocks/speech';
 
-const listener = { onHeard: jest.fn(), onPartial: jest.fn(), onEnd: jest.fn() };
+const listener = { onResult: jest.fn(), onPartial: jest.fn(), onEnd: jest.fn() };
 const hear = (transcript, isFinal) => emit('result', { isFinal, results: [{ transcript }] });
 
 function runOn(system, version) {
@@ -70,7 +70,7 @@ test('each segment is heard once, and an error keeps the last words', async () =
   hear('tested', false);
   emit('error', { error: 'audio-capture' });
   emit('end');
-  expect(listener.onHeard.mock.calls).toEqual([['valve replaced'], ['tested']]);
+  expect(listener.onResult.mock.calls).toEqual([['valve replaced'], ['tested']]);
   expect(listener.onEnd.mock.calls).toEqual([['failed']]);
 });
 
@@ -78,7 +78,7 @@ test('stopping in mid-sentence on Android keeps the words and is no failure', as
   const run = await startDictation('fr', listener);
   hear('valve replaced', false);
   run.stop();
-  expect(listener.onHeard.mock.calls).toEqual([['valve replaced']]);
+  expect(listener.onResult.mock.calls).toEqual([['valve replaced']]);
   expect(listener.onEnd.mock.calls).toEqual([[undefined]]);
 });
 

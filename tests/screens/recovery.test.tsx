@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { CEILINGS } from '@/constants/ceilings';
+import { INPUT_LIMITS } from '@/constants/inputLimits';
 import * as totals from '@/domain/totals';
 import { currentReport, flushDraft } from '@/stores/draft';
 
@@ -48,18 +48,18 @@ test('Home and Monthly name a damaged page, and new reports leave it alone', asy
 });
 
 test.each([
-  ['client-name', CEILINGS.name],
-  ['site-address', CEILINGS.address],
-  ['material-name', CEILINGS.name],
-  ['material-unit', CEILINGS.unit],
-  ['notes', CEILINGS.notes],
-])('%s stores %i characters, and refuses one more without losing them', async (field, most) => {
+  ['client-name', INPUT_LIMITS.name],
+  ['site-address', INPUT_LIMITS.address],
+  ['material-name', INPUT_LIMITS.name],
+  ['material-unit', INPUT_LIMITS.unit],
+  ['notes', INPUT_LIMITS.notes],
+])('%s stores %i characters, and refuses one more without losing them', async (field, maxLength) => {
   await launch();
   await tap('report-row', 'add-material');
-  await type(field, 'x'.repeat(most));
-  await type(field, 'y'.repeat(most + 1));
-  expect(screen.getByText(`At most ${most} characters.`)).toBeOnTheScreen();
-  expect(byId(field)).toHaveDisplayValue('x'.repeat(most));
+  await type(field, 'x'.repeat(maxLength));
+  await type(field, 'y'.repeat(maxLength + 1));
+  expect(screen.getByText(`At most ${maxLength} characters.`)).toBeOnTheScreen();
+  expect(byId(field)).toHaveDisplayValue('x'.repeat(maxLength));
   expect(await act(flushDraft)).toBe(true);
 });
 
@@ -67,7 +67,7 @@ test('an export says so exactly when the file is too large to import', async () 
   await launch();
   await tap('open-settings', 'settings-backup', 'backup-export');
   const bytes = Buffer.byteLength(await lastShared());
-  const ceiling = jest.replaceProperty(CEILINGS, 'backupBytes', bytes);
+  const ceiling = jest.replaceProperty(INPUT_LIMITS, 'backupBytes', bytes);
   await tap('backup-export');
   expect(byId('toast')).not.toHaveTextContent(/cannot import/);
   ceiling.replaceValue(bytes - 1);

@@ -4,7 +4,7 @@ import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 
 import { Repository } from '@/services/storage/repository';
-import { Values } from '@/services/storage/values';
+import { ChunkedJsonStore } from '@/services/storage/chunkedJsonStore';
 
 import { FaultyStore } from '../support/faultyStore';
 import {
@@ -48,23 +48,23 @@ describe.each(['android', 'ios'])('a full disk on %s', (platform) => {
     const text = 'a'.repeat(2000);
     for (const allowed of [0, 1]) {
       const store = new FaultyStore(platform);
-      const values = new Values(store);
+      const values = new ChunkedJsonStore(store);
       store.failFrom = allowed;
       await values.write('key', text).catch(() => {});
       store.failFrom = Infinity;
       await values.write('key', text);
-      expect(await new Values(store.restarted()).read('key', z.string())).toBe(text);
+      expect(await new ChunkedJsonStore(store.restarted()).read('key', z.string())).toBe(text);
     }
   });
 
   test('never loses a long value that a short one replaces', async () => {
     for (const allowed of [0, 1, 2]) {
       const store = new FaultyStore(platform);
-      const values = new Values(store);
+      const values = new ChunkedJsonStore(store);
       await values.write('key', 'a'.repeat(2000));
       store.failFrom = store.writes + allowed;
       await values.write('key', 'b').catch(() => {});
-      expect(await new Values(store.restarted()).read('key', z.string())).toMatch(/^(a{2000}|b)$/);
+      expect(await new ChunkedJsonStore(store.restarted()).read('key', z.string())).toMatch(/^(a{2000}|b)$/);
     }
   });
 
@@ -89,13 +89,13 @@ describe.each(['android', 'ios'])('a full disk on %s', (platform) => {
     for (let full = 0; full < 4; full++) {
       for (let cut = 0; cut < 7; cut++) {
         const store = new FaultyStore(platform);
-        const values = new Values(store);
+        const values = new ChunkedJsonStore(store);
         await values.write('key', texts[0]);
         store.failFrom = store.writes + full;
         await values.write('key', texts[1]).catch(() => {});
         store.failFrom = store.writes + cut;
         await values.write('key', texts[2]).catch(() => {});
-        const read = await new Values(store.restarted()).read('key', z.string());
+        const read = await new ChunkedJsonStore(store.restarted()).read('key', z.string());
         expect({ full, cut, isWhole: texts.includes(read) }).toEqual({ full, cut, isWhole: true });
       }
     }

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { enabledSlots } from '@/domain/slots';
 import { activeTechnicians, STANDARD_LAYOUT } from '@/domain/setup';
 import { newId } from '@/platform/ids';
-import { attempt } from '@/stores/attempt';
+import { runAction } from '@/stores/runAction';
 import { closeDraft, currentReport } from '@/stores/draft';
 import { useFeedback } from '@/stores/feedback';
 import { loadHistory } from '@/stores/history';
@@ -15,7 +15,7 @@ import { repeatForToday } from '@/stores/reportLifecycle';
 import { addMaterial, removeMaterial } from '@/stores/rowEdits';
 import { currentSetup, isPro, repository, useSession } from '@/stores/session';
 import { saveCompany, saveTechnician, saveTemplate } from '@/stores/settings';
-import { settlePrompt, useUpgrade } from '@/stores/upgrade';
+import { resolvePrompt, useUpgrade } from '@/stores/upgrade';
 
 import { exportedFile, importFile, setUpPhone, writeReport } from './phone';
 
@@ -81,7 +81,7 @@ describe.each([
     expect(useUpgrade.getState().prompt).toBeUndefined();
     await exceed();
     expect(useUpgrade.getState().prompt.limit).toBe(limit);
-    settlePrompt();
+    resolvePrompt();
     await settled();
     expect(read()).toEqual(free);
   });
@@ -89,8 +89,8 @@ describe.each([
   test('buying completes the interrupted action, once', async () => {
     await exceed();
     await buyPro();
-    settlePrompt();
-    settlePrompt();
+    resolvePrompt();
+    resolvePrompt();
     await settled();
     expect(read()).toEqual(pro);
   });
@@ -126,7 +126,7 @@ test('no sequence of actions takes a free user past a limit', async () => {
     addPipe,
     addCompany,
     repeatForToday,
-    settlePrompt,
+    resolvePrompt,
     newReport: () => writeReport(),
     addTechnician: (n) => addTechnician(n % 2 === 0),
     removeMaterial: () => removeMaterial(currentReport().materials[0]?.id),
@@ -147,7 +147,7 @@ test('no sequence of actions takes a free user past a limit', async () => {
       await setUpPhone();
       await writeReport();
       for (const [name, n] of sequence) {
-        await attempt(() => actions[name](n));
+        await runAction(() => actions[name](n));
         const { materials, technicianIds, checks } = currentReport();
         expect(materials.length).toBeLessThanOrEqual(1);
         expect(technicianIds).toHaveLength(1);

@@ -1,10 +1,10 @@
 import type { KeyValueStore } from '@/platform/contracts';
-import { guardIosWrites, LONGEST_INLINE_VALUE } from '@/platform/iosWrites';
+import { guardIosWrites, MAX_INLINE_LENGTH } from '@/platform/iosWrites';
 
 const ANDROID_READ_LIMIT = 1024 * 1024;
 
 type Change = [string, string | undefined];
-const isLong = (value) => value?.length > LONGEST_INLINE_VALUE;
+const isLong = (value) => value?.length > MAX_INLINE_LENGTH;
 
 /**
  * AsyncStorage as each phone has it. Android commits a batch whole and cannot read a large value back.

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 import { shiftDay } from '@/domain/calendar';
 import { blankReport } from '@/domain/report';
-import { firstSetup } from '@/domain/setup';
+import { initialSetup } from '@/domain/setup';
 import { contextOf, withSignature } from '@/domain/signing';
 import { readBackup } from '@/services/backup/readBackup';
 import { writeBackup } from '@/services/backup/writeBackup';
@@ -32,7 +32,7 @@ export function generator(seed) {
     );
 
   function setup() {
-    const first = firstSetup(
+    const first = initialSetup(
       { language: 'de', companyName: 'Muster Sanitär', address: 'Zürich', ownName: 'M. Muster' },
       id,
       NOW,

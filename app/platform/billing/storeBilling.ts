@@ -84,8 +84,8 @@ export class StoreBilling implements Billing {
         })
         .then(
           // iOS does not emit a transaction twice, so the answer of this call counts too.
-          (answer) => this.settleBuy && this.hearPurchases([answer ?? []].flat()),
-          (error: unknown) => this.hearError(error),
+          (answer) => this.settleBuy && this.handlePurchases([answer ?? []].flat()),
+          (error: unknown) => this.handleError(error),
         );
     });
   }
@@ -107,8 +107,8 @@ export class StoreBilling implements Billing {
     await pTimeout(iap.initConnection(), QUERY_TIMEOUT);
     if (this.listening) return;
     this.listening = true;
-    iap.purchaseUpdatedListener((purchase) => this.hearPurchases([purchase]));
-    iap.purchaseErrorListener((error) => this.hearError(error));
+    iap.purchaseUpdatedListener((purchase) => this.handlePurchases([purchase]));
+    iap.purchaseErrorListener((error) => this.handleError(error));
   }
 
   private async query(prepare?: () => Promise<void>): Promise<PurchaseResult> {
@@ -124,13 +124,13 @@ export class StoreBilling implements Billing {
     }
   }
 
-  private hearPurchases(purchases: iap.Purchase[]): void {
+  private handlePurchases(purchases: iap.Purchase[]): void {
     const result = fromPurchases(purchases);
     if (result && this.settleBuy) this.settle(result);
     else if (result?.status === 'owned') this.listener?.(result);
   }
 
-  private hearError(error: unknown): void {
+  private handleError(error: unknown): void {
     if (!this.settleBuy) return;
     const code = codeOf(error);
     if (code === 'already-owned') this.settle(this.readOwnership());

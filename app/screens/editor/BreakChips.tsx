@@ -1,11 +1,11 @@
 import { Chip, ChipStrip } from '@/components/Chips';
-import { useWords } from '@/hooks/useWords';
+import { useTranslate } from '@/hooks/useTranslate';
 
 const STEP = 15;
 const PRESETS = [0, 15, 30, 45, 60];
 
 export function BreakChips({ minutes, onPick }: { minutes: number; onPick: (minutes: number) => void }) {
-  const t = useWords();
+  const t = useTranslate();
   const name = t('field.break');
   return (
     <ChipStrip>

@@ -3,20 +3,20 @@ import { Keyboard, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { ActionButton } from '@/components/ActionButton';
-import { Inline, longColumn } from '@/components/Arrangement';
+import { HStack, longColumn } from '@/components/Stack';
 import { SaveFailure } from '@/components/SaveFailure';
-import { ScreenFrame, ScrollBody } from '@/components/ScreenFrame';
+import { ScreenLayout, ScrollBody } from '@/components/ScreenLayout';
 import { StatusTag } from '@/components/StatusTag';
 import { isSigned, reportCaption, UNNUMBERED } from '@/domain/report';
-import { useMemory } from '@/hooks/useMemory';
-import { useWords } from '@/hooks/useWords';
+import { useSuggestions } from '@/hooks/useSuggestions';
+import { useTranslate } from '@/hooks/useTranslate';
 import { reportReference } from '@/services/pdf/reportDocument';
 import { currentReport, flushDraft, removeDraft, reportOf, useDraft } from '@/stores/draft';
 import { ask, showToast } from '@/stores/feedback';
 import { readyToIssue, reopenSigned, repeatForToday } from '@/stores/reportLifecycle';
 
 import type { RouteProps } from '../routes';
-import { RevealContext, useReportPart } from './editorState';
+import { ScrollToContext, useReportSelector } from './editorState';
 import { HeadCard } from './HeadCard';
 import { MaterialCard } from './MaterialCard';
 import { NotesCard } from './NotesCard';
@@ -25,12 +25,12 @@ import { TaskCard } from './TaskCard';
 import { TimeCard } from './TimeCard';
 
 function DraftForm({ id }: { id: string }) {
-  const memory = useMemory(id);
+  const suggestions = useSuggestions(id);
   return (
     <>
-      <HeadCard memory={memory} />
-      <TimeCard memory={memory} />
-      <MaterialCard memory={memory} />
+      <HeadCard suggestions={suggestions} />
+      <TimeCard suggestions={suggestions} />
+      <MaterialCard suggestions={suggestions} />
       <TaskCard />
       <NotesCard />
     </>
@@ -40,8 +40,8 @@ function DraftForm({ id }: { id: string }) {
 const OpenStatus = () => <StatusTag testID="report-status" report={useDraft(reportOf)} />;
 
 function OpenReport({ navigation }: RouteProps<'Editor'>) {
-  const t = useWords();
-  const { id, signed, stored, title } = useReportPart((report) => ({
+  const t = useTranslate();
+  const { id, signed, stored, title } = useReportSelector((report) => ({
     id: report.id,
     signed: isSigned(report),
     stored: report.number !== UNNUMBERED,
@@ -49,7 +49,7 @@ function OpenReport({ navigation }: RouteProps<'Editor'>) {
   }));
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   const content = useRef<View>(null);
-  const reveal = useCallback((view: View) => {
+  const scrollToView = useCallback((view: View) => {
     if (content.current)
       view.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y: y - 80 }));
   }, []);
@@ -61,7 +61,7 @@ function OpenReport({ navigation }: RouteProps<'Editor'>) {
       // An Undo must not be on offer to the customer.
       showToast(undefined);
       navigation.navigate(route);
-    } else if (useDraft.getState().obstacle?.kind === 'client') scroller.current?.scrollTo({ y: 0 });
+    } else if (useDraft.getState().validationIssue?.kind === 'client') scroller.current?.scrollTo({ y: 0 });
   }
   const confirm = (title: string, message: string, label: string) =>
     ask({ title, message, confirm: label, subject: reportCaption(currentReport()), destructive: true });
@@ -83,7 +83,7 @@ function OpenReport({ navigation }: RouteProps<'Editor'>) {
   const footer = (
     <>
       <SaveFailure />
-      <Inline wrap>
+      <HStack wrap>
         {signed && (
           <ActionButton half kind="tinted" testID="edit-signed" label={t('editor.edit')} onPress={edit} />
         )}
@@ -97,14 +97,16 @@ function OpenReport({ navigation }: RouteProps<'Editor'>) {
         {!signed && (
           <ActionButton half testID="sign" label={t('editor.sign')} onPress={() => issue('Signature')} />
         )}
-      </Inline>
+      </HStack>
     </>
   );
   return (
-    <ScreenFrame title={title} onBack={navigation.goBack} footer={footer} subtitle={<OpenStatus />}>
+    <ScreenLayout title={title} onBack={navigation.goBack} footer={footer} subtitle={<OpenStatus />}>
       <ScrollBody key={`${id}:${signed}`} ref={scroller}>
         <View ref={content} collapsable={false} style={[longColumn, { gap: 12 }]}>
-          <RevealContext value={reveal}>{signed ? <SignedReport /> : <DraftForm id={id} />}</RevealContext>
+          <ScrollToContext value={scrollToView}>
+            {signed ? <SignedReport /> : <DraftForm id={id} />}
+          </ScrollToContext>
         </View>
         {stored && (
           <ActionButton
@@ -126,7 +128,7 @@ function OpenReport({ navigation }: RouteProps<'Editor'>) {
           />
         )}
       </ScrollBody>
-    </ScreenFrame>
+    </ScreenLayout>
   );
 }
 

@@ -2,28 +2,28 @@ import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Column, Inline } from '@/components/Arrangement';
+import { FlexItem, HStack } from '@/components/Stack';
 import { Card } from '@/components/Card';
 import { Chip, ChipStrip, NameChips } from '@/components/Chips';
 import { DayPicker } from '@/components/DayPicker';
 import { TextField } from '@/components/TextField';
-import { CEILINGS } from '@/constants/ceilings';
+import { INPUT_LIMITS } from '@/constants/inputLimits';
 import { shiftDay } from '@/domain/calendar';
 import { lacksClient } from '@/domain/report';
 import { daySchema } from '@/domain/schemas';
-import { findClient, narrow, type Memory } from '@/domain/suggestions';
-import { useWords } from '@/hooks/useWords';
+import { findClient, filterByQuery, type Suggestions } from '@/domain/suggestions';
+import { useTranslate } from '@/hooks/useTranslate';
 import { reportOf, useDraft } from '@/stores/draft';
 import { chooseClient, setDetails, toggleTechnician } from '@/stores/reportEdits';
 import { setupOf, useSession } from '@/stores/session';
 
-import { useReportPart } from './editorState';
+import { useReportSelector } from './editorState';
 
-export function HeadCard({ memory }: { memory: Memory }) {
-  const t = useWords();
+export function HeadCard({ suggestions }: { suggestions: Suggestions }) {
+  const t = useTranslate();
   const { companies, technicians } = useSession(setupOf);
   const today = useSession((session) => session.today);
-  const head = useReportPart(({ type, date, companyId, clientName, siteAddress, technicianIds }) => ({
+  const head = useReportSelector(({ type, date, companyId, clientName, siteAddress, technicianIds }) => ({
     type,
     date,
     companyId,
@@ -31,9 +31,9 @@ export function HeadCard({ memory }: { memory: Memory }) {
     siteAddress,
     technicianIds,
   }));
-  const clientMissing = useDraft((draft) => !!draft.obstacle && lacksClient(reportOf(draft)));
+  const clientMissing = useDraft((draft) => !!draft.validationIssue && lacksClient(reportOf(draft)));
   const site = useRef<TextInput>(null);
-  const sites = findClient(memory, head.clientName)?.sites ?? [];
+  const sites = findClient(suggestions, head.clientName)?.sites ?? [];
   const people = technicians.filter(({ id, active }) => active || head.technicianIds.includes(id));
   function startNewSite() {
     setDetails({ siteAddress: '' });
@@ -41,9 +41,9 @@ export function HeadCard({ memory }: { memory: Memory }) {
   }
   return (
     <Card>
-      <Inline wrap style={{ alignItems: 'stretch' }}>
+      <HStack wrap style={{ alignItems: 'stretch' }}>
         {(['site', 'day'] as const).map((type) => (
-          <Column key={type} least={122}>
+          <FlexItem key={type} minWidth={122}>
             <Chip
               grow
               testID={`type-${type}`}
@@ -51,10 +51,10 @@ export function HeadCard({ memory }: { memory: Memory }) {
               selected={type === head.type}
               onPress={() => setDetails({ type })}
             />
-          </Column>
+          </FlexItem>
         ))}
-      </Inline>
-      <Inline wrap>
+      </HStack>
+      <HStack wrap>
         {(
           [
             ['today', today],
@@ -75,7 +75,7 @@ export function HeadCard({ memory }: { memory: Memory }) {
           day={head.date}
           onPick={(date) => daySchema.safeParse(date).success && setDetails({ date })}
         />
-      </Inline>
+      </HStack>
       {companies.length > 1 && (
         <ChipStrip>
           {companies.map(({ id, name }) => (
@@ -101,14 +101,14 @@ export function HeadCard({ memory }: { memory: Memory }) {
       />
       <NameChips
         testID="client-suggestion"
-        items={narrow(memory.clients, head.clientName)}
-        onPick={({ name }) => chooseClient(memory, name)}
+        items={filterByQuery(suggestions.clients, head.clientName)}
+        onPick={({ name }) => chooseClient(suggestions, name)}
       />
       <TextField
         multiline
         ref={site}
         testID="site-address"
-        most={CEILINGS.address}
+        maxLength={INPUT_LIMITS.address}
         label={t('field.site')}
         value={head.siteAddress}
         onChangeText={(siteAddress) => setDetails({ siteAddress })}
@@ -135,7 +135,7 @@ export function HeadCard({ memory }: { memory: Memory }) {
         </AppText>
       )}
       {people.length > 1 && (
-        <Inline wrap>
+        <HStack wrap>
           {people.map(({ id, name }) => {
             const selected = head.technicianIds.includes(id);
             return (
@@ -150,7 +150,7 @@ export function HeadCard({ memory }: { memory: Memory }) {
               />
             );
           })}
-        </Inline>
+        </HStack>
       )}
     </Card>
   );

@@ -1,21 +1,21 @@
 import { ActionButton } from '@/components/ActionButton';
-import { longColumn } from '@/components/Arrangement';
+import { longColumn } from '@/components/Stack';
 import { Card } from '@/components/Card';
 import { Chip, ChipStrip } from '@/components/Chips';
 import { isEmptyMaterial } from '@/domain/material';
-import { narrow, type Memory } from '@/domain/suggestions';
-import { useWords } from '@/hooks/useWords';
+import { filterByQuery, type Suggestions } from '@/domain/suggestions';
+import { useTranslate } from '@/hooks/useTranslate';
 import { addMaterial } from '@/stores/rowEdits';
 
-import { useReportPart } from './editorState';
+import { useReportSelector } from './editorState';
 import { MaterialRow } from './MaterialRow';
 
-export function MaterialCard({ memory }: { memory: Memory }) {
-  const t = useWords();
-  const lines = useReportPart((report) => report.materials);
+export function MaterialCard({ suggestions }: { suggestions: Suggestions }) {
+  const t = useTranslate();
+  const lines = useReportSelector((report) => report.materials);
   const used = new Set(lines.map(({ name }) => name));
-  const offered = narrow(
-    memory.materials.filter(({ name }) => !used.has(name)),
+  const offered = filterByQuery(
+    suggestions.materials.filter(({ name }) => !used.has(name)),
     '',
   );
   const lock = { limit: 'materials', count: lines.length + 1 } as const;
@@ -23,7 +23,7 @@ export function MaterialCard({ memory }: { memory: Memory }) {
   return (
     <Card style={longColumn} icon="cube-outline" title={t('block.materials')}>
       {lines.map((line) => (
-        <MaterialRow key={line.id} line={line} known={memory.materials} />
+        <MaterialRow key={line.id} line={line} known={suggestions.materials} />
       ))}
       <ChipStrip>
         {offered.map(({ name, unit }) => (

@@ -1,34 +1,34 @@
 import { memo, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
-import { RoundButton } from '@/components/ActionButton';
-import { Column, Fill, Inline } from '@/components/Arrangement';
+import { IconButton } from '@/components/ActionButton';
+import { FlexItem, Fill, HStack } from '@/components/Stack';
 import { Notice } from '@/components/Card';
 import { NameChips } from '@/components/Chips';
 import { TextField } from '@/components/TextField';
-import { CEILINGS } from '@/constants/ceilings';
-import { isBlank, printQuantity } from '@/domain/formats';
-import { materialProblems, stepQuantity, tidyQuantity } from '@/domain/material';
+import { INPUT_LIMITS } from '@/constants/inputLimits';
+import { isBlank, formatQuantity } from '@/domain/formats';
+import { materialProblems, stepQuantity, normalizeQuantity } from '@/domain/material';
 import type { MaterialLine } from '@/domain/schemas';
-import { narrow, type Memory } from '@/domain/suggestions';
-import { useAppLanguage, useWords } from '@/hooks/useWords';
+import { filterByQuery, type Suggestions } from '@/domain/suggestions';
+import { useAppLanguage, useTranslate } from '@/hooks/useTranslate';
 import { useDraft } from '@/stores/draft';
 import { activateRow, removeMaterial, updateRow } from '@/stores/rowEdits';
 
-import { RowFrame } from './RowFrame';
+import { RowContainer } from './RowContainer';
 
 export const MaterialRow = memo(function MaterialRow({
   line,
   known,
 }: {
   line: MaterialLine;
-  known: Memory['materials'];
+  known: Suggestions['materials'];
 }) {
-  const t = useWords();
+  const t = useTranslate();
   const language = useAppLanguage();
   const { id, name, qty, unit } = line;
   const active = useDraft((draft) => draft.activeRowId === id);
-  const blocked = useDraft((draft) => !!draft.obstacle);
+  const blocked = useDraft((draft) => !!draft.validationIssue);
   const [fresh] = useState(() => useDraft.getState().freshRowId === id);
   const [typingQuantity, setTypingQuantity] = useState(false);
   const quantityField = useRef<TextInput>(null);
@@ -38,15 +38,15 @@ export const MaterialRow = memo(function MaterialRow({
   const badQuantity = problems.qty && !typingQuantity;
   const onFocus = () => activateRow(id);
   const stepper = (step: 1 | -1) => (
-    <RoundButton
+    <IconButton
       icon={step > 0 ? 'add' : 'remove'}
       label={t(step > 0 ? 'editor.more' : 'editor.less', { name: t('field.quantity') })}
       onPress={() => update({ qty: stepQuantity(qty, step) ?? qty })}
     />
   );
   return (
-    <RowFrame id={id}>
-      <Inline style={{ alignItems: 'flex-end' }}>
+    <RowContainer id={id}>
+      <HStack style={{ alignItems: 'flex-end' }}>
         <Fill>
           <TextField
             testID="material-name"
@@ -59,24 +59,24 @@ export const MaterialRow = memo(function MaterialRow({
             onNext={() => quantityField.current?.focus()}
           />
         </Fill>
-        <RoundButton
+        <IconButton
           testID="remove-material"
           tone="error"
           icon="trash-outline"
           label={t('editor.removeMaterial')}
           onPress={() => removeMaterial(id)}
         />
-      </Inline>
+      </HStack>
       {active && !isBlank(name) && (
         <NameChips
           testID="material-match"
-          items={narrow(known, name)}
+          items={filterByQuery(known, name)}
           onPick={(item) => update({ name: item.name, unit: item.unit })}
         />
       )}
-      <Inline wrap style={{ alignItems: 'flex-end' }}>
-        <Column least={184}>
-          <Inline style={{ alignItems: 'flex-end' }}>
+      <HStack wrap style={{ alignItems: 'flex-end' }}>
+        <FlexItem minWidth={184}>
+          <HStack style={{ alignItems: 'flex-end' }}>
             {stepper(-1)}
             <Fill>
               <TextField
@@ -84,10 +84,10 @@ export const MaterialRow = memo(function MaterialRow({
                 selectTextOnFocus
                 testID="material-qty"
                 inputMode="decimal"
-                most={CEILINGS.typedNumber}
+                maxLength={INPUT_LIMITS.typedNumber}
                 label={t('field.quantity')}
                 error={badQuantity}
-                value={typeof qty === 'number' ? printQuantity(qty, language) : qty}
+                value={typeof qty === 'number' ? formatQuantity(qty, language) : qty}
                 onFocus={onFocus}
                 onNext={() => unitField.current?.focus()}
                 onChangeText={(text) => {
@@ -96,26 +96,26 @@ export const MaterialRow = memo(function MaterialRow({
                 }}
                 onBlur={() => {
                   setTypingQuantity(false);
-                  update({ qty: tidyQuantity(qty) });
+                  update({ qty: normalizeQuantity(qty) });
                 }}
               />
             </Fill>
             {stepper(1)}
-          </Inline>
-        </Column>
-        <Column least={100}>
+          </HStack>
+        </FlexItem>
+        <FlexItem minWidth={100}>
           <TextField
             ref={unitField}
             testID="material-unit"
             autoCapitalize="none"
-            most={CEILINGS.unit}
+            maxLength={INPUT_LIMITS.unit}
             label={t('field.unit')}
             value={unit}
             onFocus={onFocus}
             onChangeText={(text) => update({ unit: text })}
           />
-        </Column>
-      </Inline>
+        </FlexItem>
+      </HStack>
       {badQuantity && <Notice testID="material-error" tone="error" text={t('problem.quantity')} />}
       {active && (
         <NameChips
@@ -126,6 +126,6 @@ export const MaterialRow = memo(function MaterialRow({
           onPick={(option) => update({ unit: option.name })}
         />
       )}
-    </RowFrame>
+    </RowContainer>
   );
 });

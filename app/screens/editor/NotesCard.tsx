@@ -1,13 +1,13 @@
-import { RoundButton } from '@/components/ActionButton';
+import { IconButton } from '@/components/ActionButton';
 import { Card, Notice } from '@/components/Card';
 import { TextField } from '@/components/TextField';
-import { CEILINGS } from '@/constants/ceilings';
+import { INPUT_LIMITS } from '@/constants/inputLimits';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/constants/languages';
 import { useDictation } from '@/hooks/useDictation';
-import { useWords } from '@/hooks/useWords';
+import { useTranslate } from '@/hooks/useTranslate';
 import { setDetails } from '@/stores/reportEdits';
 
-import { useReportPart } from './editorState';
+import { useReportSelector } from './editorState';
 
 function spokenLanguage(locale: string): string {
   const known = LANGUAGES.find((language) => locale.startsWith(language));
@@ -15,11 +15,11 @@ function spokenLanguage(locale: string): string {
 }
 
 export function NotesCard() {
-  const t = useWords();
-  const notes = useReportPart((report) => report.notes);
+  const t = useTranslate();
+  const notes = useReportSelector((report) => report.notes);
   const { run, partial, listen } = useDictation();
   const microphone = (
-    <RoundButton
+    <IconButton
       testID="dictate"
       icon={run ? 'stop' : 'mic'}
       tone={run ? 'error' : 'primary'}
@@ -41,7 +41,7 @@ export function NotesCard() {
         hideLabel
         testID="notes"
         style={{ minHeight: 96 }}
-        most={CEILINGS.notes}
+        maxLength={INPUT_LIMITS.notes}
         label={t('block.notes')}
         value={notes}
         onChangeText={(text) => setDetails({ notes: text })}

@@ -3,16 +3,16 @@ import { BlockCards } from '@/components/BlockCards';
 import { Card } from '@/components/Card';
 import { PaperImage } from '@/components/PaperImage';
 import { TotalFigures } from '@/components/TotalFigures';
-import { printDay } from '@/domain/formats';
+import { formatDay } from '@/domain/formats';
 import { STANDARD_LAYOUT } from '@/domain/setup';
 import { sumEntries } from '@/domain/totals';
-import { useAppLanguage, useWords } from '@/hooks/useWords';
+import { useAppLanguage, useTranslate } from '@/hooks/useTranslate';
 import { confirmedBlocks } from '@/services/pdf/reportDocument';
 import { reportOf, useDraft } from '@/stores/draft';
 
 /** The whole report, also the blocks that its layout keeps off the PDF. */
 export function SignedReport() {
-  const t = useWords();
+  const t = useTranslate();
   const language = useAppLanguage();
   const report = useDraft(reportOf);
   const { frozen, signaturePng, signerName = '' } = report;
@@ -24,7 +24,7 @@ export function SignedReport() {
         icon="lock-closed"
         title={t('editor.signedBy', {
           name: signerName,
-          day: printDay(frozen.signedDay),
+          day: formatDay(frozen.signedDay),
           clock: frozen.signedClock,
         })}
       >

@@ -6,22 +6,22 @@ import { Card } from '@/components/Card';
 import { CheckRow } from '@/components/Rows';
 import { slotLabel } from '@/domain/setup';
 import { enabledSlots, groupBySection, tickedSlotIds, usableSlots } from '@/domain/slots';
-import { useAppLanguage, useWords } from '@/hooks/useWords';
+import { useAppLanguage, useTranslate } from '@/hooks/useTranslate';
 import { toggleTask } from '@/stores/reportEdits';
 import { setupOf, useSession } from '@/stores/session';
 import { promptUpgrade } from '@/stores/upgrade';
 
-import { useReportPart } from './editorState';
+import { useReportSelector } from './editorState';
 
 export function TaskCard() {
-  const t = useWords();
+  const t = useTranslate();
   const language = useAppLanguage();
   const { slots } = useSession(setupOf);
   const usable = usableSlots(
     slots,
     useSession((session) => session.pro),
   );
-  const ticked = useReportPart((report) => tickedSlotIds(report.checks));
+  const ticked = useReportSelector((report) => tickedSlotIds(report.checks));
   const enabled = enabledSlots(slots).length;
   return (
     <Card

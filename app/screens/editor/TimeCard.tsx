@@ -2,29 +2,29 @@ import { useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
-import { longColumn } from '@/components/Arrangement';
-import { Card, useCardLook } from '@/components/Card';
+import { longColumn } from '@/components/Stack';
+import { Card, useCardStyles } from '@/components/Card';
 import { Chip, ChipStrip } from '@/components/Chips';
 import { TotalFigures } from '@/components/TotalFigures';
-import { printRate } from '@/domain/formats';
-import type { Memory } from '@/domain/suggestions';
+import { formatRate } from '@/domain/formats';
+import type { Suggestions } from '@/domain/suggestions';
 import { isEmptyEntry } from '@/domain/timeEntry';
 import { findTimeHints } from '@/domain/timeHints';
 import { sumEntries } from '@/domain/totals';
 import { useLoaded } from '@/hooks/useLoaded';
-import { useWords } from '@/hooks/useWords';
+import { useTranslate } from '@/hooks/useTranslate';
 import { loadNeighbours } from '@/stores/history';
 import { addTimeEntry, copyTimesToCrew, missingCrewEntries } from '@/stores/rowEdits';
 import { setupOf, useSession } from '@/stores/session';
 
-import { useReportPart } from './editorState';
+import { useReportSelector } from './editorState';
 import { TimeRow } from './TimeRow';
 
-export function TimeCard({ memory }: { memory: Memory }) {
-  const t = useWords();
-  const { divided } = useCardLook();
+export function TimeCard({ suggestions }: { suggestions: Suggestions }) {
+  const t = useTranslate();
+  const { divided } = useCardStyles();
   const { technicians } = useSession(setupOf);
-  const { id, date, entries, crewIds, crewWaits } = useReportPart((report) => ({
+  const { id, date, entries, crewIds, crewWaits } = useReportSelector((report) => ({
     id: report.id,
     date: report.date,
     entries: report.timeEntries,
@@ -37,7 +37,7 @@ export function TimeCard({ memory }: { memory: Memory }) {
   );
   const neighbours = useLoaded(useCallback(() => loadNeighbours(id, date), [id, date]));
   const hints = findTimeHints(date, entries, neighbours ?? []);
-  const offered = memory.spans.filter((span) =>
+  const offered = suggestions.spans.filter((span) =>
     entries.every((entry) => isEmptyEntry(entry) || entry.start !== span.start),
   );
   return (
@@ -50,7 +50,7 @@ export function TimeCard({ memory }: { memory: Memory }) {
           const label = [
             `${span.start}–${span.end}`,
             span.breakMin && `${t('field.break')} ${span.breakMin}`,
-            span.rate !== 100 && printRate(span.rate),
+            span.rate !== 100 && formatRate(span.rate),
           ]
             .filter(Boolean)
             .join(' · ');

@@ -1,27 +1,27 @@
 import { memo, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
-import { RoundButton } from '@/components/ActionButton';
+import { IconButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
-import { Column, Fill, Inline } from '@/components/Arrangement';
+import { FlexItem, Fill, HStack } from '@/components/Stack';
 import { Notice } from '@/components/Card';
 import { Chip } from '@/components/Chips';
 import { RatePicker } from '@/components/RatePicker';
 import { TextField } from '@/components/TextField';
-import { CEILINGS } from '@/constants/ceilings';
+import { INPUT_LIMITS } from '@/constants/inputLimits';
 import { SPACE } from '@/constants/tokens';
 import { clockOf } from '@/domain/calendar';
-import { isBlank, printDuration, printNumber } from '@/domain/formats';
-import { readBreak } from '@/domain/parsing';
+import { isBlank, formatDuration, formatNumber } from '@/domain/formats';
+import { parseBreak } from '@/domain/parsing';
 import type { Technician, TimeEntry } from '@/domain/schemas';
-import { assessEntry, endsNextDay, isEmptyEntry, tidyTimes, type TimeField } from '@/domain/timeEntry';
+import { validateEntry, endsNextDay, isEmptyEntry, normalizeTimes, type TimeField } from '@/domain/timeEntry';
 import type { TimeHints } from '@/domain/timeHints';
-import { useWords } from '@/hooks/useWords';
+import { useTranslate } from '@/hooks/useTranslate';
 import { useDraft } from '@/stores/draft';
 import { activateRow, removeTimeEntry, updateRow } from '@/stores/rowEdits';
 
 import { BreakChips } from './BreakChips';
-import { RowFrame } from './RowFrame';
+import { RowContainer } from './RowContainer';
 
 const FIELDS = { start: 'start', end: 'end', breakMin: 'break' } as const;
 
@@ -32,10 +32,10 @@ export const TimeRow = memo(function TimeRow({
   clockChange,
   overlap,
 }: TimeHints & { entry: TimeEntry; crew: Technician[] }) {
-  const t = useWords();
+  const t = useTranslate();
   const { id } = entry;
   const active = useDraft((draft) => draft.activeRowId === id);
-  const blocked = useDraft((draft) => !!draft.obstacle);
+  const blocked = useDraft((draft) => !!draft.validationIssue);
   const [firstFocus] = useState(
     () => useDraft.getState().freshRowId === id && (isBlank(entry.start) ? 'start' : 'end'),
   );
@@ -44,7 +44,7 @@ export const TimeRow = memo(function TimeRow({
   const end = useRef<TextInput>(null);
   const pause = useRef<TextInput>(null);
   const update = (patch: Partial<TimeEntry>) => updateRow('timeEntries', id, patch);
-  const { span, problems } = assessEntry(entry);
+  const { span, problems } = validateEntry(entry);
   const midTyping = typingIn !== undefined && typingIn !== 'breakMin' && entry[typingIn].length < 4;
 
   function errorAt(field: TimeField) {
@@ -61,7 +61,7 @@ export const TimeRow = memo(function TimeRow({
     testID: `time-${FIELDS[field]}`,
     inputMode: 'decimal' as const,
     selectTextOnFocus: true,
-    most: CEILINGS.typedNumber,
+    maxLength: INPUT_LIMITS.typedNumber,
     autoFocus: firstFocus === field,
     value: String(entry[field]),
     error: !!errorAt(field),
@@ -73,7 +73,7 @@ export const TimeRow = memo(function TimeRow({
     onBlur() {
       setTypingIn(undefined);
       setLeft([...left, field]);
-      update(tidyTimes(entry));
+      update(normalizeTimes(entry));
     },
   });
   const errors = (['start', 'end', 'breakMin'] as const).flatMap((field) => errorAt(field) ?? []);
@@ -81,13 +81,15 @@ export const TimeRow = memo(function TimeRow({
     long && t('hint.long'),
     clockChange && t('hint.clockChange'),
     overlap &&
-      (overlap === 'here' ? t('hint.overlapHere') : t('hint.overlapOther', { number: printNumber(overlap) })),
+      (overlap === 'here'
+        ? t('hint.overlapHere')
+        : t('hint.overlapOther', { number: formatNumber(overlap) })),
   ].filter((hint) => typeof hint === 'string');
 
   return (
-    <RowFrame id={id}>
+    <RowContainer id={id}>
       {crew.length > 1 && (
-        <Inline wrap>
+        <HStack wrap>
           {crew
             .filter((person) => active || person.id === entry.technicianId)
             .map((person) => (
@@ -99,11 +101,11 @@ export const TimeRow = memo(function TimeRow({
                 onPress={() => (active ? update({ technicianId: person.id }) : activateRow(id))}
               />
             ))}
-        </Inline>
+        </HStack>
       )}
-      <Inline wrap>
+      <HStack wrap>
         {(['start', 'end'] as const).map((field) => (
-          <Column key={field} least={105} style={{ gap: SPACE.sm }}>
+          <FlexItem key={field} minWidth={105} style={{ gap: SPACE.sm }}>
             <TextField
               large
               ref={field === 'end' ? end : undefined}
@@ -121,38 +123,38 @@ export const TimeRow = memo(function TimeRow({
                 onPress={() => update({ [field]: clockOf(new Date()) })}
               />
             )}
-          </Column>
+          </FlexItem>
         ))}
-      </Inline>
-      <Inline wrap>
-        <Column least={100}>
+      </HStack>
+      <HStack wrap>
+        <FlexItem minWidth={100}>
           <TextField ref={pause} label={t('field.breakMinutes')} {...input('breakMin')} />
-        </Column>
-        <Column least={100}>
+        </FlexItem>
+        <FlexItem minWidth={100}>
           <RatePicker rate={entry.rate} onPick={(rate) => update({ rate })} />
-        </Column>
-      </Inline>
+        </FlexItem>
+      </HStack>
       {active && (
-        <BreakChips minutes={readBreak(entry.breakMin) ?? 0} onPick={(breakMin) => update({ breakMin })} />
+        <BreakChips minutes={parseBreak(entry.breakMin) ?? 0} onPick={(breakMin) => update({ breakMin })} />
       )}
       {[...new Set(errors)].map((text) => (
         <Notice key={text} testID="time-error" tone="error" text={text} />
       ))}
       {!midTyping && hints.map((text) => <Notice key={text} testID="time-hint" text={text} />)}
-      <Inline>
+      <HStack>
         <Fill>
           <AppText testID="time-duration" variant="heading">
-            {span ? `${printDuration(span.minutes)}${endsNextDay(entry) ? '  +1' : ''}` : '–:––'}
+            {span ? `${formatDuration(span.minutes)}${endsNextDay(entry) ? '  +1' : ''}` : '–:––'}
           </AppText>
         </Fill>
-        <RoundButton
+        <IconButton
           testID="remove-time"
           tone="error"
           icon="trash-outline"
           label={t('editor.removeTime')}
           onPress={() => removeTimeEntry(id)}
         />
-      </Inline>
-    </RowFrame>
+      </HStack>
+    </RowContainer>
   );
 });

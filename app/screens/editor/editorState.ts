@@ -6,8 +6,8 @@ import type { Report } from '@/domain/schemas';
 import { reportOf, useDraft } from '@/stores/draft';
 
 /** A part of the open report, so that typing elsewhere re-renders nothing here. */
-export const useReportPart = <Part>(pick: (report: Report) => Part) =>
+export const useReportSelector = <Part>(pick: (report: Report) => Part) =>
   useDraft(useShallow((draft) => pick(reportOf(draft))));
 
 /** Scrolls the editor to a view. */
-export const RevealContext = createContext<(view: View) => void>(() => {});
+export const ScrollToContext = createContext<(view: View) => void>(() => {});

@@ -1,45 +1,45 @@
 import { AppText } from '@/components/AppText';
-import { Column, Inline } from '@/components/Arrangement';
-import { useCardLook } from '@/components/Card';
+import { FlexItem, HStack } from '@/components/Stack';
+import { useCardStyles } from '@/components/Card';
 import { STATUS_TONES, StatusTag } from '@/components/StatusTag';
-import { Tappable } from '@/components/Tappable';
+import { AppPressable } from '@/components/AppPressable';
 import { SPACE } from '@/constants/tokens';
-import { isBlank, printNumber, printShortHours } from '@/domain/formats';
+import { isBlank, formatNumber, formatShortHours } from '@/domain/formats';
 import type { Report } from '@/domain/schemas';
 import { sumEntries } from '@/domain/totals';
-import { dayTitle, reportTitle } from '@/domain/wording';
+import { dayTitle, reportTitle } from '@/domain/labels';
 import { usePalette } from '@/hooks/usePalette';
-import { useAppLanguage, useWords } from '@/hooks/useWords';
+import { useAppLanguage, useTranslate } from '@/hooks/useTranslate';
 
 import { openInEditor } from '../openInEditor';
 import type { TabProps } from '../routes';
 
 export function ReportCard({ navigation, report }: TabProps & { report: Report }) {
-  const t = useWords();
+  const t = useTranslate();
   const tone = STATUS_TONES[report.status];
-  const hours = printShortHours(sumEntries(report.timeEntries).raw, useAppLanguage());
+  const hours = formatShortHours(sumEntries(report.timeEntries).raw, useAppLanguage());
   return (
-    <Tappable
+    <AppPressable
       testID="report-row"
       onPress={() => openInEditor(navigation, report)}
-      style={[useCardLook().card, { gap: SPACE.xs, borderLeftWidth: 5, borderColor: usePalette()[tone] }]}
+      style={[useCardStyles().card, { gap: SPACE.xs, borderLeftWidth: 5, borderColor: usePalette()[tone] }]}
     >
-      <Inline wrap style={{ alignItems: 'flex-start', rowGap: 0 }}>
-        <Column least={160}>
+      <HStack wrap style={{ alignItems: 'flex-start', rowGap: 0 }}>
+        <FlexItem minWidth={160}>
           <AppText variant="strong">{reportTitle(report, t)}</AppText>
-        </Column>
+        </FlexItem>
         <AppText variant="strong">{hours}</AppText>
-      </Inline>
+      </HStack>
       {!isBlank(report.siteAddress) && (
         <AppText variant="detail">{report.siteAddress.trim().replace(/,?\s*\n\s*/g, ', ')}</AppText>
       )}
-      <Inline wrap style={{ justifyContent: 'space-between', rowGap: SPACE.xs }}>
+      <HStack wrap style={{ justifyContent: 'space-between', rowGap: SPACE.xs }}>
         <AppText
           variant="detail"
           tone="secondary"
-        >{`${t('report.number', { number: printNumber(report.number) })} · ${dayTitle(report.date, t)}`}</AppText>
+        >{`${t('report.number', { number: formatNumber(report.number) })} · ${dayTitle(report.date, t)}`}</AppText>
         <StatusTag report={report} />
-      </Inline>
-    </Tappable>
+      </HStack>
+    </AppPressable>
   );
 }

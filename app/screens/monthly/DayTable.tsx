@@ -2,19 +2,19 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Column, Inline } from '@/components/Arrangement';
-import { useCardLook } from '@/components/Card';
+import { FlexItem, HStack } from '@/components/Stack';
+import { useCardStyles } from '@/components/Card';
 import { StatusTag } from '@/components/StatusTag';
-import { Tappable } from '@/components/Tappable';
+import { AppPressable } from '@/components/AppPressable';
 import { SPACE } from '@/constants/tokens';
-import { printDuration, printNumber, printRate } from '@/domain/formats';
+import { formatDuration, formatNumber, formatRate } from '@/domain/formats';
 import { entriesOf } from '@/domain/month';
 import type { Report } from '@/domain/schemas';
 import { sumEntries } from '@/domain/totals';
-import type { Rate } from '@/domain/vocabulary';
-import { reportTitle } from '@/domain/wording';
+import type { Rate } from '@/domain/enums';
+import { reportTitle } from '@/domain/labels';
 import { useTextScale } from '@/hooks/useTextScale';
-import { useWords } from '@/hooks/useWords';
+import { useTranslate } from '@/hooks/useTranslate';
 
 const RATE_COLUMN_WIDTH = 52;
 
@@ -22,8 +22,8 @@ const RATE_COLUMN_WIDTH = 52;
 function TableRow({ figures, children }: { figures: ReactNode[]; children: ReactNode }) {
   const width = RATE_COLUMN_WIDTH * useTextScale() * figures.length;
   return (
-    <Inline wrap style={{ justifyContent: 'flex-end', rowGap: 0 }}>
-      <Column least={130}>{children}</Column>
+    <HStack wrap style={{ justifyContent: 'flex-end', rowGap: 0 }}>
+      <FlexItem minWidth={130}>{children}</FlexItem>
       <View style={{ flexDirection: 'row', width, maxWidth: '100%' }}>
         {figures.map((figure, index) => (
           <View key={index} style={{ flex: 1, alignItems: 'flex-end' }}>
@@ -31,7 +31,7 @@ function TableRow({ figures, children }: { figures: ReactNode[]; children: React
           </View>
         ))}
       </View>
-    </Inline>
+    </HStack>
   );
 }
 
@@ -39,7 +39,7 @@ function hoursByRate(reports: Report[], rates: Rate[], variant: 'label' | 'detai
   const { byRate } = sumEntries(entriesOf(reports));
   return rates.map((rate) => {
     const minutes = byRate.find((hours) => hours.rate === rate)?.minutes;
-    const text = minutes ? printDuration(minutes) : '–';
+    const text = minutes ? formatDuration(minutes) : '–';
     return (
       <AppText key={rate} variant={variant} tone={minutes ? 'text' : 'secondary'}>
         {text}
@@ -57,12 +57,12 @@ interface DayTableProps {
 }
 
 export function DayTable({ title, reports, rates, onOpen }: DayTableProps) {
-  const t = useWords();
-  const { card, divided } = useCardLook();
+  const t = useTranslate();
+  const { card, divided } = useCardStyles();
   const row = [divided, { paddingTop: SPACE.sm }];
   const heads = rates.map((rate) => (
     <AppText key={rate} variant="tag" tone="secondary">
-      {printRate(rate)}
+      {formatRate(rate)}
     </AppText>
   ));
   return (
@@ -73,17 +73,17 @@ export function DayTable({ title, reports, rates, onOpen }: DayTableProps) {
         </AppText>
       </TableRow>
       {reports.map((report) => (
-        <Tappable key={report.id} testID="month-row" style={row} onPress={() => onOpen(report)}>
+        <AppPressable key={report.id} testID="month-row" style={row} onPress={() => onOpen(report)}>
           <TableRow figures={hoursByRate([report], rates, 'detail')}>
             <AppText variant="detail">{reportTitle(report, t)}</AppText>
-            <Inline wrap style={{ rowGap: 0 }}>
+            <HStack wrap style={{ rowGap: 0 }}>
               <AppText variant="small" tone="secondary">
-                {t('report.number', { number: printNumber(report.number) })}
+                {t('report.number', { number: formatNumber(report.number) })}
               </AppText>
               <StatusTag report={report} />
-            </Inline>
+            </HStack>
           </TableRow>
-        </Tappable>
+        </AppPressable>
       ))}
       {reports.length > 1 && (
         <View testID="day-total" style={row}>

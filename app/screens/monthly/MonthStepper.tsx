@@ -1,23 +1,23 @@
 import range from 'lodash/range';
 import { useState } from 'react';
 
-import { RoundButton } from '@/components/ActionButton';
+import { IconButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
-import { Column, Fill, Inline } from '@/components/Arrangement';
+import { FlexItem, Fill, HStack } from '@/components/Stack';
 import { Chip } from '@/components/Chips';
 import { BottomSheet } from '@/components/Overlays';
 import { shiftMonth } from '@/domain/calendar';
-import { monthName, monthTitle } from '@/domain/wording';
-import { useWords } from '@/hooks/useWords';
+import { monthName, monthTitle } from '@/domain/labels';
+import { useTranslate } from '@/hooks/useTranslate';
 import { chooseMonth } from '@/stores/month';
 
 export function MonthStepper({ month }: { month: string }) {
-  const t = useWords();
+  const t = useTranslate();
   const [year, setYear] = useState<number>();
   const close = () => setYear(undefined);
   return (
-    <Inline>
-      <RoundButton
+    <HStack>
+      <IconButton
         testID="month-previous"
         icon="chevron-back"
         label={t('month.previous')}
@@ -32,7 +32,7 @@ export function MonthStepper({ month }: { month: string }) {
           onPress={() => setYear(Number(month.slice(0, 4)))}
         />
       </Fill>
-      <RoundButton
+      <IconButton
         testID="month-next"
         icon="chevron-forward"
         label={t('month.next')}
@@ -40,8 +40,8 @@ export function MonthStepper({ month }: { month: string }) {
       />
       {year !== undefined && (
         <BottomSheet title={t('month.title')} onClose={close}>
-          <Inline>
-            <RoundButton
+          <HStack>
+            <IconButton
               icon="chevron-back"
               label={t('month.previousYear')}
               onPress={() => setYear(year - 1)}
@@ -51,17 +51,17 @@ export function MonthStepper({ month }: { month: string }) {
                 {year}
               </AppText>
             </Fill>
-            <RoundButton
+            <IconButton
               icon="chevron-forward"
               label={t('month.nextYear')}
               onPress={() => setYear(year + 1)}
             />
-          </Inline>
-          <Inline wrap>
+          </HStack>
+          <HStack wrap>
             {range(12)
               .map((offset) => shiftMonth(`${year}-01`, offset))
               .map((option) => (
-                <Column key={option} least={96}>
+                <FlexItem key={option} minWidth={96}>
                   <Chip
                     grow
                     label={monthName(option, t)}
@@ -71,11 +71,11 @@ export function MonthStepper({ month }: { month: string }) {
                       chooseMonth(option);
                     }}
                   />
-                </Column>
+                </FlexItem>
               ))}
-          </Inline>
+          </HStack>
         </BottomSheet>
       )}
-    </Inline>
+    </HStack>
   );
 }

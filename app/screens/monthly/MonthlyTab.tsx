@@ -3,32 +3,32 @@ import { useCallback } from 'react';
 import { FlatList } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
-import { Stacked } from '@/components/Arrangement';
+import { VStack } from '@/components/Stack';
 import { Card, EmptyState, Notice } from '@/components/Card';
 import { Chip, ChipStrip } from '@/components/Chips';
-import { bodyPadding } from '@/components/ScreenFrame';
+import { bodyPadding } from '@/components/ScreenLayout';
 import { TotalFigures } from '@/components/TotalFigures';
 import { monthOf } from '@/domain/calendar';
-import { dayTitle, incompleteNotice } from '@/domain/wording';
+import { dayTitle, incompleteNotice } from '@/domain/labels';
 import { useStoredReports } from '@/hooks/useStoredReports';
-import { useWords } from '@/hooks/useWords';
-import { loadMonth, narrowMonth, useMonthChoice } from '@/stores/month';
+import { useTranslate } from '@/hooks/useTranslate';
+import { loadMonth, setMonthFilter, useMonthChoice } from '@/stores/month';
 import { setupOf, useSession } from '@/stores/session';
 
 import { openInEditor } from '../openInEditor';
 import type { TabProps } from '../routes';
-import { TAB_CLEARANCE, TabFrame } from '../TabFrame';
+import { TAB_CLEARANCE, TabLayout } from '../TabLayout';
 import { DayTable } from './DayTable';
 import { MonthStepper } from './MonthStepper';
 
-function Narrowing({
+function MonthFilter({
   field,
   options,
 }: {
   field: 'companyId' | 'technicianId';
   options: { id?: string; name: string }[];
 }) {
-  const t = useWords();
+  const t = useTranslate();
   const chosen = useMonthChoice((choice) => options.find(({ id }) => id === choice[field])?.id);
   if (options.length < 2) return null;
   return (
@@ -38,7 +38,7 @@ function Narrowing({
           key={id ?? ''}
           label={name}
           selected={id === chosen}
-          onPress={() => narrowMonth({ [field]: id })}
+          onPress={() => setMonthFilter({ [field]: id })}
         />
       ))}
     </ChipStrip>
@@ -46,7 +46,7 @@ function Narrowing({
 }
 
 export function MonthlyTab({ navigation }: TabProps) {
-  const t = useWords();
+  const t = useTranslate();
   const { companies, technicians } = useSession(setupOf);
   const thisMonth = useSession((session) => monthOf(session.today));
   const { month = thisMonth, companyId, technicianId } = useMonthChoice();
@@ -56,10 +56,10 @@ export function MonthlyTab({ navigation }: TabProps) {
   const incomplete = sheet && incompleteNotice(sheet, t);
   const rates = sheet?.totals.byRate.map(({ rate }) => rate) ?? [];
   const head = (
-    <Stacked style={{ gap: 12 }}>
+    <VStack style={{ gap: 12 }}>
       <MonthStepper month={month} />
-      <Narrowing field="companyId" options={companies} />
-      <Narrowing field="technicianId" options={technicians} />
+      <MonthFilter field="companyId" options={companies} />
+      <MonthFilter field="technicianId" options={technicians} />
       {incomplete && <Notice testID="month-incomplete" text={incomplete} />}
       {sheet && (
         <Card>
@@ -67,10 +67,10 @@ export function MonthlyTab({ navigation }: TabProps) {
           {incomplete && <Notice text={t('month.incompleteShort')} />}
         </Card>
       )}
-    </Stacked>
+    </VStack>
   );
   return (
-    <TabFrame
+    <TabLayout
       navigation={navigation}
       icon="calendar"
       title={t('month.title')}
@@ -100,6 +100,6 @@ export function MonthlyTab({ navigation }: TabProps) {
           />
         )}
       />
-    </TabFrame>
+    </TabLayout>
   );
 }

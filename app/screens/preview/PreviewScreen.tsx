@@ -1,17 +1,17 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { ActionButton, RoundButton } from '@/components/ActionButton';
-import { Inline } from '@/components/Arrangement';
+import { ActionButton, IconButton } from '@/components/ActionButton';
+import { HStack } from '@/components/Stack';
 import { Chip } from '@/components/Chips';
 import { PdfPages } from '@/components/PdfPages';
 import { ReportLanguage } from '@/components/ReportLanguage';
 import { RetryNotice } from '@/components/RetryNotice';
-import { ScreenFrame } from '@/components/ScreenFrame';
+import { ScreenLayout } from '@/components/ScreenLayout';
 import { customerLanguage, isSigned } from '@/domain/report';
-import { useWords } from '@/hooks/useWords';
+import { useTranslate } from '@/hooks/useTranslate';
 import type { PdfHandle } from '@/platform/contracts';
 import { makePdf } from '@/platform/pdfFile';
-import { attempt } from '@/stores/attempt';
+import { runAction } from '@/stores/runAction';
 import { useDraft } from '@/stores/draft';
 import { buildPages } from '@/stores/printing';
 import { markExported } from '@/stores/reportLifecycle';
@@ -26,7 +26,7 @@ interface PrintRun {
 }
 
 export function PreviewScreen({ navigation, route }: RouteProps<'Preview'>) {
-  const t = useWords();
+  const t = useTranslate();
   const month = route.params?.month;
   const pro = useSession((session) => session.pro);
   const setup = useSession(setupOf);
@@ -52,7 +52,7 @@ export function PreviewScreen({ navigation, route }: RouteProps<'Preview'>) {
   }, [month, pro, openLanguage, tries]);
 
   async function handOver(send: (file: PdfHandle, subject: string) => Promise<void>) {
-    const shared = await attempt(async () => {
+    const shared = await runAction(async () => {
       if (!latest.current) throw new Error('No pages yet');
       const [file, { subject }] = await Promise.all([latest.current.file, latest.current.pages]);
       await send(file, subject);
@@ -80,7 +80,7 @@ export function PreviewScreen({ navigation, route }: RouteProps<'Preview'>) {
           onPress={() => promptUpgrade('cleanPdfs')}
         />
       )}
-      <Inline wrap>
+      <HStack wrap>
         <ActionButton
           half
           kind="tinted"
@@ -96,13 +96,13 @@ export function PreviewScreen({ navigation, route }: RouteProps<'Preview'>) {
           label={t('preview.share')}
           onPress={() => handOver((file) => file.share())}
         />
-      </Inline>
+      </HStack>
     </>
   );
   const actions = !month && (
     <>
       {openLanguage && <ReportLanguage language={openLanguage} />}
-      <RoundButton
+      <IconButton
         testID="preview-done"
         icon="checkmark"
         label={t('common.done')}
@@ -111,8 +111,8 @@ export function PreviewScreen({ navigation, route }: RouteProps<'Preview'>) {
     </>
   );
   return (
-    <ScreenFrame title={t('preview.title')} onBack={navigation.goBack} action={actions} footer={footer}>
+    <ScreenLayout title={t('preview.title')} onBack={navigation.goBack} action={actions} footer={footer}>
       {html && <PdfPages html={html} title={t('preview.title')} />}
-    </ScreenFrame>
+    </ScreenLayout>
   );
 }

@@ -4,21 +4,21 @@ import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { BackupProgress } from '@/components/BackupProgress';
 import { Card } from '@/components/Card';
-import { ScreenFrame, ScrollBody } from '@/components/ScreenFrame';
-import { lastExportText } from '@/domain/wording';
-import { useWords } from '@/hooks/useWords';
+import { ScreenLayout, ScrollBody } from '@/components/ScreenLayout';
+import { lastExportText } from '@/domain/labels';
+import { useTranslate } from '@/hooks/useTranslate';
 import { exportBackup, importBackup, useBackupRun } from '@/stores/backup';
 import { setupOf, useSession } from '@/stores/session';
 
 import type { RouteProps } from '../routes';
 
 export function BackupScreen({ navigation }: RouteProps<'Backup'>) {
-  const t = useWords();
+  const t = useTranslate();
   const { task, percent } = useBackupRun();
   // No report may be edited while its store is being replaced.
   usePreventRemove(task === 'import' && percent !== undefined, () => {});
   return (
-    <ScreenFrame title={t('settings.backup')} onBack={navigation.goBack}>
+    <ScreenLayout title={t('settings.backup')} onBack={navigation.goBack}>
       <ScrollBody>
         <Card icon="archive" title={lastExportText(useSession(setupOf), t)}>
           <AppText tone="secondary">{t('about.privacy')}</AppText>
@@ -42,6 +42,6 @@ export function BackupScreen({ navigation }: RouteProps<'Backup'>) {
           <BackupProgress />
         </Card>
       </ScrollBody>
-    </ScreenFrame>
+    </ScreenLayout>
   );
 }

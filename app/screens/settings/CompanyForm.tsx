@@ -5,15 +5,15 @@ import { ActionButton } from '@/components/ActionButton';
 import { Card, Notice } from '@/components/Card';
 import { PaperImage } from '@/components/PaperImage';
 import { TextField } from '@/components/TextField';
-import { CEILINGS } from '@/constants/ceilings';
+import { INPUT_LIMITS } from '@/constants/inputLimits';
 import type { Company } from '@/domain/schemas';
 import { isValidUid } from '@/domain/uid';
 import { useLoaded } from '@/hooks/useLoaded';
-import { useWords } from '@/hooks/useWords';
+import { useTranslate } from '@/hooks/useTranslate';
 import { newId } from '@/platform/ids';
 import { pickLogo } from '@/platform/images';
 import { loadLogo } from '@/services/logos';
-import { attempt } from '@/stores/attempt';
+import { runAction } from '@/stores/runAction';
 import { currentSetup } from '@/stores/session';
 import { checkCompanyIsUnused, deleteCompany, saveCompany } from '@/stores/settings';
 
@@ -21,7 +21,7 @@ import type { RouteProps } from '../routes';
 import { RecordForm } from './RecordForm';
 
 export function CompanyForm({ navigation, route }: RouteProps<'Company'>) {
-  const t = useWords();
+  const t = useTranslate();
   const [original] = useState(
     (): Company =>
       currentSetup().companies.find(({ id }) => id === route.params?.id) ?? {
@@ -39,7 +39,7 @@ export function CompanyForm({ navigation, route }: RouteProps<'Company'>) {
   const logo = newLogo ? newLogo.png : storedLogo;
   const uid = company.uid?.trim() || undefined;
   const choose = () =>
-    attempt(() => pickLogo().then((png) => png && setNewLogo({ png })), 'company.logoFailed');
+    runAction(() => pickLogo().then((png) => png && setNewLogo({ png })), 'company.logoFailed');
   const save = async () =>
     saveCompany(
       { ...company, name: company.name.trim(), uid },
@@ -80,7 +80,7 @@ export function CompanyForm({ navigation, route }: RouteProps<'Company'>) {
         multiline
         ref={addressField}
         testID="company-address"
-        most={CEILINGS.address}
+        maxLength={INPUT_LIMITS.address}
         label={t('field.address')}
         value={company.address}
         onChangeText={(address) => setCompany({ ...company, address })}

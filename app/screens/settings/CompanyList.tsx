@@ -1,18 +1,18 @@
 import { ActionButton } from '@/components/ActionButton';
 import { Card } from '@/components/Card';
 import { LinkRow } from '@/components/Rows';
-import { ScreenFrame, ScrollBody } from '@/components/ScreenFrame';
-import { useWords } from '@/hooks/useWords';
+import { ScreenLayout, ScrollBody } from '@/components/ScreenLayout';
+import { useTranslate } from '@/hooks/useTranslate';
 import { setupOf, useSession } from '@/stores/session';
 import { whenCompanyFits } from '@/stores/settings';
 
 import type { RouteProps } from '../routes';
 
 export function CompanyList({ navigation: { navigate, goBack } }: RouteProps<'Companies'>) {
-  const t = useWords();
+  const t = useTranslate();
   const { companies } = useSession(setupOf);
   return (
-    <ScreenFrame
+    <ScreenLayout
       title={t('settings.companies')}
       onBack={goBack}
       footer={
@@ -39,6 +39,6 @@ export function CompanyList({ navigation: { navigate, goBack } }: RouteProps<'Co
           ))}
         </Card>
       </ScrollBody>
-    </ScreenFrame>
+    </ScreenLayout>
   );
 }

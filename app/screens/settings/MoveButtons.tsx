@@ -1,8 +1,8 @@
 import { reorderItems } from 'react-native-reorderable-list';
 
-import { RoundButton } from '@/components/ActionButton';
-import { Inline } from '@/components/Arrangement';
-import { useWords } from '@/hooks/useWords';
+import { IconButton } from '@/components/ActionButton';
+import { HStack } from '@/components/Stack';
+import { useTranslate } from '@/hooks/useTranslate';
 
 export function MoveButtons<Item>({
   name,
@@ -15,23 +15,23 @@ export function MoveButtons<Item>({
   index: number;
   onReorder: (items: Item[]) => void;
 }) {
-  const t = useWords();
+  const t = useTranslate();
   return (
-    <Inline>
-      <RoundButton
+    <HStack>
+      <IconButton
         testID="move-up"
         icon="arrow-up"
         disabled={index === 0}
         label={t('common.moveUp', { name })}
         onPress={() => onReorder(reorderItems(items, index, index - 1))}
       />
-      <RoundButton
+      <IconButton
         testID="move-down"
         icon="arrow-down"
         disabled={index === items.length - 1}
         label={t('common.moveDown', { name })}
         onPress={() => onReorder(reorderItems(items, index, index + 1))}
       />
-    </Inline>
+    </HStack>
   );
 }

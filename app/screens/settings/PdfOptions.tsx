@@ -1,17 +1,17 @@
 import xor from 'lodash/xor';
 import { useState } from 'react';
 
-import { Column, Inline } from '@/components/Arrangement';
+import { FlexItem, HStack } from '@/components/Stack';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chips';
 import { ProBadge } from '@/components/ProBadge';
 import { CheckRow } from '@/components/Rows';
 import { TextField } from '@/components/TextField';
-import { CEILINGS } from '@/constants/ceilings';
+import { INPUT_LIMITS } from '@/constants/inputLimits';
 import { PDF_ACCENTS } from '@/constants/tokens';
 import { colorSchema, type FieldLayout, type Template } from '@/domain/schemas';
 import { STANDARD_LAYOUT } from '@/domain/setup';
-import { useWords } from '@/hooks/useWords';
+import { useTranslate } from '@/hooks/useTranslate';
 import { withinLimit } from '@/stores/upgrade';
 
 import { MoveButtons } from './MoveButtons';
@@ -25,7 +25,7 @@ export function PdfOptions({
   template: Template;
   onChange: (template: Template) => void;
 }) {
-  const t = useWords();
+  const t = useTranslate();
   const [typedColor, setTypedColor] = useState<string>();
   const layout = template.layout ?? STANDARD_LAYOUT;
   const arrange = (patch: Partial<FieldLayout>) =>
@@ -43,7 +43,7 @@ export function PdfOptions({
             multiline
             key={place}
             testID={`template-${place}`}
-            most={CEILINGS.letterText}
+            maxLength={INPUT_LIMITS.letterText}
             label={t(`template.${place}`)}
             value={template[`${place}Text`]}
             onChangeText={(text) => onChange({ ...template, [`${place}Text`]: text })}
@@ -51,18 +51,18 @@ export function PdfOptions({
         ))}
       </Card>
       <Card title={t('template.accent')} style={{ borderLeftWidth: 5, borderColor: template.accentColor }}>
-        <Inline wrap>
+        <HStack wrap>
           {ACCENT_NAMES.map((name) => (
-            <Column key={name} least={80}>
+            <FlexItem key={name} minWidth={80}>
               <Chip
                 grow
                 label={t(`color.${name}`)}
                 selected={PDF_ACCENTS[name] === template.accentColor}
                 onPress={() => typeColor(PDF_ACCENTS[name])}
               />
-            </Column>
+            </FlexItem>
           ))}
-        </Inline>
+        </HStack>
         <TextField
           testID="template-accent"
           autoCapitalize="characters"
@@ -74,22 +74,22 @@ export function PdfOptions({
       </Card>
       <Card title={t('template.layout')} aside={<ProBadge limit="ownLayout" />}>
         {layout.order.map((block, index) => (
-          <Inline wrap style={{ justifyContent: 'flex-end' }} key={block} testID="layout-row">
-            <Column least={165}>
+          <HStack wrap style={{ justifyContent: 'flex-end' }} key={block} testID="layout-row">
+            <FlexItem minWidth={165}>
               <CheckRow
                 disabled={block === 'time'}
                 label={t(`block.${block}`)}
                 checked={block === 'time' || !layout.hidden.includes(block)}
                 onPress={() => block !== 'time' && arrange({ hidden: xor(layout.hidden, [block]) })}
               />
-            </Column>
+            </FlexItem>
             <MoveButtons
               name={t(`block.${block}`)}
               items={layout.order}
               index={index}
               onReorder={(order) => arrange({ order })}
             />
-          </Inline>
+          </HStack>
         ))}
       </Card>
     </>

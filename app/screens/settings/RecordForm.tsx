@@ -3,11 +3,11 @@ import type { TextInput } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { Card } from '@/components/Card';
-import { ScreenFrame, ScrollBody } from '@/components/ScreenFrame';
+import { ScreenLayout, ScrollBody } from '@/components/ScreenLayout';
 import { TextField } from '@/components/TextField';
 import { isBlank } from '@/domain/formats';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useWords } from '@/hooks/useWords';
+import { useTranslate } from '@/hooks/useTranslate';
 import { ask } from '@/stores/feedback';
 
 import type { RouteProps } from '../routes';
@@ -39,7 +39,7 @@ export function RecordForm({
   extra,
   children,
 }: RecordFormProps) {
-  const t = useWords();
+  const t = useTranslate();
   const [tried, setTried] = useState(false);
   const saveAndUnguard = useLeaveGuard(navigation, changed);
   async function leaveAfter(work: () => Promise<void>) {
@@ -58,7 +58,7 @@ export function RecordForm({
     if (removal && (await ask(question))) await leaveAfter(removal.run);
   }
   return (
-    <ScreenFrame
+    <ScreenLayout
       title={t(`field.${kind}`)}
       onBack={navigation.goBack}
       footer={
@@ -93,6 +93,6 @@ export function RecordForm({
           />
         )}
       </ScrollBody>
-    </ScreenFrame>
+    </ScreenLayout>
   );
 }

@@ -1,22 +1,22 @@
 import { Card } from '@/components/Card';
 import { LinkRow } from '@/components/Rows';
-import { ScreenFrame, ScrollBody } from '@/components/ScreenFrame';
+import { ScreenLayout, ScrollBody } from '@/components/ScreenLayout';
 import { LANGUAGE_NAMES } from '@/constants/languages';
 import { activeTechnicians } from '@/domain/setup';
-import { lastExportText } from '@/domain/wording';
-import { useWords } from '@/hooks/useWords';
-import { releaseVersion } from '@/platform/device';
+import { lastExportText } from '@/domain/labels';
+import { useTranslate } from '@/hooks/useTranslate';
+import { appVersion } from '@/platform/device';
 import { setupOf, useSession } from '@/stores/session';
 
 import type { RouteProps } from '../routes';
 
 export function SettingsMenu({ navigation: { navigate, goBack } }: RouteProps<'Settings'>) {
-  const t = useWords();
+  const t = useTranslate();
   const setup = useSession(setupOf);
   const pro = useSession((session) => session.pro);
   const names = (items: { name: string }[]) => items.map(({ name }) => name).join(', ');
   return (
-    <ScreenFrame title={t('settings.title')} onBack={goBack}>
+    <ScreenLayout title={t('settings.title')} onBack={goBack}>
       <ScrollBody>
         <Card>
           <LinkRow
@@ -69,11 +69,11 @@ export function SettingsMenu({ navigation: { navigate, goBack } }: RouteProps<'S
             testID="settings-about"
             icon="information-circle"
             title={t('settings.about')}
-            detail={t('settings.version', { version: releaseVersion() })}
+            detail={t('settings.version', { version: appVersion() })}
             onPress={() => navigate('About')}
           />
         </Card>
       </ScrollBody>
-    </ScreenFrame>
+    </ScreenLayout>
   );
 }

@@ -3,9 +3,9 @@ import { Platform, type ViewStyle } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { NestedReorderableList, reorderItems, useReorderableDrag } from 'react-native-reorderable-list';
 
-import { RoundButton } from '@/components/ActionButton';
-import { Fill, Inline, Stacked } from '@/components/Arrangement';
-import { Card, useCardLook } from '@/components/Card';
+import { IconButton } from '@/components/ActionButton';
+import { Fill, HStack, VStack } from '@/components/Stack';
+import { Card, useCardStyles } from '@/components/Card';
 import { ProBadge } from '@/components/ProBadge';
 import { CheckRow } from '@/components/Rows';
 import { TextField } from '@/components/TextField';
@@ -13,7 +13,7 @@ import { isBlank } from '@/domain/formats';
 import type { Slot } from '@/domain/schemas';
 import { slotLabel, upsert } from '@/domain/setup';
 import { enabledSlots, reorderSlots } from '@/domain/slots';
-import { useAppLanguage, useWords } from '@/hooks/useWords';
+import { useAppLanguage, useTranslate } from '@/hooks/useTranslate';
 
 import { MoveButtons } from './MoveButtons';
 
@@ -31,7 +31,7 @@ function SlotRow({
   onChange: (slot: Slot) => void;
   children: ReactNode;
 }) {
-  const t = useWords();
+  const t = useTranslate();
   const drag = useReorderableDrag();
   const name = slotLabel(slot, useAppLanguage());
   const [original] = useState(slot);
@@ -46,8 +46,8 @@ function SlotRow({
     );
   }
   return (
-    <Stacked testID="slot-row" style={[useCardLook().divided, { paddingBottom: 12 }]}>
-      <Inline>
+    <VStack testID="slot-row" style={[useCardStyles().divided, { paddingBottom: 12 }]}>
+      <HStack>
         <Fill>
           <TextField
             hideLabel
@@ -60,8 +60,8 @@ function SlotRow({
           />
         </Fill>
         <ProBadge limit="tasks" count={position} />
-      </Inline>
-      <Inline>
+      </HStack>
+      <HStack>
         <CheckRow
           hideLabel
           testID="slot-enabled"
@@ -71,15 +71,15 @@ function SlotRow({
         />
         <Fill />
         {children}
-        <RoundButton
+        <IconButton
           icon="reorder-three"
           style={GRIP}
           label={t('common.drag', { name })}
           onPressIn={drag}
           onPress={() => {}}
         />
-      </Inline>
-    </Stacked>
+      </HStack>
+    </VStack>
   );
 }
 

@@ -3,7 +3,7 @@ import type { TextInput } from 'react-native';
 
 import { TextField } from '@/components/TextField';
 import type { Technician } from '@/domain/schemas';
-import { useWords } from '@/hooks/useWords';
+import { useTranslate } from '@/hooks/useTranslate';
 import { newId } from '@/platform/ids';
 import { currentSetup } from '@/stores/session';
 import { saveTechnician } from '@/stores/settings';
@@ -12,7 +12,7 @@ import type { RouteProps } from '../routes';
 import { RecordForm } from './RecordForm';
 
 export function TechnicianForm({ navigation, route }: RouteProps<'Technician'>) {
-  const t = useWords();
+  const t = useTranslate();
   const [original] = useState(
     (): Technician =>
       currentSetup().technicians.find(({ id }) => id === route.params?.id) ?? {

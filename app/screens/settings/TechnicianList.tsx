@@ -1,18 +1,18 @@
 import { ActionButton } from '@/components/ActionButton';
-import { Stacked } from '@/components/Arrangement';
+import { VStack } from '@/components/Stack';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chips';
 import { LinkRow } from '@/components/Rows';
-import { ScreenFrame, ScrollBody } from '@/components/ScreenFrame';
+import { ScreenLayout, ScrollBody } from '@/components/ScreenLayout';
 import { activeTechnicians } from '@/domain/setup';
-import { useWords } from '@/hooks/useWords';
+import { useTranslate } from '@/hooks/useTranslate';
 import { setupOf, useSession } from '@/stores/session';
 import { saveTechnician, whenTechnicianFits } from '@/stores/settings';
 
 import type { RouteProps } from '../routes';
 
 export function TechnicianList({ navigation: { navigate, goBack } }: RouteProps<'Technicians'>) {
-  const t = useWords();
+  const t = useTranslate();
   const setup = useSession(setupOf);
   const lock = { limit: 'technicians', count: activeTechnicians(setup).length + 1 } as const;
   const add = (
@@ -25,11 +25,11 @@ export function TechnicianList({ navigation: { navigate, goBack } }: RouteProps<
     />
   );
   return (
-    <ScreenFrame title={t('settings.technicians')} onBack={goBack} footer={add}>
+    <ScreenLayout title={t('settings.technicians')} onBack={goBack} footer={add}>
       <ScrollBody>
         <Card>
           {setup.technicians.map((person) => (
-            <Stacked key={person.id}>
+            <VStack key={person.id}>
               <LinkRow
                 testID="technician-row"
                 icon="person"
@@ -46,10 +46,10 @@ export function TechnicianList({ navigation: { navigate, goBack } }: RouteProps<
                   onPress={() => saveTechnician({ ...person, active: true })}
                 />
               )}
-            </Stacked>
+            </VStack>
           ))}
         </Card>
       </ScrollBody>
-    </ScreenFrame>
+    </ScreenLayout>
   );
 }

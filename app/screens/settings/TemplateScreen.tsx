@@ -4,11 +4,11 @@ import { ScrollViewContainer } from 'react-native-reorderable-list';
 
 import { Notice } from '@/components/Card';
 import { RetryNotice } from '@/components/RetryNotice';
-import { bodyPadding, ScreenFrame } from '@/components/ScreenFrame';
+import { bodyPadding, ScreenLayout } from '@/components/ScreenLayout';
 import { SPACE } from '@/constants/tokens';
 import { groupBySection } from '@/domain/slots';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useWords } from '@/hooks/useWords';
+import { useTranslate } from '@/hooks/useTranslate';
 import { currentSetup, useSession } from '@/stores/session';
 import { saveTemplate } from '@/stores/settings';
 
@@ -17,7 +17,7 @@ import { PdfOptions } from './PdfOptions';
 import { SlotSection } from './SlotSection';
 
 export function TemplateScreen({ navigation }: RouteProps<'Template'>) {
-  const t = useWords();
+  const t = useTranslate();
   const pro = useSession((session) => session.pro);
   const [form, setForm] = useState(() => ({
     template: currentSetup().template,
@@ -35,7 +35,7 @@ export function TemplateScreen({ navigation }: RouteProps<'Template'>) {
   }
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <ScreenFrame
+      <ScreenLayout
         title={t('settings.template')}
         onBack={navigation.goBack}
         footer={failed && <RetryNotice text={t('editor.saveFailed')} onRetry={() => change({})} />}
@@ -56,7 +56,7 @@ export function TemplateScreen({ navigation }: RouteProps<'Template'>) {
             />
           ))}
         </ScrollViewContainer>
-      </ScreenFrame>
+      </ScreenLayout>
     </KeyboardAvoidingView>
   );
 }

@@ -7,7 +7,7 @@ import { useStore, type StoreApi } from 'zustand';
 import { AppText } from '@/components/AppText';
 import { RADIUS, SPACE } from '@/constants/tokens';
 import { inkedArea, PAD } from '@/domain/ink';
-import { themed, usePalette } from '@/hooks/usePalette';
+import { makeStyles, usePalette } from '@/hooks/usePalette';
 import { snapshotSignature } from '@/platform/images';
 
 import type { Drawing } from './drawing';
@@ -17,7 +17,7 @@ export interface PadHandle {
 }
 type Inked = { drawing: StoreApi<Drawing> };
 
-const useLook = themed((palette) => ({
+const useStyles = makeStyles((palette) => ({
   pad: {
     alignSelf: 'center',
     width: '100%',
@@ -52,7 +52,7 @@ export function SignaturePad({
   maxHeight,
   ref,
 }: Inked & { label: string; maxHeight: number; ref: Ref<PadHandle> }) {
-  const look = useLook();
+  const styles = useStyles();
   const { ink } = usePalette();
   const written = useStore(drawing, ({ hasRealInk }) => hasRealInk);
   const svg = useRef<Svg>(null);
@@ -84,14 +84,14 @@ export function SignaturePad({
         role="img"
         aria-label={label}
         collapsable={false}
-        style={[look.pad, { maxWidth: (maxHeight * PAD.width) / PAD.height }]}
+        style={[styles.pad, { maxWidth: (maxHeight * PAD.width) / PAD.height }]}
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
       >
         <AppText
           variant="small"
           centered
           selectable={false}
-          style={[look.guide, written && { color: 'transparent' }]}
+          style={[styles.guide, written && { color: 'transparent' }]}
         >
           {label}
         </AppText>

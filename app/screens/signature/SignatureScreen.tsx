@@ -5,23 +5,23 @@ import { useStore } from 'zustand';
 
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
-import { Inline } from '@/components/Arrangement';
+import { HStack } from '@/components/Stack';
 import { BlockCards } from '@/components/BlockCards';
 import { NameChips } from '@/components/Chips';
 import { ReportLanguage } from '@/components/ReportLanguage';
-import { ScreenFrame } from '@/components/ScreenFrame';
+import { ScreenLayout } from '@/components/ScreenLayout';
 import { TextField } from '@/components/TextField';
 import { isBlank } from '@/domain/formats';
 import { customerLanguage } from '@/domain/report';
 import { contextOf } from '@/domain/signing';
-import { findClient, narrow } from '@/domain/suggestions';
+import { findClient, filterByQuery } from '@/domain/suggestions';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useMemory } from '@/hooks/useMemory';
+import { useSuggestions } from '@/hooks/useSuggestions';
 import { useTextScale } from '@/hooks/useTextScale';
 import { translator } from '@/locales';
 import { haptics } from '@/platform/haptics';
 import { confirmedBlocks } from '@/services/pdf/reportDocument';
-import { attempt } from '@/stores/attempt';
+import { runAction } from '@/stores/runAction';
 import { reportOf, useDraft } from '@/stores/draft';
 import { signReport } from '@/stores/reportLifecycle';
 import { isPro, setupOf, useSession } from '@/stores/session';
@@ -50,11 +50,11 @@ export function SignatureScreen({ navigation }: RouteProps<'Signature'>) {
   const cramped = height < ROOMY_HEIGHT * useTextScale();
   const nameMissing = hasRealInk && isBlank(signerName);
   const saveAndUnguard = useLeaveGuard(navigation, hasRealInk, 'sign.leave');
-  const memory = useMemory(report.id);
-  const signers = findClient(memory, report.clientName)?.signers ?? [];
+  const suggestions = useSuggestions(report.id);
+  const signers = findClient(suggestions, report.clientName)?.signers ?? [];
 
   const confirm = () =>
-    attempt(async () => {
+    runAction(async () => {
       await saveAndUnguard(async () =>
         signReport({ signerName, signaturePng: (await pad.current?.snapshot()) ?? '' }),
       );
@@ -78,7 +78,7 @@ export function SignatureScreen({ navigation }: RouteProps<'Signature'>) {
       />
       <NameChips
         testID="signer-suggestion"
-        items={narrow(signers, signerName)}
+        items={filterByQuery(signers, signerName)}
         onPick={({ name }) => setSignerName(name)}
       />
     </>
@@ -88,7 +88,7 @@ export function SignatureScreen({ navigation }: RouteProps<'Signature'>) {
     <>
       {!cramped && signer}
       <SignaturePad ref={pad} drawing={drawing} label={t('sign.pad')} maxHeight={padHeight} />
-      <Inline wrap>
+      <HStack wrap>
         <ActionButton
           half
           kind="tinted"
@@ -103,13 +103,13 @@ export function SignatureScreen({ navigation }: RouteProps<'Signature'>) {
           label={t('sign.confirm')}
           onPress={confirm}
         />
-      </Inline>
+      </HStack>
     </>
   );
   return (
     // The keyboard may cover the pad, but never the name above it.
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-padHeight} style={{ flex: 1 }}>
-      <ScreenFrame
+      <ScreenLayout
         title={t('sign.title')}
         onBack={navigation.goBack}
         footer={footer}
@@ -119,7 +119,7 @@ export function SignatureScreen({ navigation }: RouteProps<'Signature'>) {
           <BlockCards blocks={confirmedBlocks(report, contextOf(report, setup, isPro()), language)} />
           {cramped && signer}
         </SummaryScroller>
-      </ScreenFrame>
+      </ScreenLayout>
     </KeyboardAvoidingView>
   );
 }

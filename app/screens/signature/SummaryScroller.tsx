@@ -1,13 +1,13 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { RoundButton } from '@/components/ActionButton';
-import { Fill } from '@/components/Arrangement';
-import { bodyPadding } from '@/components/ScreenFrame';
+import { IconButton } from '@/components/ActionButton';
+import { Fill } from '@/components/Stack';
+import { bodyPadding } from '@/components/ScreenLayout';
 import { LIFTED_SHADOW, RADIUS, SPACE } from '@/constants/tokens';
-import { themed } from '@/hooks/usePalette';
+import { makeStyles } from '@/hooks/usePalette';
 
-const useLook = themed((palette) => ({
+const useStyles = makeStyles((palette) => ({
   more: {
     position: 'absolute',
     bottom: SPACE.sm,
@@ -27,7 +27,7 @@ interface SummaryScrollerProps {
 
 /** Shows an arrow while the customer has not seen all that they confirm. */
 export function SummaryScroller({ moreLabel, showEnd, children }: SummaryScrollerProps) {
-  const look = useLook();
+  const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
   const extent = useRef({ offset: 0, frame: 0, length: 0 });
   const [hasMore, setHasMore] = useState(false);
@@ -60,8 +60,8 @@ export function SummaryScroller({ moreLabel, showEnd, children }: SummaryScrolle
         {children}
       </ScrollView>
       {hasMore && (
-        <View style={look.more}>
-          <RoundButton testID="summary-more" icon="arrow-down" label={moreLabel} onPress={pageDown} />
+        <View style={styles.more}>
+          <IconButton testID="summary-more" icon="arrow-down" label={moreLabel} onPress={pageDown} />
         </View>
       )}
     </Fill>

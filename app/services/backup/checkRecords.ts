@@ -6,7 +6,7 @@ import { isUnfinishedMaterial } from '@/domain/material';
 import { reportSchema, type Report, type Setup } from '@/domain/schemas';
 import { isUnfinishedEntry } from '@/domain/timeEntry';
 
-import { BackupRefused } from './format';
+import { BackupError } from './format';
 
 type Path = PropertyKey[];
 
@@ -19,13 +19,13 @@ function withoutNulls(value: unknown): unknown {
 export function checkShape<Value>(schema: z.ZodType<Value>, record: unknown, path: Path): Value {
   const result = schema.safeParse(withoutNulls(record));
   if (result.success) return result.data;
-  throw new BackupRefused({ kind: 'invalid', path: [...path, ...(result.error.issues[0]?.path ?? [])] });
+  throw new BackupError({ kind: 'invalid', path: [...path, ...(result.error.issues[0]?.path ?? [])] });
 }
 
 function checkDistinctIds(records: { id: string }[], path: Path): void {
   const seen = new Set<string>();
   records.forEach(({ id }, index) => {
-    if (seen.has(id)) throw new BackupRefused({ kind: 'duplicate', path: [...path, index, 'id'] });
+    if (seen.has(id)) throw new BackupError({ kind: 'duplicate', path: [...path, index, 'id'] });
     seen.add(id);
   });
 }
@@ -47,7 +47,7 @@ export function checkReport(record: unknown, index: number): Report {
   const path = ['reports', index];
   const report = checkShape(reportSchema, record, path);
   const fault = findSigningFault(report);
-  if (fault) throw new BackupRefused({ kind: 'invalid', path: [...path, ...fault] });
+  if (fault) throw new BackupError({ kind: 'invalid', path: [...path, ...fault] });
   checkDistinctIds(report.timeEntries, [...path, 'timeEntries']);
   checkDistinctIds(report.materials, [...path, 'materials']);
   return report;
@@ -60,7 +60,7 @@ export function checkReferences(setup: Setup, reports: Report[]): void {
   reports.forEach((report, index) => {
     const need = (records: { id: string }[], wanted: string, ...field: Path) => {
       if (records.some(({ id }) => id === wanted)) return;
-      throw new BackupRefused({ kind: 'dangling', path: ['reports', index, ...field] });
+      throw new BackupError({ kind: 'dangling', path: ['reports', index, ...field] });
     };
     need(setup.companies, report.companyId, 'companyId');
     report.technicianIds.forEach((id, n) => need(setup.technicians, id, 'technicianIds', n));

@@ -1,4 +1,4 @@
-import { BACKUP_MEGABYTES } from '@/constants/ceilings';
+import { BACKUP_MEGABYTES } from '@/constants/inputLimits';
 import type { Translate } from '@/locales';
 
 import type { BackupFault } from './format';

@@ -21,7 +21,7 @@ export type BackupFault =
       path: PropertyKey[];
     };
 
-export class BackupRefused extends Error {
+export class BackupError extends Error {
   constructor(readonly fault: BackupFault) {
     super(JSON.stringify(fault));
   }

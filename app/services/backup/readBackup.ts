@@ -7,7 +7,7 @@ import type { IncomingFile } from '@/platform/contracts';
 import { withoutImage, type Counters } from '../storage/layout';
 import type { Contents } from '../storage/staging';
 import { checkReferences, checkReport, checkShape } from './checkRecords';
-import { backupLogoSchema, backupSetupSchema, BackupRefused } from './format';
+import { backupLogoSchema, backupSetupSchema, BackupError } from './format';
 import { scanJson } from './scanJson';
 
 interface Intake {
@@ -44,7 +44,7 @@ export async function readBackup(
   const reports: Report[] = [];
   const logos: Logos = new Map();
   let head: Record<string, unknown> = {};
-  let refusal: BackupRefused | undefined;
+  let refusal: BackupError | undefined;
 
   for await (const piece of scanJson(file)) {
     head = piece.head;
@@ -60,7 +60,7 @@ export async function readBackup(
       }
     } catch (error) {
       // A version still to come may explain the record better than a complaint about its fields.
-      if (!(error instanceof BackupRefused) || 'version' in head) throw error;
+      if (!(error instanceof BackupError) || 'version' in head) throw error;
       refusal = error;
     }
   }

@@ -1,9 +1,9 @@
 import { JSONParser, TokenType } from '@streamparser/json';
 
-import { CEILINGS } from '@/constants/ceilings';
+import { INPUT_LIMITS } from '@/constants/inputLimits';
 import type { IncomingFile } from '@/platform/contracts';
 
-import { BACKUP_FORMAT, BACKUP_VERSION, BackupRefused } from './format';
+import { BACKUP_FORMAT, BACKUP_VERSION, BackupError } from './format';
 
 const HEAD_FIELDS = ['format', 'version', 'settings', 'template', 'companies', 'technicians', 'slots'];
 
@@ -17,14 +17,14 @@ export interface ScannedPiece {
 }
 
 function checkIdentity({ format, version }: Record<string, unknown>): void {
-  if (format !== BACKUP_FORMAT) throw new BackupRefused({ kind: 'notBackup' });
-  if (typeof version === 'number' && version > BACKUP_VERSION) throw new BackupRefused({ kind: 'newer' });
-  if (version !== BACKUP_VERSION) throw new BackupRefused({ kind: 'invalid', path: ['version'] });
+  if (format !== BACKUP_FORMAT) throw new BackupError({ kind: 'notBackup' });
+  if (typeof version === 'number' && version > BACKUP_VERSION) throw new BackupError({ kind: 'newer' });
+  if (version !== BACKUP_VERSION) throw new BackupError({ kind: 'invalid', path: ['version'] });
 }
 
 /** Reads a backup in pieces, and refuses a file that is not whole JSON of a known version. */
 export async function* scanJson(file: IncomingFile): AsyncGenerator<ScannedPiece> {
-  if (file.size > CEILINGS.backupBytes) throw new BackupRefused({ kind: 'tooLarge' });
+  if (file.size > INPUT_LIMITS.backupBytes) throw new BackupError({ kind: 'tooLarge' });
   const head: Record<string, unknown> = {};
   const records: Record<'reports' | 'logos', unknown[]> = { reports: [], logos: [] };
   const parser = new JSONParser({
@@ -46,7 +46,7 @@ export async function* scanJson(file: IncomingFile): AsyncGenerator<ScannedPiece
   };
 
   const refuse = (kind: 'cutOff' | 'garbled') =>
-    new BackupRefused({ kind: head.format === BACKUP_FORMAT || hasReportList ? kind : 'notBackup' });
+    new BackupError({ kind: head.format === BACKUP_FORMAT || hasReportList ? kind : 'notBackup' });
 
   let bytesRead = 0;
   for await (const piece of file.pieces()) {
@@ -66,5 +66,5 @@ export async function* scanJson(file: IncomingFile): AsyncGenerator<ScannedPiece
   }
   if (!parser.isEnded) throw refuse('cutOff');
   checkIdentity(head);
-  if (!hasReportList) throw new BackupRefused({ kind: 'invalid', path: ['reports'] });
+  if (!hasReportList) throw new BackupError({ kind: 'invalid', path: ['reports'] });
 }

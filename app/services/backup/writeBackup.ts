@@ -4,12 +4,12 @@ import { withoutSignature } from '@/domain/signing';
 import { spanOf } from '@/domain/timeEntry';
 import type { OutgoingFile } from '@/platform/contracts';
 
-import type { ReportShelf } from '../storage/reportShelf';
+import type { ReportRepository } from '../storage/reportRepository';
 import { BACKUP_FORMAT, BACKUP_VERSION } from './format';
 
 interface Source {
   setup: Setup;
-  reports: ReportShelf;
+  reports: ReportRepository;
   loadLogo: (name: string) => Promise<string | undefined>;
   onProgress?: (share: number) => void;
 }

@@ -1,9 +1,9 @@
-import { printNumber } from '@/domain/formats';
+import { formatNumber } from '@/domain/formats';
 import { entriesOf, type MonthSheet } from '@/domain/month';
 import type { Report, Setup } from '@/domain/schemas';
 import { technicianName } from '@/domain/setup';
 import { sumEntries } from '@/domain/totals';
-import { dayTitle, incompleteNotice, monthTitle, reportTitle } from '@/domain/wording';
+import { dayTitle, incompleteNotice, monthTitle, reportTitle } from '@/domain/labels';
 import { translator, type Translate } from '@/locales';
 
 import type { Block, PrintDocument, TableBlock } from './document';
@@ -13,7 +13,7 @@ const isDraft = (report: Report) => report.status === 'draft';
 
 function entryTable(reports: Report[], setup: Setup, t: Translate): TableBlock {
   const rows = reports.flatMap((report) => {
-    const number = `${printNumber(report.number)}${isDraft(report) ? '*' : ''}`;
+    const number = `${formatNumber(report.number)}${isDraft(report) ? '*' : ''}`;
     const lead = [dayTitle(report.date, t), number, reportTitle(report, t)];
     const entries = report.timeEntries.flatMap((entry) => {
       const cells = timeCells(entry);
@@ -48,7 +48,7 @@ export function monthDocument(
   const notice: Block[] = incomplete ? [{ kind: 'notice', text: incomplete }] : [];
   const totalLabel = t(incomplete ? 'month.partialTotal' : 'field.total');
   const person = month.technicianId ? technicianName(setup.technicians, month.technicianId) : '';
-  const narrowing: Block[] = person
+  const filter: Block[] = person
     ? [{ kind: 'facts', left: [{ label: t('field.technician'), value: person }], right: [] }]
     : [];
 
@@ -58,7 +58,7 @@ export function monthDocument(
     const legend: Block[] = reports.some(isDraft) ? [{ kind: 'text', text: `* ${t('status.draft')}` }] : [];
     const blocks = [
       ...notice,
-      ...narrowing,
+      ...filter,
       entryTable(reports, setup, t),
       totalsTable(sumEntries(entriesOf(reports)), language, totalLabel),
       ...notice,

@@ -6,7 +6,7 @@ import { blockStrips } from './blockStrips';
 import type { PrintDocument, Sheet } from './document';
 import { PAGE } from './geometry';
 import { htmlOf, keptWithNext, type Strip } from './markup';
-import { letterhead, pageFoot, runningHead } from './pageFurniture';
+import { letterhead, pageFoot, runningHead } from './headerFooter';
 import { paginate } from './paginate';
 import { stylesheet } from './stylesheet';
 

@@ -1,13 +1,13 @@
 import type { Language } from '@/constants/languages';
-import { isBlank, oneLine, printDay, printNumber, printQuantity } from '@/domain/formats';
-import { readQuantity } from '@/domain/parsing';
+import { isBlank, oneLine, formatDay, formatNumber, formatQuantity } from '@/domain/formats';
+import { parseQuantity } from '@/domain/parsing';
 import { reportCaption, withoutEmptyRows } from '@/domain/report';
 import type { Report, ReportContext } from '@/domain/schemas';
 import { slotLabel, STANDARD_LAYOUT, technicianName } from '@/domain/setup';
 import { groupBySection } from '@/domain/slots';
 import { sumEntries } from '@/domain/totals';
-import type { LayoutBlock } from '@/domain/vocabulary';
-import { dayTitle } from '@/domain/wording';
+import type { LayoutBlock } from '@/domain/enums';
+import { dayTitle } from '@/domain/labels';
 import { translator, type Translate } from '@/locales';
 
 import type { Block, Fact, PrintDocument, SignatureBlock } from './document';
@@ -68,7 +68,7 @@ const BODY_BLOCKS: Record<LayoutBlock, (source: Source) => Block[]> = {
         ],
         rows: report.materials.map(({ name, qty, unit }) => [
           name,
-          printQuantity(readQuantity(qty) ?? 0, language),
+          formatQuantity(parseQuantity(qty) ?? 0, language),
           unit,
         ]),
       },
@@ -96,7 +96,7 @@ export function confirmedBlocks(report: Report, context: ReportContext, language
 function signatureBlock({ frozen, signaturePng, signerName }: Report, t: Translate): SignatureBlock {
   const block = { kind: 'signature', sentence: t('sign.sentence') } as const;
   if (!frozen) return { ...block, name: t('status.unsigned'), caption: t('pdf.signHere') };
-  const caption = t('pdf.signedOn', { day: printDay(frozen.signedDay), clock: frozen.signedClock });
+  const caption = t('pdf.signedOn', { day: formatDay(frozen.signedDay), clock: frozen.signedClock });
   return {
     ...block,
     png: signaturePng,
@@ -106,7 +106,7 @@ function signatureBlock({ frozen, signaturePng, signerName }: Report, t: Transla
 }
 
 export function reportReference(report: Report, t: Translate): string {
-  const number = t('report.number', { number: printNumber(report.number) });
+  const number = t('report.number', { number: formatNumber(report.number) });
   return report.revision > 1 ? `${number} · ${t('report.revision', { number: report.revision })}` : number;
 }
 
@@ -131,7 +131,7 @@ export function reportDocument(
       },
     ],
     fileName: pdfName(
-      `${t('report.word')}-${printNumber(report.number)}${revision}`,
+      `${t('report.word')}-${formatNumber(report.number)}${revision}`,
       report.date,
       report.clientName,
     ),

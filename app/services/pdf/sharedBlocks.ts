@@ -1,5 +1,5 @@
 import type { Language } from '@/constants/languages';
-import { printClock, printDuration, printHours, printRate } from '@/domain/formats';
+import { formatClock, formatDuration, formatDecimalHours, formatRate } from '@/domain/formats';
 import { MINUTES_PER_DAY } from '@/domain/parsing';
 import type { TimeEntry } from '@/domain/schemas';
 import { endsNextDay, spanOf } from '@/domain/timeEntry';
@@ -21,20 +21,20 @@ export function timeCells(entry: TimeEntry): string[] | undefined {
   const span = spanOf(entry);
   if (!span) return undefined;
   return [
-    printClock(span.from),
-    endsNextDay(entry) ? `${printClock(span.to - MINUTES_PER_DAY)} +1` : printClock(span.to),
-    printDuration(span.breakMin),
-    printRate(entry.rate),
-    printDuration(span.minutes),
+    formatClock(span.from),
+    endsNextDay(entry) ? `${formatClock(span.to - MINUTES_PER_DAY)} +1` : formatClock(span.to),
+    formatDuration(span.breakMin),
+    formatRate(entry.rate),
+    formatDuration(span.minutes),
   ];
 }
 
 export function totalsTable(totals: Totals, language: Language, totalLabel: string): TableBlock {
   const t = translator(language);
   const figures = (hours: Hours) => [
-    printDuration(hours.minutes),
-    printHours(hours.raw, language),
-    printHours(hours.weighted, language),
+    formatDuration(hours.minutes),
+    formatDecimalHours(hours.raw, language),
+    formatDecimalHours(hours.weighted, language),
   ];
   return {
     kind: 'table',
@@ -44,12 +44,12 @@ export function totalsTable(totals: Totals, language: Language, totalLabel: stri
       { label: t('field.raw'), width: 160, role: 'detail', align: 'right' },
       { label: t('field.weighted'), width: 190, role: 'detail', align: 'right' },
     ],
-    rows: totals.byRate.map((hours) => [printRate(hours.rate), ...figures(hours)]),
+    rows: totals.byRate.map((hours) => [formatRate(hours.rate), ...figures(hours)]),
     total: [totalLabel, ...figures(totals)],
   };
 }
 
-const MOST_NAME_CHARACTERS = 40;
+const MAX_NAME_LENGTH = 40;
 
 /** The parts as typed, but for what a file system or a file URL would take for something else. */
 export function pdfName(...parts: string[]): string {
@@ -60,7 +60,7 @@ export function pdfName(...parts: string[]): string {
         '-',
       ),
     ]
-      .slice(0, MOST_NAME_CHARACTERS)
+      .slice(0, MAX_NAME_LENGTH)
       .join('')
       .replace(/^[-.]+|[-.]+$/g, ''),
   );

@@ -3,7 +3,7 @@ import { colorSchema } from '@/domain/schemas';
 import { BODY_WIDTH, CELL_PADDING, LOGO, PAGE, SIGNATURE, TEXT_STYLES } from './geometry';
 
 /** The brightest that a colour may be for a contrast of 4.5 on white. */
-const MOST_LUMINANCE = 1.05 / 4.5 - 0.05;
+const MAX_LUMINANCE = 1.05 / 4.5 - 0.05;
 
 function luminance(channels: number[]): number {
   const [red = 0, green = 0, blue = 0] = channels
@@ -15,7 +15,7 @@ function luminance(channels: number[]): number {
 /** The colour, darkened as far as text in it needs. */
 function readableOnPaper(hex: string): string {
   let channels = [1, 3, 5].map((start) => parseInt(hex.slice(start, start + 2), 16));
-  while (luminance(channels) > MOST_LUMINANCE)
+  while (luminance(channels) > MAX_LUMINANCE)
     channels = channels.map((channel) => Math.floor(channel * 0.95));
   return `rgb(${channels.join()})`;
 }

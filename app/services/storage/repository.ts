@@ -15,13 +15,13 @@ import {
   STORE_VERSION,
   storedSetupSchema,
 } from './layout';
-import { Pages } from './pages';
-import { ReportShelf } from './reportShelf';
+import { PageStore } from './pageStore';
+import { ReportRepository } from './reportRepository';
 import { Staging, type Contents } from './staging';
-import { asDamaged, DamagedValue, Values } from './values';
+import { asDamaged, CorruptValueError, ChunkedJsonStore } from './chunkedJsonStore';
 
 /** The store must not be touched, for a reason that waiting will not mend. */
-export class StoreClosed extends Error {
+export class StoreUnavailableError extends Error {
   constructor(readonly reason: 'newer' | 'otherTab') {
     super(reason);
   }
@@ -39,21 +39,21 @@ interface Generation {
   edition: number;
   /** The copies of the setup that are not damaged. */
   setupKeys: string[];
-  reports: ReportShelf;
+  reports: ReportRepository;
 }
 
 /** The only way to the device's storage. Opening writes nothing. */
 export class Repository {
   private queue = new Mutex();
-  private values: Values;
+  private json: ChunkedJsonStore;
   private live?: Generation;
 
   private constructor(private store: KeyValueStore) {
-    this.values = new Values(store);
+    this.json = new ChunkedJsonStore(store);
   }
 
   static async open(store: KeyValueStore): Promise<Repository> {
-    if (!(await store.claim())) throw new StoreClosed('otherTab');
+    if (!(await store.claim())) throw new StoreUnavailableError('otherTab');
     const repository = new Repository(store);
     const generation = await repository.findGeneration();
     if (generation) repository.live = await repository.openGeneration(generation);
@@ -65,7 +65,7 @@ export class Repository {
     return this.live?.setup;
   }
 
-  get reports(): ReportShelf {
+  get reports(): ReportRepository {
     return this.requireLive().reports;
   }
 
@@ -75,10 +75,10 @@ export class Repository {
       const setup = setupSchema.parse(change(live.setup));
       const [first, ...spares] = live.setupKeys;
       const stored = { ...setup, edition: ++live.edition };
-      if (first) await this.values.write(first, stored);
+      if (first) await this.json.write(first, stored);
       live.setup = setup;
       // The change is committed; a spare that lags catches up with the next one.
-      for (const key of spares) await this.values.write(key, stored).catch(() => {});
+      for (const key of spares) await this.json.write(key, stored).catch(() => {});
       return setup;
     });
   }
@@ -87,7 +87,7 @@ export class Repository {
   async beginReplacement(): Promise<Replacement> {
     const old = this.live?.number;
     const number = (old ?? 0) + 1;
-    const staging = new Staging(this.values, generationKeys(number));
+    const staging = new Staging(this.json, generationKeys(number));
     await this.removeGenerationsBut(old);
     return {
       addImages: (reports) => staging.addImages(reports),
@@ -110,21 +110,21 @@ export class Repository {
 
   /** A damaged entitlement reads as free: Restore purchase mends it. */
   async readEntitlement(): Promise<Entitlement> {
-    const entitlement = await this.values.read(ENTITLEMENT_KEY, entitlementSchema).catch(asDamaged);
+    const entitlement = await this.json.read(ENTITLEMENT_KEY, entitlementSchema).catch(asDamaged);
     return entitlement && entitlement !== 'damaged' ? entitlement : { proUnlocked: false };
   }
 
   saveEntitlement(entitlement: Entitlement): Promise<void> {
-    return this.values.write(ENTITLEMENT_KEY, entitlement);
+    return this.json.write(ENTITLEMENT_KEY, entitlement);
   }
 
   /** When a purchase was started that has not been settled, in milliseconds. */
   readOpenPurchase(): Promise<number | undefined> {
-    return this.values.read(OPEN_PURCHASE_KEY, z.number());
+    return this.json.read(OPEN_PURCHASE_KEY, z.number());
   }
 
   markOpenPurchase(since: number | undefined): Promise<void> {
-    return since ? this.values.write(OPEN_PURCHASE_KEY, since) : this.values.discard([OPEN_PURCHASE_KEY]);
+    return since ? this.json.write(OPEN_PURCHASE_KEY, since) : this.json.discard([OPEN_PURCHASE_KEY]);
   }
 
   private requireLive(): Generation {
@@ -133,13 +133,13 @@ export class Repository {
   }
 
   private pointRootAt(generation: number | undefined): Promise<void> {
-    return this.values.write(ROOT_KEY, { version: STORE_VERSION, generation });
+    return this.json.write(ROOT_KEY, { version: STORE_VERSION, generation });
   }
 
   private async findGeneration(): Promise<number | undefined> {
-    const root = await this.values.read(ROOT_KEY, rootSchema).catch(asDamaged);
+    const root = await this.json.read(ROOT_KEY, rootSchema).catch(asDamaged);
     if (root && root !== 'damaged') {
-      if (root.version > STORE_VERSION) throw new StoreClosed('newer');
+      if (root.version > STORE_VERSION) throw new StoreUnavailableError('newer');
       if (root.generation) return root.generation;
     }
     // Without a root the oldest whole generation is the live one; a later one was still being filled.
@@ -150,22 +150,22 @@ export class Repository {
   private async openGeneration(number: number): Promise<Generation> {
     const keys = generationKeys(number);
     const copies = await Promise.all(
-      keys.setups.map((key) => this.values.readReplaceable(key, storedSetupSchema)),
+      keys.setups.map((key) => this.json.readReplaceable(key, storedSetupSchema)),
     );
     const latest = maxBy(
       copies.filter((copy) => typeof copy === 'object'),
       'edition',
     );
-    if (!latest) throw new DamagedValue('setup');
+    if (!latest) throw new CorruptValueError('setup');
     const { edition, ...setup } = latest;
-    const pages = new Pages(this.values, keys);
+    const pages = new PageStore(this.json, keys);
     await pages.open(this.store);
     return {
       number,
       setup,
       edition,
       setupKeys: keys.setups.filter((_, index) => copies[index] !== 'damaged'),
-      reports: new ReportShelf(pages, this.values, keys, this.queue),
+      reports: new ReportRepository(pages, this.json, keys, this.queue),
     };
   }
 

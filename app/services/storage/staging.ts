@@ -12,7 +12,7 @@ import {
   type GenerationKeys,
   type Page,
 } from './layout';
-import type { Values } from './values';
+import type { ChunkedJsonStore } from './chunkedJsonStore';
 
 const PAGES_PER_BATCH = 10;
 
@@ -26,15 +26,13 @@ export interface Contents {
 /** Fills a generation that nothing points to yet. */
 export class Staging {
   constructor(
-    private values: Values,
+    private json: ChunkedJsonStore,
     private keys: GenerationKeys,
   ) {}
 
   addImages(reports: Report[]): Promise<void> {
     const signed = reports.filter((report) => report.signaturePng);
-    return this.values.writeUnseen(
-      signed.map((report) => [this.keys.signature(report), report.signaturePng]),
-    );
+    return this.json.writeUnseen(signed.map((report) => [this.keys.signature(report), report.signaturePng]));
   }
 
   async fill({ setup, reports, counters }: Contents, onProgress?: (share: number) => void): Promise<void> {
@@ -42,7 +40,7 @@ export class Staging {
     const pages = chunk(byCreation, REPORTS_PER_PAGE);
     for (let first = 0; first < pages.length; first += PAGES_PER_BATCH) {
       onProgress?.(first / pages.length);
-      await this.values.writeUnseen(
+      await this.json.writeUnseen(
         pages
           .slice(first, first + PAGES_PER_BATCH)
           .map((page, offset): [string, Page] => [
@@ -52,8 +50,8 @@ export class Staging {
       );
     }
     const catalog: Catalog = { counters, pages: pages.map(countMonths), unsettled: [] };
-    await this.values.write(this.keys.catalog, catalog);
+    await this.json.write(this.keys.catalog, catalog);
     // Last, because a generation with a setup counts as whole should the root ever be lost.
-    for (const key of [...this.keys.setups].reverse()) await this.values.write(key, setup);
+    for (const key of [...this.keys.setups].reverse()) await this.json.write(key, setup);
   }
 }

@@ -6,15 +6,15 @@ import type { Sheet } from './document';
 import { BODY_WIDTH, LOGO } from './geometry';
 import { gap, pngTag, row, stack, textLines, type Strip } from './markup';
 
-const MOST_ADDRESS_LINES = 8;
-const MOST_MARGIN_LINES = 4;
+const MAX_ADDRESS_LINES = 8;
+const MAX_MARGIN_LINES = 4;
 const HALF = BODY_WIDTH / 2;
 const PAGE_NUMBER_WIDTH = 70;
 
 /** Keeps the user's line breaks, unless there are so many that they would crowd out the report. */
-function compact(text: string, mostLines: number): string {
+function compact(text: string, maxLines: number): string {
   const lines = text.split(/[\r\n\u2028\u2029]/).filter((line) => !isBlank(line));
-  return lines.join(lines.length > mostLines ? ' · ' : '\n');
+  return lines.join(lines.length > maxLines ? ' · ' : '\n');
 }
 
 const optionalLines = (text: string, width: number) => (isBlank(text) ? [] : textLines(text, 'small', width));
@@ -28,11 +28,11 @@ export function letterhead(
   const width = BODY_WIDTH - LOGO.width;
   const sender = [
     ...textLines(oneLine(company.name), 'company', width),
-    ...optionalLines(compact(company.address, MOST_ADDRESS_LINES), width),
+    ...optionalLines(compact(company.address, MAX_ADDRESS_LINES), width),
     ...optionalLines(company.uid ? oneLine(`${t('field.uid')} ${company.uid}`) : '', width),
   ];
   const logo = logoPng ? [{ html: pngTag(logoPng, 'logo'), height: LOGO.height }] : [];
-  const header = optionalLines(compact(template.headerText, MOST_MARGIN_LINES), BODY_WIDTH);
+  const header = optionalLines(compact(template.headerText, MAX_MARGIN_LINES), BODY_WIDTH);
   return [
     row([
       { lines: sender, width },
@@ -70,7 +70,7 @@ export function pageFoot(template: Template, page: number, pageCount: number): S
   const width = BODY_WIDTH - PAGE_NUMBER_WIDTH;
   return row(
     [
-      { lines: optionalLines(compact(template.footerText, MOST_MARGIN_LINES), width), width },
+      { lines: optionalLines(compact(template.footerText, MAX_MARGIN_LINES), width), width },
       {
         lines: textLines(`${page} / ${pageCount}`, 'small', PAGE_NUMBER_WIDTH),
         width: PAGE_NUMBER_WIDTH,

@@ -2,14 +2,14 @@ import { ScrollView } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { EmptyState } from '@/components/Card';
-import { bodyPadding } from '@/components/ScreenFrame';
-import { useWords } from '@/hooks/useWords';
+import { bodyPadding } from '@/components/ScreenLayout';
+import { useTranslate } from '@/hooks/useTranslate';
 import { exportBackup } from '@/stores/backup';
 import { useSession } from '@/stores/session';
 
 /** For a failed start and for a crash. */
-export function TroubleScreen({ onRetry }: { onRetry: () => unknown }) {
-  const t = useWords();
+export function ErrorScreen({ onRetry }: { onRetry: () => unknown }) {
+  const t = useTranslate();
   const { failure, setup } = useSession();
   return (
     <ScrollView

@@ -15,7 +15,7 @@ import {
   type Counters,
   type GenerationKeys,
 } from './layout';
-import { asDamaged, type Values } from './values';
+import { asDamaged, type ChunkedJsonStore } from './chunkedJsonStore';
 
 export interface Damage {
   reports: number;
@@ -23,7 +23,7 @@ export interface Damage {
 }
 
 /** The pages of one generation and the catalog that says which month is where. Callers take turns. */
-export class Pages {
+export class PageStore {
   counters: Counters = {};
   private months: Catalog['pages'] = [];
   private cache = new Map<number, Report[]>();
@@ -35,7 +35,7 @@ export class Pages {
   private written?: Catalog;
 
   constructor(
-    private values: Values,
+    private json: ChunkedJsonStore,
     private keys: GenerationKeys,
   ) {}
 
@@ -81,7 +81,7 @@ export class Pages {
     const cached = this.cache.get(index);
     if (cached) return cached;
     try {
-      const page = await this.values.read(this.keys.page(index), pageSchema);
+      const page = await this.json.read(this.keys.page(index), pageSchema);
       if (!page && !isEqual(this.months[index], {})) throw new Error(`Page ${index} is missing`);
       const reports = page?.reports ?? [];
       this.counters = highestCounters(this.counters, page?.counters ?? {});
@@ -113,10 +113,10 @@ export class Pages {
     this.unsettled.add(index);
     if (catalogKey && !(written?.unsettled.includes(index) && isEqual(written.counters, counters))) {
       const catalog: Catalog = { counters, pages: this.months, unsettled: [...this.unsettled] };
-      await this.values.write(catalogKey, catalog);
+      await this.json.write(catalogKey, catalog);
       this.written = catalog;
     }
-    await this.values.write(this.keys.page(index), { counters, reports });
+    await this.json.write(this.keys.page(index), { counters, reports });
     this.counters = counters;
     this.cache.set(index, reports);
     this.settle(index, reports);
@@ -129,9 +129,9 @@ export class Pages {
   }
 
   private async findCatalog(): Promise<Catalog | undefined> {
-    const rebuilt = await this.values.read(this.keys.rebuiltCatalog, catalogSchema).catch(asDamaged);
+    const rebuilt = await this.json.read(this.keys.rebuiltCatalog, catalogSchema).catch(asDamaged);
     if (rebuilt === 'damaged') return undefined;
-    const first = rebuilt ? 'damaged' : await this.values.readReplaceable(this.keys.catalog, catalogSchema);
+    const first = rebuilt ? 'damaged' : await this.json.readReplaceable(this.keys.catalog, catalogSchema);
     this.catalogKey = first === 'damaged' ? this.keys.rebuiltCatalog : this.keys.catalog;
     return first === 'damaged' ? rebuilt : first;
   }

@@ -3,7 +3,7 @@ import upperFirst from 'lodash/upperFirst';
 import type { Translate } from '@/locales';
 
 import { clockOf, dayOf, weekdayOf } from './calendar';
-import { printDay } from './formats';
+import { formatDay } from './formats';
 import type { MonthSheet } from './month';
 import { isSigned } from './report';
 import type { Report, Setup } from './schemas';
@@ -17,7 +17,7 @@ export const monthName = (month: string, t: Translate) =>
 export const monthTitle = (month: string, t: Translate) =>
   `${upperFirst(monthName(month, t))} ${month.slice(0, 4)}`;
 export const dayTitle = (day: string, t: Translate) =>
-  `${listItem(t('calendar.weekdays'), weekdayOf(day))} ${printDay(day)}`;
+  `${listItem(t('calendar.weekdays'), weekdayOf(day))} ${formatDay(day)}`;
 
 export const reportTitle = (report: Report, t: Translate) =>
   report.clientName.trim() || t(`reportType.${report.type}`);
@@ -30,7 +30,7 @@ export function statusTitle(report: Report, t: Translate): string {
 export function lastExportText({ lastExportAt }: Setup, t: Translate): string {
   if (!lastExportAt) return t('backup.never');
   const moment = new Date(lastExportAt);
-  return t('backup.last', { day: printDay(dayOf(moment)), clock: clockOf(moment) });
+  return t('backup.last', { day: formatDay(dayOf(moment)), clock: clockOf(moment) });
 }
 
 /** Why a month's total is partial, or undefined where it is whole. */

@@ -6,19 +6,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACE } from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
-import { useWords } from '@/hooks/useWords';
+import { useTranslate } from '@/hooks/useTranslate';
 
-import { RoundButton } from './ActionButton';
+import { IconButton } from './ActionButton';
 import { AppText } from './AppText';
-import { Fill, Inline, longColumn, readingWidth } from './Arrangement';
-import { Glyph, type GlyphName } from './Glyph';
+import { Fill, HStack, longColumn, contentWidth } from './Stack';
+import { Icon, type IconName } from './Icon';
 
-export const bodyPadding = { ...readingWidth, padding: SPACE.md, paddingTop: SPACE.sm, gap: 12 };
+export const bodyPadding = { ...contentWidth, padding: SPACE.md, paddingTop: SPACE.sm, gap: 12 };
 
-interface ScreenFrameProps {
+interface ScreenLayoutProps {
   title: string;
   subtitle?: ReactNode;
-  icon?: GlyphName;
+  icon?: IconName;
   onBack?: () => void;
   action?: ReactNode;
   /** The main actions, fixed within reach of the thumb. */
@@ -27,7 +27,7 @@ interface ScreenFrameProps {
   children: ReactNode;
 }
 
-export function ScreenFrame({
+export function ScreenLayout({
   title,
   subtitle,
   icon,
@@ -36,28 +36,28 @@ export function ScreenFrame({
   footer,
   testID,
   children,
-}: ScreenFrameProps) {
-  const t = useWords();
+}: ScreenLayoutProps) {
+  const t = useTranslate();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();
   return (
     <Fill testID={testID} style={{ backgroundColor: palette.background, paddingTop: insets.top }}>
-      <Inline
+      <HStack
         style={[
-          readingWidth,
+          contentWidth,
           { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, gap: 12, minHeight: 64 },
         ]}
       >
         {onBack && (
-          <RoundButton
+          <IconButton
             testID={focused ? 'back' : undefined}
             icon="chevron-back"
             label={t('common.back')}
             onPress={onBack}
           />
         )}
-        {icon && <Glyph name={icon} color="accent" size={28} />}
+        {icon && <Icon name={icon} color="accent" size={28} />}
         <Fill>
           <AppText role="heading" variant={onBack ? 'heading' : 'title'}>
             {title}
@@ -65,7 +65,7 @@ export function ScreenFrame({
           {subtitle}
         </Fill>
         {focused && action}
-      </Inline>
+      </HStack>
       <Fill>{children}</Fill>
       {footer && (
         <View
@@ -76,7 +76,7 @@ export function ScreenFrame({
             paddingBottom: insets.bottom,
           }}
         >
-          <View style={[readingWidth, { paddingHorizontal: SPACE.md, paddingVertical: 12, gap: SPACE.sm }]}>
+          <View style={[contentWidth, { paddingHorizontal: SPACE.md, paddingVertical: 12, gap: SPACE.sm }]}>
             {footer}
           </View>
         </View>

@@ -2,23 +2,23 @@ import type { Mutex } from 'async-mutex';
 import orderBy from 'lodash/orderBy';
 
 import { monthOf } from '@/domain/calendar';
-import { Refusal } from '@/domain/refusal';
+import { RuleError } from '@/domain/ruleError';
 import { isSigned } from '@/domain/report';
 import { pngSchema, reportSchema, type Report } from '@/domain/schemas';
 import { upsert } from '@/domain/setup';
 
 import { REPORTS_PER_PAGE, withoutImage, type GenerationKeys } from './layout';
-import type { Pages } from './pages';
-import type { Values } from './values';
+import type { PageStore } from './pageStore';
+import type { ChunkedJsonStore } from './chunkedJsonStore';
 
 /** Newest day first, and within a day the last created. */
 export const newestFirst = (reports: Report[]) => orderBy(reports, ['date', 'createdAt'], ['desc', 'desc']);
 
 /** The reports of one generation. Lists come without signature images; `load` adds the image. */
-export class ReportShelf {
+export class ReportRepository {
   constructor(
-    private pages: Pages,
-    private values: Values,
+    private pages: PageStore,
+    private json: ChunkedJsonStore,
     private keys: GenerationKeys,
     private queue: Mutex,
   ) {}
@@ -72,9 +72,7 @@ export class ReportShelf {
   /** A signed report comes back without `signaturePng` only where that image cannot be read. */
   async withImage(report: Report): Promise<Report> {
     if (!isSigned(report)) return report;
-    const signaturePng = await this.values
-      .read(this.keys.signature(report), pngSchema)
-      .catch(() => undefined);
+    const signaturePng = await this.json.read(this.keys.signature(report), pngSchema).catch(() => undefined);
     return { ...report, signaturePng };
   }
 
@@ -82,7 +80,7 @@ export class ReportShelf {
   load(id: string): Promise<Report> {
     return this.queue.runExclusive(() => {
       const place = this.pages.locate(id);
-      if (!place) throw new Refusal('unreadable');
+      if (!place) throw new RuleError('unreadable');
       return this.withImage(place.report);
     });
   }
@@ -102,10 +100,10 @@ export class ReportShelf {
 
       const wasSigned = old !== undefined && isSigned(old);
       if (isSigned(report) && !wasSigned) {
-        await this.values.write(this.keys.signature(report), pngSchema.parse(report.signaturePng));
+        await this.json.write(this.keys.signature(report), pngSchema.parse(report.signaturePng));
       }
       await this.pages.commit(index, upsert(reports, stored), counters);
-      if (wasSigned && !isSigned(report)) await this.values.discard([this.keys.signature(old)]);
+      if (wasSigned && !isSigned(report)) await this.json.discard([this.keys.signature(old)]);
       return number;
     });
   }
@@ -116,7 +114,7 @@ export class ReportShelf {
       if (!place) return;
       const others = place.reports.filter((report) => report.id !== id);
       await this.pages.commit(place.index, others);
-      if (isSigned(place.report)) await this.values.discard([this.keys.signature(place.report)]);
+      if (isSigned(place.report)) await this.json.discard([this.keys.signature(place.report)]);
     });
   }
 
@@ -126,7 +124,7 @@ export class ReportShelf {
     for await (const reports of this.pageByPage()) {
       if (reports.some((report) => report.companyId === companyId)) return true;
     }
-    if (this.damage()) throw new Refusal('unreadable');
+    if (this.damage()) throw new RuleError('unreadable');
     return false;
   }
 

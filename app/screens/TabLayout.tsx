@@ -2,34 +2,34 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RoundButton } from '@/components/ActionButton';
-import { readingWidth } from '@/components/Arrangement';
-import type { GlyphName } from '@/components/Glyph';
-import { ScreenFrame } from '@/components/ScreenFrame';
+import { IconButton } from '@/components/ActionButton';
+import { contentWidth } from '@/components/Stack';
+import type { IconName } from '@/components/Icon';
+import { ScreenLayout } from '@/components/ScreenLayout';
 import { RADIUS, SPACE, TAB_BAR_HEIGHT } from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
-import { useWords } from '@/hooks/useWords';
+import { useTranslate } from '@/hooks/useTranslate';
 
 import type { TabProps } from './routes';
 
 /** Room at the end of a tab's list for the main action and the tab bar. */
 export const TAB_CLEARANCE = 200;
 
-export function TabFrame({
+export function TabLayout({
   navigation,
   title,
   icon,
   mainAction,
   children,
-}: TabProps & { title: string; icon: GlyphName; mainAction: ReactNode; children: ReactNode }) {
-  const t = useWords();
+}: TabProps & { title: string; icon: IconName; mainAction: ReactNode; children: ReactNode }) {
+  const t = useTranslate();
   const bottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + 12;
   return (
-    <ScreenFrame
+    <ScreenLayout
       title={title}
       icon={icon}
       action={
-        <RoundButton
+        <IconButton
           testID="open-settings"
           icon="settings-outline"
           label={t('settings.title')}
@@ -38,12 +38,12 @@ export function TabFrame({
       }
     >
       {children}
-      <View style={[readingWidth, { position: 'absolute', bottom, paddingHorizontal: SPACE.md }]}>
+      <View style={[contentWidth, { position: 'absolute', bottom, paddingHorizontal: SPACE.md }]}>
         {/* The list must not show through a disabled button. */}
         <View style={{ backgroundColor: usePalette().background, borderRadius: RADIUS.card }}>
           {mainAction}
         </View>
       </View>
-    </ScreenFrame>
+    </ScreenLayout>
   );
 }

@@ -2,4 +2,4 @@ import { translator } from '@/locales';
 import { languageOf, useSession } from '@/stores/session';
 
 export const useAppLanguage = () => useSession(languageOf);
-export const useWords = () => translator(useAppLanguage());
+export const useTranslate = () => translator(useAppLanguage());

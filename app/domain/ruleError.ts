@@ -1,4 +1,4 @@
-type RefusalReason =
+type RuleErrorReason =
   | 'signed'
   | 'incomplete'
   | 'tooManyRows'
@@ -10,8 +10,8 @@ type RefusalReason =
   | 'unreadable';
 
 /** A rule said no. The reason names the message that the user reads. */
-export class Refusal extends Error {
-  constructor(readonly reason: RefusalReason) {
+export class RuleError extends Error {
+  constructor(readonly reason: RuleErrorReason) {
     super(reason);
   }
 }

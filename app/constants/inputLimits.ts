@@ -1,7 +1,7 @@
 export const BACKUP_MEGABYTES = 500;
 
 /** Technical ceilings for every user. The free tier's limits are in domain/limits.ts. */
-export const CEILINGS = {
+export const INPUT_LIMITS = {
   name: 200,
   unit: 20,
   address: 1000,

@@ -2,19 +2,19 @@ import { useRef, useState } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { TARGET } from '@/constants/tokens';
-import { attempt } from '@/stores/attempt';
+import { runAction } from '@/stores/runAction';
 
-export type TappableProps = Omit<PressableProps, 'style' | 'onPress'> & {
+export type AppPressableProps = Omit<PressableProps, 'style' | 'onPress'> & {
   style?: StyleProp<ViewStyle>;
   onPress: () => unknown;
 };
 
 /** Every tap goes through here: a failure reaches the user, and a second tap waits for the first. */
-export function Tappable({ style, onPress, disabled, ...pressable }: TappableProps) {
+export function AppPressable({ style, onPress, disabled, ...pressable }: AppPressableProps) {
   const running = useRef(false);
   const [waiting, setWaiting] = useState(false);
   const respond = () =>
-    attempt(async () => {
+    runAction(async () => {
       if (running.current) return;
       const outcome = onPress();
       if (!(outcome instanceof Promise)) return;

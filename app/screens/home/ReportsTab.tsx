@@ -3,31 +3,31 @@ import { FlatList } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
-import { Column, Inline, Stacked } from '@/components/Arrangement';
-import { EmptyState, useCardLook } from '@/components/Card';
+import { FlexItem, HStack, VStack } from '@/components/Stack';
+import { EmptyState, useCardStyles } from '@/components/Card';
 import { ProBadge } from '@/components/ProBadge';
 import { RetryNotice } from '@/components/RetryNotice';
 import { SaveFailure } from '@/components/SaveFailure';
-import { bodyPadding } from '@/components/ScreenFrame';
-import { Tappable } from '@/components/Tappable';
+import { bodyPadding } from '@/components/ScreenLayout';
+import { AppPressable } from '@/components/AppPressable';
 import { monthOf } from '@/domain/calendar';
-import { monthTitle } from '@/domain/wording';
+import { monthTitle } from '@/domain/labels';
 import { useStoredReports } from '@/hooks/useStoredReports';
-import { useWords } from '@/hooks/useWords';
+import { useTranslate } from '@/hooks/useTranslate';
 import { loadHistory } from '@/stores/history';
 import { startReport } from '@/stores/reportLifecycle';
 import { restartApp } from '@/stores/startup';
 import { promptUpgrade } from '@/stores/upgrade';
 
 import type { TabProps } from '../routes';
-import { TAB_CLEARANCE, TabFrame } from '../TabFrame';
+import { TAB_CLEARANCE, TabLayout } from '../TabLayout';
 import { ReportCard } from './ReportCard';
 
 const BATCH = 30;
 
-export function HistoryTab({ navigation }: TabProps) {
-  const t = useWords();
-  const { card } = useCardLook();
+export function ReportsTab({ navigation }: TabProps) {
+  const t = useTranslate();
+  const { card } = useCardStyles();
   const [wanted, setWanted] = useState(BATCH);
   const history = useStoredReports(useCallback(() => loadHistory(wanted), [wanted]));
   const { reports = [], damage, hidden } = history ?? {};
@@ -40,30 +40,30 @@ export function HistoryTab({ navigation }: TabProps) {
   const beginReport = async () => (await startReport()) && navigation.navigate('Editor');
 
   const notices = (
-    <Stacked>
+    <VStack>
       <SaveFailure />
       {damage && (
         <RetryNotice testID="damage-notice" text={`${t('home.damage')} ${affected}`} onRetry={restartApp} />
       )}
       {hidden !== undefined && (
-        <Tappable testID="history-banner" style={card} onPress={() => promptUpgrade('history')}>
-          <Inline wrap>
-            <Column least={160}>
+        <AppPressable testID="history-banner" style={card} onPress={() => promptUpgrade('history')}>
+          <HStack wrap>
+            <FlexItem minWidth={160}>
               <AppText variant="label">{t('home.banner')}</AppText>
               {hidden > 0 && (
                 <AppText variant="detail" tone="secondary">
                   {t('home.hidden', { count: hidden })}
                 </AppText>
               )}
-            </Column>
+            </FlexItem>
             <ProBadge limit="history" count={Infinity} />
-          </Inline>
-        </Tappable>
+          </HStack>
+        </AppPressable>
       )}
-    </Stacked>
+    </VStack>
   );
   return (
-    <TabFrame
+    <TabLayout
       navigation={navigation}
       icon="document-text"
       title={t('home.reports')}
@@ -83,16 +83,16 @@ export function HistoryTab({ navigation }: TabProps) {
           ) : null
         }
         renderItem={({ item, index }) => (
-          <Stacked>
+          <VStack>
             {monthOf(item.date) !== monthOf(reports[index - 1]?.date ?? '') && (
               <AppText role="heading" variant="label" tone="secondary">
                 {monthTitle(monthOf(item.date), t)}
               </AppText>
             )}
             <ReportCard navigation={navigation} report={item} />
-          </Stacked>
+          </VStack>
         )}
       />
-    </TabFrame>
+    </TabLayout>
   );
 }

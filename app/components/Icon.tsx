@@ -4,18 +4,18 @@ import { View } from 'react-native';
 import { RADIUS, TARGET, tint, type Palette } from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
 
-export type GlyphName = keyof typeof Ionicons.glyphMap;
-interface GlyphProps {
-  name: GlyphName;
+export type IconName = keyof typeof Ionicons.glyphMap;
+interface IconProps {
+  name: IconName;
   color?: keyof Palette;
   size?: number;
 }
 
-export function Glyph({ name, color = 'primary', size = 24 }: GlyphProps) {
+export function Icon({ name, color = 'primary', size = 24 }: IconProps) {
   return <Ionicons aria-hidden name={name} size={size} color={usePalette()[color]} />;
 }
 
-export function GlyphCircle({ name, color = 'primary', size = TARGET.min }: GlyphProps) {
+export function IconCircle({ name, color = 'primary', size = TARGET.min }: IconProps) {
   const palette = usePalette();
   const gold = color === 'pro';
   const backgroundColor = gold ? palette.pro : tint(palette[color]);
@@ -30,7 +30,7 @@ export function GlyphCircle({ name, color = 'primary', size = TARGET.min }: Glyp
         justifyContent: 'center',
       }}
     >
-      <Glyph name={name} color={gold ? 'onPro' : color} size={size / 2} />
+      <Icon name={name} color={gold ? 'onPro' : color} size={size / 2} />
     </View>
   );
 }

@@ -15,13 +15,13 @@ const pieceKeys = (key: string, { splitInto, side }: Split) =>
   range(splitInto).map((n) => `${key}#${side}${n}`);
 
 /** The store answered, but not with what was written. */
-export class DamagedValue extends Error {}
+export class CorruptValueError extends Error {}
 
 function decode<Value>(key: string, text: string, schema: z.ZodType<Value>): Value {
   try {
     return schema.parse(JSON.parse(text));
   } catch (cause) {
-    throw new DamagedValue(key, { cause });
+    throw new CorruptValueError(key, { cause });
   }
 }
 
@@ -35,7 +35,7 @@ function cut(json: string): string[] {
  * JSON values of any size, each replaced atomically. A long one is written in pieces beside the old
  * pieces, and its own key, written last, switches over. A key is read before it is replaced.
  */
-export class Values {
+export class ChunkedJsonStore {
   private splits = new Map<string, Split>();
   private failedSwitches = new Map<string, Split>();
 
@@ -117,6 +117,6 @@ export class Values {
 
 /** For `.catch`: damage becomes a result, while a failed read stays an error. */
 export function asDamaged(error: unknown): 'damaged' {
-  if (error instanceof DamagedValue) return 'damaged';
+  if (error instanceof CorruptValueError) return 'damaged';
   throw error;
 }
