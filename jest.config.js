@@ -3,7 +3,7 @@ process.env.TZ = 'Europe/Zurich';
 
 const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const ESM_ONLY = ['p-timeout', '@streamparser', 'make-plural'];
+const ESM_ONLY = ['p-timeout', '@streamparser', 'make-plural', 'quick-lru', 'hucre'];
 
 const SOURCE = '\\.[jt]sx?$';
 const [, babel] = transform[SOURCE];
