@@ -1,20 +1,41 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACE, TARGET, tint } from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
 
+import { AppPressable, type AppPressableProps } from './AppPressable';
 import { AppText } from './AppText';
-import { HStack } from './Stack';
 import { Icon, IconCircle, type IconName } from './Icon';
 import { ProBadge, type Lock } from './ProBadge';
-import { AppPressable, type AppPressableProps } from './AppPressable';
 
-type ButtonProps = AppPressableProps & { label: string; icon?: IconName; tone?: 'primary' | 'error' };
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    minHeight: TARGET.main,
+    borderRadius: RADIUS.card,
+    paddingHorizontal: SPACE.gutter,
+    paddingVertical: SPACE.xs,
+    overflow: 'hidden',
+  },
+  half: { flexGrow: 1, flexShrink: 1, minWidth: '48%', paddingHorizontal: SPACE.sm },
+  narrow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.md },
+  wide: { flexGrow: 3, flexShrink: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  text: { paddingHorizontal: SPACE.sm, alignItems: 'center' },
+});
+
+type ButtonProps = AppPressableProps & { label: string; tone?: 'primary' | 'error' };
 type ActionButtonProps = ButtonProps & {
+  icon?: IconName;
   kind?: 'filled' | 'tinted' | 'gradient';
-  /** One of two in a wrapping row: they halve it, or take a line each where a label needs more. */
+  /** Its share of a `ButtonRow`: two halves, or a narrow one beside a wide one. */
   half?: boolean;
+  narrow?: boolean;
+  wide?: boolean;
   busy?: boolean;
   lock?: Lock;
 };
@@ -25,26 +46,29 @@ export function ActionButton({
   tone = 'primary',
   kind = 'filled',
   half,
+  narrow,
+  wide,
   busy,
   lock,
+  style,
   ...pressable
 }: ActionButtonProps) {
   const palette = usePalette();
   const color = kind === 'tinted' ? tone : 'onFilled';
-  const backgroundColor =
-    kind !== 'tinted' ? palette[tone] : tone === 'error' ? palette.card : tint(palette[tone]);
+  // Red on its own tint falls short of the contrast that text needs.
+  const tinted = tone === 'error' ? palette.card : tint(palette[tone]);
   return (
     <AppPressable
       aria-busy={busy}
       {...pressable}
-      style={{
-        backgroundColor,
-        minHeight: TARGET.main,
-        borderRadius: RADIUS.card,
-        padding: SPACE.sm,
-        overflow: 'hidden',
-        ...(half && { flexGrow: 1, flexShrink: 1, minWidth: '48%' }),
-      }}
+      style={[
+        styles.button,
+        half && styles.half,
+        narrow && styles.narrow,
+        wide && styles.wide,
+        { backgroundColor: kind === 'tinted' ? tinted : palette[tone] },
+        style,
+      ]}
     >
       {kind === 'gradient' && (
         <LinearGradient
@@ -53,25 +77,39 @@ export function ActionButton({
           style={StyleSheet.absoluteFill}
         />
       )}
-      <HStack style={{ justifyContent: 'center' }}>
-        {busy ? (
-          <ActivityIndicator aria-label={label} color={palette[color]} />
-        ) : (
-          icon && <Icon name={icon} color={color} />
-        )}
-        <AppText variant={half ? 'label' : 'strong'} centered style={{ color: palette[color] }}>
-          {label}
-        </AppText>
-        {lock && <ProBadge {...lock} />}
-      </HStack>
+      {busy ? (
+        <ActivityIndicator aria-label={label} color={palette[color]} />
+      ) : (
+        icon && <Icon name={icon} color={color} />
+      )}
+      <AppText variant={half ? 'label' : 'strong'} tone={color} centered>
+        {label}
+      </AppText>
+      {lock && <ProBadge {...lock} />}
     </AppPressable>
   );
 }
+
+/** Buttons side by side, or a line each where their labels need it. */
+export const ButtonRow = ({ children }: { children: ReactNode }) => (
+  <View style={styles.row}>{children}</View>
+);
 
 export function IconButton({ label, icon, tone, ...pressable }: ButtonProps & { icon: IconName }) {
   return (
     <AppPressable aria-label={label} {...pressable}>
       <IconCircle name={icon} color={tone} />
+    </AppPressable>
+  );
+}
+
+/** A word to tap, as at the end of a field or a toast. */
+export function TextButton({ label, tone = 'primary', style, ...pressable }: ButtonProps) {
+  return (
+    <AppPressable {...pressable} style={[styles.text, style]}>
+      <AppText variant="label" tone={tone}>
+        {label}
+      </AppText>
     </AppPressable>
   );
 }

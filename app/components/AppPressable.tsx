@@ -1,8 +1,14 @@
 import { useRef, useState } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { TARGET } from '@/constants/tokens';
 import { runAction } from '@/stores/runAction';
+
+const styles = StyleSheet.create({
+  target: { minHeight: TARGET.min, minWidth: TARGET.min, justifyContent: 'center' },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+});
 
 export type AppPressableProps = Omit<PressableProps, 'style' | 'onPress'> & {
   style?: StyleProp<ViewStyle>;
@@ -32,10 +38,10 @@ export function AppPressable({ style, onPress, disabled, ...pressable }: AppPres
       disabled={disabled}
       onPress={() => void respond()}
       style={({ pressed }) => [
-        { minHeight: TARGET.min, minWidth: TARGET.min, justifyContent: 'center' },
+        styles.target,
         style,
-        (pressed || waiting) && { opacity: 0.7 },
-        disabled && { opacity: 0.4 },
+        (pressed || waiting) && styles.pressed,
+        disabled && styles.disabled,
       ]}
     />
   );

@@ -1,24 +1,36 @@
-import { Text, type TextProps } from 'react-native';
+import mapValues from 'lodash/mapValues';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import type { Tone } from '@/constants/tokens';
-import { usePalette } from '@/hooks/usePalette';
+import type { Palette } from '@/constants/tokens';
+import { makeStyles } from '@/hooks/usePalette';
 
 import { TYPOGRAPHY } from './typography';
 
-type AppTextProps = TextProps & { variant?: keyof typeof TYPOGRAPHY; tone?: Tone; centered?: boolean };
+const variants = StyleSheet.create(mapValues(TYPOGRAPHY, ({ style }) => ({ ...style, flexShrink: 1 })));
+const useTones = makeStyles((palette) => mapValues(palette, (color) => ({ color })));
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});
+
+type AppTextProps = TextProps & {
+  variant?: keyof typeof TYPOGRAPHY;
+  tone?: keyof Palette;
+  centered?: boolean;
+};
 
 export function AppText({ variant = 'body', tone = 'text', centered, style, ...text }: AppTextProps) {
-  const color = usePalette()[tone];
-  const textAlign = centered ? 'center' : undefined;
   // Inter's tabular set also widens hyphens, so words go without it.
   const hasFigures = typeof text.children === 'string' && /\d/.test(text.children);
   return (
     <Text
-      {...TYPOGRAPHY[variant]}
+      maxFontSizeMultiplier={TYPOGRAPHY[variant].maxFontSizeMultiplier}
       {...text}
       style={[
-        TYPOGRAPHY[variant].style,
-        { color, textAlign, flexShrink: 1, fontVariant: hasFigures ? ['tabular-nums'] : undefined },
+        variants[variant],
+        useTones()[tone],
+        centered && styles.centered,
+        hasFigures && styles.tabular,
         style,
       ]}
     />

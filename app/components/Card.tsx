@@ -1,38 +1,46 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { RADIUS, SOFT_SHADOW, SPACE, type Tone } from '@/constants/tokens';
+import { RADIUS, SOFT_SHADOW, SPACE, TARGET, type Tone } from '@/constants/tokens';
 import { makeStyles } from '@/hooks/usePalette';
 
 import { AppText } from './AppText';
-import { FlexItem, HStack } from './Stack';
 import { Icon, IconCircle, type IconName } from './Icon';
+import { FlexItem, HStack } from './Stack';
 
 export const useCardStyles = makeStyles((palette) => ({
   card: {
     backgroundColor: palette.card,
     borderRadius: RADIUS.card,
-    padding: SPACE.md,
-    gap: 12,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.gutter,
+    gap: SPACE.sm,
     boxShadow: SOFT_SHADOW,
   },
-  divided: { borderTopWidth: 1, borderColor: palette.hairline, paddingTop: 12 },
+  flush: { paddingVertical: 0, gap: 0 },
+  flushHeading: { minHeight: TARGET.min + SPACE.xs, paddingVertical: 2 },
+  hairline: { borderTopWidth: 1, borderColor: palette.hairline },
+  divided: { borderTopWidth: 1, borderColor: palette.hairline, paddingTop: SPACE.gutter },
+  section: { paddingVertical: SPACE.gutter, gap: SPACE.sm },
+  empty: { alignItems: 'center', gap: SPACE.md, padding: SPACE.xl },
 }));
 
-export function Card({
-  title,
-  icon,
-  aside,
-  children,
-  style,
-  ...view
-}: ViewProps & { title?: string; icon?: IconName; aside?: ReactNode }) {
+type CardProps = ViewProps & {
+  title?: string;
+  icon?: IconName;
+  aside?: ReactNode;
+  /** For rows and sections, which bring their own hairlines and spacing. */
+  flush?: boolean;
+};
+
+export function Card({ title, icon, aside, flush, children, style, ...view }: CardProps) {
+  const styles = useCardStyles();
   return (
-    <View {...view} style={[useCardStyles().card, style]}>
+    <View {...view} style={[styles.card, flush && styles.flush, style]}>
       {title !== undefined && (
-        <HStack wrap>
-          {icon && <IconCircle name={icon} size={36} />}
-          <FlexItem minWidth={110}>
+        <HStack wrap={!!aside} style={flush && styles.flushHeading}>
+          {icon && <IconCircle name={icon} size={32} />}
+          <FlexItem minWidth={100}>
             <AppText role="heading" variant="strong">
               {title}
             </AppText>
@@ -43,6 +51,12 @@ export function Card({
       {children}
     </View>
   );
+}
+
+/** Free content among the rows of a `flush` card, under a hairline. */
+export function CardSection({ style, ...view }: ViewProps & { ref?: Ref<View> }) {
+  const styles = useCardStyles();
+  return <View {...view} style={[styles.hairline, styles.section, style]} />;
 }
 
 export function Notice({ text, tone = 'warning', testID }: { text: string; tone?: Tone; testID?: string }) {
@@ -58,7 +72,7 @@ export function Notice({ text, tone = 'warning', testID }: { text: string; tone?
 
 export function EmptyState({ icon, text, testID }: { icon: IconName; text: string; testID?: string }) {
   return (
-    <View testID={testID} style={{ alignItems: 'center', gap: SPACE.md, padding: SPACE.xl }}>
+    <View testID={testID} style={useCardStyles().empty}>
       <IconCircle name={icon} size={96} />
       <AppText variant="heading" centered>
         {text}

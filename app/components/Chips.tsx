@@ -1,63 +1,88 @@
 import chunk from 'lodash/chunk';
-import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { Children, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@/constants/languages';
-import { RADIUS, SPACE, tint } from '@/constants/tokens';
-import { usePalette } from '@/hooks/usePalette';
-import { useTextScale } from '@/hooks/useTextScale';
+import { SPACE, TARGET, tint } from '@/constants/tokens';
+import { makeStyles } from '@/hooks/usePalette';
 
-import { AppText } from './AppText';
-import { FlexItem, HStack } from './Stack';
-import { ProBadge, type Lock } from './ProBadge';
 import { AppPressable, type AppPressableProps } from './AppPressable';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { ProBadge, type Lock } from './ProBadge';
+import { FlexItem, HStack } from './Stack';
 
-const MAX_CHIP_WIDTH = 290;
+/** What a card holds on the narrowest phone. */
+const MAX_CHIP_WIDTH = 256;
 
-type ChipProps = AppPressableProps & { label: string; selected?: boolean; grow?: boolean; lock?: Lock };
+const useStyles = makeStyles((palette) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    maxWidth: MAX_CHIP_WIDTH,
+    paddingHorizontal: 14,
+    paddingVertical: 2,
+    backgroundColor: palette.card,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    borderRadius: TARGET.min / 2,
+  },
+  grow: { maxWidth: '100%', paddingHorizontal: SPACE.sm },
+  selected: {
+    backgroundColor: tint(palette.primary),
+    borderColor: palette.primary,
+    boxShadow: `inset 0 0 0 1px ${palette.primary}`,
+  },
+  strip: { flexGrow: 0, flexShrink: 0 },
+  spaced: { marginVertical: SPACE.sm },
+  stripContent: { gap: SPACE.sm },
+}));
 
-export function Chip({ label, selected, grow, lock, ...pressable }: ChipProps) {
-  const palette = usePalette();
-  const scale = useTextScale();
-  const { width } = useWindowDimensions();
+type ChipProps = AppPressableProps & {
+  label: string;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  /** Makes it one of a choice, or with `role="checkbox"` one of several, which shows a tick. */
+  selected?: boolean;
+  /** As wide as the `FlexItem` or column around it. */
+  grow?: boolean;
+  lock?: Lock;
+};
+
+/** An outlined pill that suggests something. */
+export function Chip({ label, icon, trailingIcon, selected, grow, lock, style, ...pressable }: ChipProps) {
+  const styles = useStyles();
+  const tone = selected ? 'primary' : 'text';
+  const leadingIcon = selected && pressable.role === 'checkbox' ? 'checkmark' : icon;
   return (
     <AppPressable
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
       {...pressable}
-      style={{
-        backgroundColor: selected ? palette.primary : tint(palette.primary),
-        borderRadius: RADIUS.control,
-        paddingHorizontal: grow ? SPACE.sm : 12,
-        paddingVertical: SPACE.xs,
-        maxWidth: grow ? '100%' : Math.min(MAX_CHIP_WIDTH * scale, width - 4 * SPACE.md),
-        flexGrow: grow ? 1 : 0,
-      }}
+      style={[styles.chip, grow && styles.grow, selected && styles.selected, style]}
     >
-      <HStack style={{ justifyContent: 'center' }}>
-        <AppText
-          variant="label"
-          centered={grow}
-          style={{ color: selected ? palette.onFilled : palette.primary }}
-        >
-          {label}
-        </AppText>
-        {lock && <ProBadge {...lock} />}
-      </HStack>
+      {leadingIcon && <Icon name={leadingIcon} size={18} />}
+      <AppText variant="label" tone={tone} centered={grow}>
+        {label}
+      </AppText>
+      {trailingIcon && <Icon name={trailingIcon} color={tone} size={16} />}
+      {lock && <ProBadge {...lock} />}
     </AppPressable>
   );
 }
 
-/** One line of chips that scrolls sideways. */
-export function ChipStrip({ children }: { children: ReactNode[] }) {
-  if (children.flat().every((child) => !child)) return null;
+/** One line of chips that scrolls sideways. `spaced` is for a `flush` card, which leaves no gaps itself. */
+export function ChipStrip({ children, spaced }: { children: ReactNode; spaced?: boolean }) {
+  const styles = useStyles();
+  if (!Children.toArray(children).some(Boolean)) return null;
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"
-      style={{ flexGrow: 0 }}
-      contentContainerStyle={{ gap: SPACE.sm }}
+      style={[styles.strip, spaced && styles.spaced]}
+      contentContainerStyle={styles.stripContent}
     >
       {children}
     </ScrollView>

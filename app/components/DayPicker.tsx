@@ -1,23 +1,39 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 
+import { SHEET_WIDTH } from '@/constants/tokens';
 import { dayOf, noonOf } from '@/domain/calendar';
-import { formatDay } from '@/domain/formats';
-import { useAppLanguage } from '@/hooks/useTranslate';
+import { useDayCaption } from '@/hooks/useDayCaption';
+import { useDisplayLanguage } from '@/hooks/useTranslate';
 
-import { Chip } from './Chips';
+import { FieldButton, type FieldState } from './FieldFrame';
 import { BottomSheet } from './Overlays';
 
 export interface DayPickerProps {
   label: string;
   day: string;
+  error?: FieldState['error'];
+  testID?: string;
   onPick: (day: string) => void;
 }
 
-export function DayPicker({ label, day, onPick }: DayPickerProps) {
+const styles = StyleSheet.create({ calendar: { alignSelf: 'center' } });
+
+/** iOS's calendar sets its own width whatever its style says. It may use the sheet's margins, and shrinks beyond them. */
+function useCalendarFit() {
+  const room = Math.min(useWindowDimensions().width, SHEET_WIDTH);
+  const [width, setWidth] = useState(room);
+  return {
+    style: [styles.calendar, { transform: [{ scale: Math.min(1, room / width) }] }],
+    onLayout: ({ nativeEvent }: LayoutChangeEvent) => setWidth(nativeEvent.layout.width),
+  };
+}
+
+export function DayPicker({ label, day, error, testID = 'report-date', onPick }: DayPickerProps) {
   const [open, setOpen] = useState(false);
-  const language = useAppLanguage();
+  const language = useDisplayLanguage();
+  const fit = useCalendarFit();
   const picker = {
     mode: 'date',
     value: noonOf(day),
@@ -27,16 +43,17 @@ export function DayPicker({ label, day, onPick }: DayPickerProps) {
   const show = () => (Platform.OS === 'android' ? DateTimePickerAndroid.open(picker) : setOpen(true));
   return (
     <>
-      <Chip
-        grow
-        testID="report-date"
-        aria-label={`${label} ${formatDay(day)}`}
-        label={formatDay(day)}
+      <FieldButton
+        testID={testID}
+        icon="calendar-outline"
+        label={label}
+        value={useDayCaption(day)}
+        error={error}
         onPress={show}
       />
       {open && (
         <BottomSheet title={label} onClose={() => setOpen(false)}>
-          <DateTimePicker {...picker} display="inline" locale={`${language}-CH`} />
+          <DateTimePicker {...picker} {...fit} testID="calendar" display="inline" locale={`${language}-CH`} />
         </BottomSheet>
       )}
     </>

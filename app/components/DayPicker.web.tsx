@@ -1,38 +1,23 @@
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useState, type CSSProperties } from 'react';
 
-import { RADIUS, SPACE, TARGET, tint } from '@/constants/tokens';
-import { formatDay } from '@/domain/formats';
-import { usePalette } from '@/hooks/usePalette';
+import { daySchema } from '@/domain/schemas';
+import { useDayCaption } from '@/hooks/useDayCaption';
 
-import { AppText } from './AppText';
 import type { DayPickerProps } from './DayPicker';
+import { FieldFrame, FieldValue, INVISIBLE_COVER } from './FieldFrame';
+
+const INPUT_STYLE: CSSProperties = { ...INVISIBLE_COVER, padding: 0, border: 0, cursor: 'pointer' };
 
 /** The browser's input lies unseen over the date, since it would spell it in the browser's own format. */
-export function DayPicker({ label, day, onPick }: DayPickerProps) {
-  const { primary } = usePalette();
+export function DayPicker({ label, day, error, testID = 'report-date', onPick }: DayPickerProps) {
   // While a year is typed, the input passes through values that are no day.
   const [typed, setTyped] = useState<string>();
   return (
-    <View
-      style={{
-        flexGrow: 1,
-        justifyContent: 'center',
-        height: TARGET.min,
-        paddingHorizontal: SPACE.sm,
-        backgroundColor: tint(primary),
-        borderRadius: RADIUS.control,
-        outlineColor: primary,
-        outlineStyle: 'solid',
-        outlineWidth: typed === undefined ? 0 : 2,
-      }}
-    >
-      <AppText centered variant="label" tone="primary">
-        {formatDay(day)}
-      </AppText>
+    <FieldFrame focused={typed !== undefined} error={error}>
+      <FieldValue icon="calendar-outline" label={label} value={useDayCaption(day)} />
       <input
         type="date"
-        data-testid="report-date"
+        data-testid={testID}
         aria-label={label}
         value={typed ?? day}
         onFocus={() => setTyped(day)}
@@ -40,18 +25,10 @@ export function DayPicker({ label, day, onPick }: DayPickerProps) {
         onClick={({ currentTarget }) => currentTarget.showPicker()}
         onChange={({ target }) => {
           setTyped(target.value);
-          onPick(target.value);
+          if (daySchema.safeParse(target.value).success) onPick(target.value);
         }}
-        style={{
-          position: 'absolute',
-          inset: 0,
-          width: '100%',
-          height: '100%',
-          padding: 0,
-          border: 0,
-          opacity: 0,
-        }}
+        style={INPUT_STYLE}
       />
-    </View>
+    </FieldFrame>
   );
 }

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, TARGET, tint, type Palette } from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
@@ -11,6 +11,10 @@ interface IconProps {
   size?: number;
 }
 
+const styles = StyleSheet.create({
+  circle: { borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
+});
+
 export function Icon({ name, color = 'primary', size = 24 }: IconProps) {
   return <Ionicons aria-hidden name={name} size={size} color={usePalette()[color]} />;
 }
@@ -20,16 +24,7 @@ export function IconCircle({ name, color = 'primary', size = TARGET.min }: IconP
   const gold = color === 'pro';
   const backgroundColor = gold ? palette.pro : tint(palette[color]);
   return (
-    <View
-      style={{
-        width: size,
-        height: size,
-        borderRadius: RADIUS.pill,
-        backgroundColor,
-        alignItems: 'center',
-        justifyContent: 'center',
-      }}
-    >
+    <View style={[styles.circle, { width: size, height: size, backgroundColor }]}>
       <Icon name={name} color={gold ? 'onPro' : color} size={size / 2} />
     </View>
   );

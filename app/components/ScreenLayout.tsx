@@ -1,25 +1,45 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode, Ref } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACE } from '@/constants/tokens';
-import { usePalette } from '@/hooks/usePalette';
+import { useBottomBar } from '@/hooks/useBottomBar';
+import { makeStyles } from '@/hooks/usePalette';
 import { useTranslate } from '@/hooks/useTranslate';
 
 import { IconButton } from './ActionButton';
 import { AppText } from './AppText';
-import { Fill, HStack, longColumn, contentWidth } from './Stack';
 import { Icon, type IconName } from './Icon';
+import { ModalLayer } from './ModalLayer';
+import { Fill, HStack, longColumn, contentWidth } from './Stack';
 
-export const bodyPadding = { ...contentWidth, padding: SPACE.md, paddingTop: SPACE.sm, gap: 12 };
+export const bodyPadding = { ...contentWidth, padding: SPACE.md, paddingTop: SPACE.xs, gap: SPACE.gutter };
+export const barPadding = {
+  ...contentWidth,
+  paddingHorizontal: SPACE.md,
+  paddingVertical: 10,
+  gap: SPACE.sm,
+};
 
-interface ScreenLayoutProps {
+const useStyles = makeStyles((palette) => ({
+  screen: { flex: 1, backgroundColor: palette.background },
+  header: {
+    ...contentWidth,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    gap: SPACE.gutter,
+    minHeight: 64,
+  },
+  bar: { backgroundColor: palette.card, borderTopWidth: 1, borderColor: palette.hairline },
+  barContent: barPadding,
+  body: { ...bodyPadding, ...longColumn },
+}));
+
+interface PageProps {
   title: string;
   subtitle?: ReactNode;
-  icon?: IconName;
-  onBack?: () => void;
   action?: ReactNode;
   /** The main actions, fixed within reach of the thumb. */
   footer?: ReactNode;
@@ -27,61 +47,87 @@ interface ScreenLayoutProps {
   children: ReactNode;
 }
 
-export function ScreenLayout({
+type PageFrameProps = PageProps & {
+  leading: ReactNode;
+  large?: boolean;
+  onBarLayout?: ViewProps['onLayout'];
+};
+
+function PageFrame({
   title,
+  large,
   subtitle,
-  icon,
-  onBack,
+  leading,
   action,
   footer,
+  onBarLayout,
   testID,
   children,
-}: ScreenLayoutProps) {
-  const t = useTranslate();
-  const palette = usePalette();
+}: PageFrameProps) {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const focused = useIsFocused();
   return (
-    <Fill testID={testID} style={{ backgroundColor: palette.background, paddingTop: insets.top }}>
-      <HStack
-        style={[
-          contentWidth,
-          { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, gap: 12, minHeight: 64 },
-        ]}
-      >
-        {onBack && (
-          <IconButton
-            testID={focused ? 'back' : undefined}
-            icon="chevron-back"
-            label={t('common.back')}
-            onPress={onBack}
-          />
-        )}
-        {icon && <Icon name={icon} color="accent" size={28} />}
+    <View testID={testID} style={[styles.screen, { paddingTop: insets.top }]}>
+      <HStack style={styles.header}>
+        {leading}
         <Fill>
-          <AppText role="heading" variant={onBack ? 'heading' : 'title'}>
+          <AppText role="heading" variant={large ? 'title' : 'heading'}>
             {title}
           </AppText>
           {subtitle}
         </Fill>
-        {focused && action}
+        {action}
       </HStack>
       <Fill>{children}</Fill>
       {footer && (
-        <View
-          style={{
-            backgroundColor: palette.card,
-            borderTopWidth: 1,
-            borderColor: palette.hairline,
-            paddingBottom: insets.bottom,
-          }}
-        >
-          <View style={[contentWidth, { paddingHorizontal: SPACE.md, paddingVertical: 12, gap: SPACE.sm }]}>
-            {footer}
-          </View>
+        <View style={[styles.bar, { paddingBottom: insets.bottom }]} onLayout={onBarLayout}>
+          <View style={styles.barContent}>{footer}</View>
         </View>
       )}
-    </Fill>
+    </View>
+  );
+}
+
+export function ScreenLayout({
+  icon,
+  onBack,
+  action,
+  ...page
+}: PageProps & { icon?: IconName; onBack?: () => void }) {
+  const t = useTranslate();
+  const focused = useIsFocused();
+  const onBarLayout = useBottomBar(focused, !!page.footer);
+  const leading = onBack ? (
+    <IconButton
+      testID={focused ? 'back' : undefined}
+      icon="chevron-back"
+      label={t('common.back')}
+      onPress={onBack}
+    />
+  ) : (
+    icon && <Icon name={icon} color="accent" size={28} />
+  );
+  return (
+    <PageFrame
+      {...page}
+      large={!onBack}
+      leading={leading}
+      action={focused && action}
+      onBarLayout={onBarLayout}
+    />
+  );
+}
+
+/** A page over the screen, which stays mounted and keeps its state. */
+export function FullScreenModal({ onClose, ...page }: PageProps & { onClose: () => void }) {
+  const t = useTranslate();
+  return (
+    <ModalLayer title={page.title} onClose={onClose}>
+      <PageFrame
+        {...page}
+        leading={<IconButton testID="modal-close" icon="close" label={t('common.back')} onPress={onClose} />}
+      />
+    </ModalLayer>
   );
 }
 
@@ -99,7 +145,7 @@ export function ScrollBody({
       tabIndex={0}
       bottomOffset={80}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[bodyPadding, longColumn, { paddingBottom }]}
+      contentContainerStyle={[useStyles().body, { paddingBottom }]}
     >
       {children}
     </KeyboardAwareScrollView>

@@ -1,4 +1,4 @@
-import { Platform, View, type ViewProps, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { CONTENT_WIDTH, SPACE } from '@/constants/tokens';
 import { useTextScale } from '@/hooks/useTextScale';
@@ -11,29 +11,28 @@ export const longColumn = Platform.select<object>({
   web: { display: 'grid', gridTemplateColumns: '100%', alignContent: 'start' },
 }) as ViewStyle | undefined;
 
-export function HStack({ wrap, style, ...view }: ViewProps & { wrap?: boolean }) {
-  return (
-    <View
-      {...view}
-      style={[
-        { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, flexWrap: wrap ? 'wrap' : 'nowrap' },
-        style,
-      ]}
-    />
-  );
-}
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  wrap: { flexWrap: 'wrap' },
+  column: { gap: SPACE.sm },
+  item: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
+  fill: { flex: 1, minWidth: 0 },
+});
 
-export const VStack = ({ style, ...view }: ViewProps) => (
-  <View {...view} style={[{ gap: SPACE.sm }, style]} />
+export const HStack = ({ wrap, style, ...view }: ViewProps & { wrap?: boolean }) => (
+  <View {...view} style={[styles.row, wrap && styles.wrap, style]} />
 );
 
-/** In a wrapping row, shares the line while it gets `minWidth` points at the standard text size. */
+export const VStack = ({ style, ...view }: ViewProps) => <View {...view} style={[styles.column, style]} />;
+
+/**
+ * In a wrapping row, shares the line while it gets `minWidth` points at the standard text size.
+ * Its child must not have `flexGrow`: phones would make it as tall as all the lines together.
+ */
 export function FlexItem({ minWidth, style, ...view }: ViewProps & { minWidth: number }) {
   const flexBasis = minWidth * useTextScale();
-  return <View {...view} style={[{ flexBasis, flexGrow: 1, flexShrink: 1, minWidth: 0 }, style]} />;
+  return <View {...view} style={[styles.item, { flexBasis }, style]} />;
 }
 
 /** Takes the room that is left in a row. */
-export const Fill = ({ style, ...view }: ViewProps) => (
-  <View {...view} style={[{ flex: 1, minWidth: 0 }, style]} />
-);
+export const Fill = ({ style, ...view }: ViewProps) => <View {...view} style={[styles.fill, style]} />;

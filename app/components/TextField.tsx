@@ -1,93 +1,120 @@
-import { useState, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 
 import { INPUT_LIMITS } from '@/constants/inputLimits';
-import { RADIUS, SPACE, TARGET } from '@/constants/tokens';
+import { SPACE, TARGET } from '@/constants/tokens';
 import { makeStyles, usePalette } from '@/hooks/usePalette';
 import { useTranslate } from '@/hooks/useTranslate';
 
-import { AppText } from './AppText';
-import { Notice } from './Card';
+import { FieldFrame, FieldLabel, type FieldState } from './FieldFrame';
+import { Fill } from './Stack';
 import { TYPOGRAPHY } from './typography';
 
-export const useFieldStyles = makeStyles((palette) => ({
-  box: {
+const LABEL_HEIGHT = 24;
+const NUMBER_PADS: TextInputProps['inputMode'][] = ['numeric', 'decimal', 'tel'];
+
+export const useInputStyles = makeStyles((palette) => ({
+  input: {
     ...TYPOGRAPHY.body.style,
     color: palette.text,
-    backgroundColor: palette.well,
-    borderColor: palette.outline,
-    borderWidth: 1,
-    borderRadius: RADIUS.control,
-    minHeight: TARGET.min + 4,
-    paddingHorizontal: 12,
-    paddingVertical: 12,
     width: '100%',
+    minHeight: TARGET.min,
+    paddingLeft: SPACE.gutter,
+    paddingRight: SPACE.gutter,
+    paddingTop: SPACE.gutter,
+    paddingBottom: SPACE.gutter,
+    // The frame shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
-  large: { ...TYPOGRAPHY.title.style, textAlign: 'center', paddingHorizontal: SPACE.xs },
-  invalid: { borderColor: palette.error, borderWidth: 2 },
+  // It reaches up behind the label, so that a tap anywhere in the box lands in it.
+  labelled: { marginTop: -LABEL_HEIGHT, paddingTop: LABEL_HEIGHT, paddingBottom: SPACE.sm },
+  large: { ...TYPOGRAPHY.heading.style, paddingBottom: 5 },
+  beforeAction: { paddingRight: 0 },
   // Phones grow a multi-line field by themselves.
   growing: { textAlignVertical: 'top', ...(Platform.OS === 'web' && { fieldSizing: 'content' }) },
+  action: { paddingRight: SPACE.xs },
 }));
 
 type TextFieldProps = TextInputProps & {
   label: string;
   onChangeText: (text: string) => void;
   ref?: Ref<TextInput>;
-  maxLength?: number;
-  /** True marks the field, for an error that is spelled out elsewhere. */
-  error?: string | boolean;
+  error?: FieldState['error'];
   large?: boolean;
   hideLabel?: boolean;
+  /** An action inside the field, at its end. */
+  trailing?: ReactNode;
   /** Where the keyboard's Next leads. */
   onNext?: () => void;
 };
 
 export function TextField({
+  ref,
   label,
   maxLength = INPUT_LIMITS.name,
   error,
   large,
   hideLabel,
+  trailing,
+  selectTextOnFocus,
   onNext,
   onChangeText,
   style,
   ...input
 }: TextFieldProps) {
   const t = useTranslate();
-  const styles = useFieldStyles();
+  const styles = useInputStyles();
+  const field = useRef<TextInput>(null);
+  const [focused, setFocused] = useState(false);
   const [overflowed, setOverflowed] = useState(false);
-  const message = overflowed ? t('common.tooLong', { maxLength }) : error;
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => field.current, []);
+  const web = Platform.OS === 'web';
+  // These keyboards have no return key on iOS, and get a bar with one only when it is given a label.
+  const numberPad = NUMBER_PADS.includes(input.inputMode);
   return (
-    <View style={{ gap: SPACE.xs }}>
-      {!hideLabel && (
-        <AppText variant="tag" tone="secondary">
-          {label}
-        </AppText>
-      )}
-      <TextInput
-        aria-label={label}
-        maxFontSizeMultiplier={TYPOGRAPHY[large ? 'title' : 'body'].maxFontSizeMultiplier}
-        placeholderTextColor={usePalette().secondary}
-        {...(onNext && {
-          enterKeyHint: 'next',
-          submitBehavior: 'submit',
-          blurOnSubmit: Platform.OS === 'web',
-          onSubmitEditing: onNext,
-        })}
-        {...input}
-        onChangeText={(text) => {
-          setOverflowed(text.length > maxLength);
-          if (text.length <= maxLength) onChangeText(text);
-        }}
-        style={[
-          styles.box,
-          large && styles.large,
-          input.multiline && styles.growing,
-          !!message && styles.invalid,
-          style,
-        ]}
-      />
-      {typeof message === 'string' && <Notice tone="error" text={message} />}
-    </View>
+    <FieldFrame focused={focused} error={overflowed ? t('common.tooLong', { maxLength }) : error}>
+      <Fill>
+        {!hideLabel && <FieldLabel label={label} />}
+        <TextInput
+          ref={field}
+          aria-label={label}
+          maxFontSizeMultiplier={TYPOGRAPHY[large ? 'heading' : 'body'].maxFontSizeMultiplier}
+          placeholderTextColor={usePalette().secondary}
+          inputAccessoryViewButtonLabel={numberPad ? t(onNext ? 'common.next' : 'common.done') : undefined}
+          // Android would select all again at the next layout, in the middle of typing.
+          selectTextOnFocus={web && selectTextOnFocus}
+          {...(onNext && {
+            enterKeyHint: 'next',
+            submitBehavior: 'submit',
+            blurOnSubmit: web,
+            onSubmitEditing: onNext,
+          })}
+          {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            if (selectTextOnFocus && input.value) field.current?.setSelection?.(0, input.value.length);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
+          onChangeText={(text) => {
+            setOverflowed(text.length > maxLength);
+            if (text.length <= maxLength) onChangeText(text);
+          }}
+          style={[
+            styles.input,
+            !hideLabel && styles.labelled,
+            large && styles.large,
+            !!trailing && styles.beforeAction,
+            input.multiline && styles.growing,
+            style,
+          ]}
+        />
+      </Fill>
+      {!!trailing && <View style={styles.action}>{trailing}</View>}
+    </FieldFrame>
   );
 }

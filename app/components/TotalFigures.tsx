@@ -1,37 +1,102 @@
-import { formatDuration, formatDecimalHours, formatRate, formatShortHours } from '@/domain/formats';
+import upperFirst from 'lodash/upperFirst';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE, type Tone } from '@/constants/tokens';
+import { formatShortHours } from '@/domain/formats';
 import type { Totals } from '@/domain/totals';
-import { useAppLanguage, useTranslate } from '@/hooks/useTranslate';
+import { useDisplayLanguage, useTranslate } from '@/hooks/useTranslate';
 
 import { AppText } from './AppText';
-import { FlexItem, HStack, VStack } from './Stack';
+import { CardSection } from './Card';
+import { RateTable } from './RateTable';
+import { VStack } from './Stack';
 
-export function TotalFigures({ totals, idPrefix = '' }: { totals: Totals; idPrefix?: string }) {
+const KINDS = ['raw', 'weighted'] as const;
+const TONES = { raw: 'text', weighted: 'primary' } as const;
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACE.sm },
+  figure: { flexGrow: 1, flexShrink: 1 },
+  phrase: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    columnGap: SPACE.xs,
+  },
+});
+
+export interface Figure {
+  value: string;
+  label: string;
+  tone?: Tone;
+  testID?: string;
+}
+
+/** Large figures over small labels. */
+export function FigureRow({ figures }: { figures: (Figure | false | undefined)[] }) {
+  const shown = figures.filter((figure) => !!figure);
+  return (
+    <View style={styles.row}>
+      {shown.map(({ value, label, tone, testID }) => (
+        <View key={label} style={styles.figure}>
+          <AppText centered variant={shown.length > 2 ? 'total' : 'figure'} tone={tone} testID={testID}>
+            {value}
+          </AppText>
+          <AppText centered variant="small" tone="secondary">
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** Raw and weighted hours as large figures, with any `more` beside them and the hours per rate below. */
+export function TotalFigures({
+  totals,
+  idPrefix = '',
+  more = [],
+}: {
+  totals: Totals;
+  idPrefix?: string;
+  more?: Figure[];
+}) {
   const t = useTranslate();
-  const language = useAppLanguage();
+  const language = useDisplayLanguage();
+  const hours = KINDS.map((kind) => ({
+    value: formatShortHours(totals[kind], language),
+    label: more.length > 0 ? upperFirst(t(`field.${kind}Short`)) : t(`field.${kind}`),
+    tone: TONES[kind],
+    testID: `${idPrefix}total-${kind}`,
+  }));
   return (
     <VStack>
-      <HStack wrap style={{ alignItems: 'flex-start' }}>
-        {(['raw', 'weighted'] as const).map((kind) => (
-          <FlexItem key={kind} minWidth={110}>
-            <AppText
-              centered
-              variant="figure"
-              tone={kind === 'raw' ? 'text' : 'primary'}
-              testID={`${idPrefix}total-${kind}`}
-            >
+      <FigureRow figures={[...hours, ...more]} />
+      <RateTable totals={totals} />
+    </VStack>
+  );
+}
+
+/** The live total that ends a `flush` card. */
+export function TotalLine({ totals }: { totals: Totals }) {
+  const t = useTranslate();
+  const language = useDisplayLanguage();
+  return (
+    <CardSection>
+      <View style={styles.row}>
+        {KINDS.map((kind) => (
+          <View key={kind} style={styles.phrase}>
+            <AppText variant="strong" tone={TONES[kind]} testID={`total-${kind}`}>
               {formatShortHours(totals[kind], language)}
             </AppText>
-            <AppText centered variant="small" tone="secondary">
-              {t(`field.${kind}`)}
+            <AppText variant="small" tone="secondary">
+              {t(`field.${kind}Short`)}
             </AppText>
-          </FlexItem>
+          </View>
         ))}
-      </HStack>
-      {totals.byRate.map(({ rate, minutes, raw, weighted }) => (
-        <AppText key={rate} centered variant="detail" tone="secondary">
-          {`${formatDuration(minutes)} (${formatDecimalHours(raw, language)}) × ${formatRate(rate)} = ${formatDecimalHours(weighted, language)}`}
-        </AppText>
-      ))}
-    </VStack>
+      </View>
+      <RateTable totals={totals} />
+    </CardSection>
   );
 }

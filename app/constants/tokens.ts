@@ -1,7 +1,9 @@
 const light = {
   background: '#F2F2F7',
   card: '#FFFFFF',
-  well: '#F2F2F7',
+  well: '#F6F6FA',
+  track: '#E4E4E9',
+  thumb: '#FFFFFF',
   text: '#1C1C1E',
   secondary: '#636366',
   primary: '#0056CC',
@@ -12,7 +14,7 @@ const light = {
   onFilled: '#FFFFFF',
   hairline: '#D8D8DD',
   outline: '#8A8A8E',
-  glass: '#FFFFFFD9',
+  glass: '#FFFFFFEB',
   scrim: '#00000080',
   pro: '#FFD700',
   onPro: '#000000',
@@ -30,6 +32,8 @@ const dark: Palette = {
   background: '#000000',
   card: '#1C1C1E',
   well: '#2C2C2E',
+  track: '#2C2C2E',
+  thumb: '#545458',
   text: '#FFFFFF',
   secondary: '#AEAEB2',
   primary: '#409CFF',
@@ -40,7 +44,7 @@ const dark: Palette = {
   onFilled: '#000000',
   hairline: '#38383A',
   outline: '#7C7C80',
-  glass: '#1C1C1ED9',
+  glass: '#1C1C1EEB',
   scrim: '#000000B3',
 };
 
@@ -56,6 +60,7 @@ export const MAX_TEXT_SCALE = 2;
 
 export const TYPE_SCALE = {
   figure: { fontFamily: FONTS.bold, fontSize: 28, lineHeight: 34, maxFontSize: 36 },
+  total: { fontFamily: FONTS.bold, fontSize: 22, lineHeight: 28, maxFontSize: 34 },
   title: { fontFamily: FONTS.semibold, fontSize: 22, lineHeight: 28, maxFontSize: 30 },
   heading: { fontFamily: FONTS.semibold, fontSize: 20, lineHeight: 25, maxFontSize: 28 },
   strong: { fontFamily: FONTS.semibold, fontSize: 17, lineHeight: 22, maxFontSize: 30 },
@@ -67,11 +72,12 @@ export const TYPE_SCALE = {
   small: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },
 } as const;
 
-export const SPACE = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
+export const SPACE = { xs: 4, sm: 8, gutter: 12, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
 export const RADIUS = { control: 12, card: 16, dialog: 24, pill: 999 } as const;
 export const TARGET = { min: 48, main: 56 } as const;
 export const CONTENT_WIDTH = 680;
-export const TAB_BAR_HEIGHT = 72;
+export const SHEET_WIDTH = 480;
+export const TAB_BAR_HEIGHT = 60;
 export const SOFT_SHADOW = '0 2px 8px rgba(0, 0, 0, 0.06)';
 export const LIFTED_SHADOW = '0 6px 20px rgba(0, 0, 0, 0.22)';
 

@@ -1,5 +1,4 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { BlurView } from 'expo-blur';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -20,44 +19,42 @@ const TABS = [
 
 const useStyles = makeStyles((palette) => ({
   bar: { position: 'absolute', left: 0, right: 0, bottom: 0 },
-  glass: { backgroundColor: palette.glass, borderTopWidth: 1, borderColor: palette.hairline },
   tabs: { ...contentWidth, flexDirection: 'row', height: TAB_BAR_HEIGHT },
   tab: { flex: 1, alignItems: 'center' },
-  tile: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs, borderRadius: RADIUS.control },
+  tile: { paddingHorizontal: SPACE.md, paddingVertical: 2, borderRadius: RADIUS.control },
   activeTile: { backgroundColor: tint(palette.accent) },
 }));
 
+/** It lies on the backing that each tab's `TabLayout` draws. */
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const t = useTranslate();
   const styles = useStyles();
   return (
-    <BlurView style={styles.bar}>
-      <View style={[styles.glass, { paddingBottom: insets.bottom }]}>
-        <View role="tablist" style={styles.tabs}>
-          {TABS.map(([name, icon], index) => {
-            const active = index === state.index;
-            const tone = active ? 'accent' : 'secondary';
-            return (
-              <AppPressable
-                key={name}
-                role="tab"
-                aria-selected={active}
-                testID={`tab-${name}`}
-                style={styles.tab}
-                onPress={() => navigation.navigate(name)}
-              >
-                <View style={[styles.tile, active && styles.activeTile]}>
-                  <Icon name={active ? icon : `${icon}-outline`} color={tone} />
-                </View>
-                <AppText variant="tab" tone={tone}>
-                  {t(`home.${name}`)}
-                </AppText>
-              </AppPressable>
-            );
-          })}
-        </View>
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map(([name, icon], index) => {
+          const active = index === state.index;
+          const tone = active ? 'accent' : 'secondary';
+          return (
+            <AppPressable
+              key={name}
+              role="tab"
+              aria-selected={active}
+              testID={`tab-${name}`}
+              style={styles.tab}
+              onPress={() => navigation.navigate(name)}
+            >
+              <View style={[styles.tile, active && styles.activeTile]}>
+                <Icon name={active ? icon : `${icon}-outline`} color={tone} />
+              </View>
+              <AppText variant="tab" tone={tone}>
+                {t(`home.${name}`)}
+              </AppText>
+            </AppPressable>
+          );
+        })}
       </View>
-    </BlurView>
+    </View>
   );
 }
 

@@ -1,29 +1,52 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { BlurView } from 'expo-blur';
+import { createContext, useContext, useState, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ActionButton';
-import { contentWidth } from '@/components/Stack';
 import type { IconName } from '@/components/Icon';
-import { ScreenLayout } from '@/components/ScreenLayout';
-import { RADIUS, SPACE, TAB_BAR_HEIGHT } from '@/constants/tokens';
-import { usePalette } from '@/hooks/usePalette';
+import { barPadding, ScreenLayout } from '@/components/ScreenLayout';
+import { SPACE, TAB_BAR_HEIGHT } from '@/constants/tokens';
+import { useBottomBar } from '@/hooks/useBottomBar';
+import { makeStyles } from '@/hooks/usePalette';
 import { useTranslate } from '@/hooks/useTranslate';
 
 import type { TabProps } from './routes';
 
-/** Room at the end of a tab's list for the main action and the tab bar. */
+/** Room for the bar until it is measured. */
 export const TAB_CLEARANCE = 200;
 
-export function TabLayout({
-  navigation,
-  title,
-  icon,
-  mainAction,
-  children,
-}: TabProps & { title: string; icon: IconName; mainAction: ReactNode; children: ReactNode }) {
+const BarHeight = createContext(TAB_CLEARANCE);
+
+const useStyles = makeStyles((palette) => ({
+  bar: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  glass: {
+    // Android draws no blur, so text would show through.
+    backgroundColor: Platform.OS === 'android' ? palette.card : palette.glass,
+    borderTopWidth: 1,
+    borderColor: palette.hairline,
+  },
+  actions: { ...barPadding, paddingBottom: SPACE.xs },
+}));
+
+/** Ends a tab's list, so that its last row can scroll clear of the bar. */
+export const TabListEnd = () => <View style={{ height: useContext(BarHeight) }} />;
+
+type TabLayoutProps = TabProps & {
+  title: string;
+  icon: IconName;
+  mainAction: ReactNode;
+  children: ReactNode;
+};
+
+/** A tab's screen. It draws the one backing that its main action shares with the tabs. */
+export function TabLayout({ navigation, title, icon, mainAction, children }: TabLayoutProps) {
   const t = useTranslate();
-  const bottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + 12;
+  const styles = useStyles();
+  const paddingBottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT;
+  const [barHeight, setBarHeight] = useState(TAB_CLEARANCE);
+  const onBarLayout = useBottomBar(useIsFocused());
   return (
     <ScreenLayout
       title={title}
@@ -37,13 +60,18 @@ export function TabLayout({
         />
       }
     >
-      {children}
-      <View style={[contentWidth, { position: 'absolute', bottom, paddingHorizontal: SPACE.md }]}>
-        {/* The list must not show through a disabled button. */}
-        <View style={{ backgroundColor: usePalette().background, borderRadius: RADIUS.card }}>
-          {mainAction}
+      <BarHeight value={barHeight}>{children}</BarHeight>
+      <BlurView intensity={80} style={styles.bar}>
+        <View
+          style={[styles.glass, { paddingBottom }]}
+          onLayout={(event) => {
+            onBarLayout(event);
+            setBarHeight(event.nativeEvent.layout.height || barHeight);
+          }}
+        >
+          <View style={styles.actions}>{mainAction}</View>
         </View>
-      </View>
+      </BlurView>
     </ScreenLayout>
   );
 }

@@ -1,0 +1,126 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { SPACE, TARGET, type Tone } from '@/constants/tokens';
+import { makeStyles } from '@/hooks/usePalette';
+
+import { AppPressable } from './AppPressable';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { FlexItem, HStack } from './Stack';
+import { Tag, type TagProps } from './Tag';
+
+const useStyles = makeStyles((palette) => ({
+  row: { minHeight: TARGET.min, justifyContent: 'center', paddingVertical: 6, gap: SPACE.xs },
+  hairline: { borderTopWidth: 1, borderColor: palette.hairline },
+  fill: { flex: 1 },
+  line: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACE.sm,
+  },
+}));
+
+interface ListRowProps {
+  title: string;
+  tone?: Tone;
+  /** Sets the title in semibold. */
+  strong?: boolean;
+  detail?: string;
+  tag?: TagProps | false;
+  figure?: string;
+  figureTone?: Tone;
+  /** Before the title, such as an icon or a date. */
+  leading?: ReactNode;
+  /** At the end. A row that can be tapped has a chevron unless this says otherwise. */
+  icon?: IconName | false;
+  /** Controls of their own, on either side of what a tap on the row covers. */
+  before?: ReactNode;
+  after?: ReactNode;
+  /** The hairline above it. */
+  divided?: boolean;
+  /** Under the line, such as a hint. */
+  children?: ReactNode;
+  testID?: string;
+  'aria-label'?: string;
+  onPress?: () => unknown;
+  onLongPress?: () => unknown;
+}
+
+/** One line of a `flush` card. Nothing is cut: a long title wraps, and tag and figure move below it if they must. */
+export function ListRow({
+  title,
+  tone,
+  strong,
+  detail,
+  tag,
+  figure,
+  figureTone,
+  leading,
+  onPress,
+  onLongPress,
+  icon = onPress && 'chevron-forward',
+  before,
+  after,
+  divided = true,
+  children,
+  ...view
+}: ListRowProps) {
+  const styles = useStyles();
+  const hairline = divided && styles.hairline;
+  const flanked = !!(before || after);
+  const style = [styles.row, flanked ? styles.fill : hairline];
+  const content = (
+    <>
+      <HStack>
+        {leading}
+        <View style={styles.line}>
+          <FlexItem minWidth={112}>
+            <AppText variant={strong ? 'strong' : 'body'} tone={tone}>
+              {title}
+            </AppText>
+            {!!detail && (
+              <AppText variant="small" tone="secondary">
+                {detail}
+              </AppText>
+            )}
+          </FlexItem>
+          {tag && <Tag {...tag} />}
+          {!!figure && (
+            <AppText variant="strong" tone={figureTone}>
+              {figure}
+            </AppText>
+          )}
+        </View>
+        {icon && (
+          <Icon
+            name={icon}
+            color={icon === 'chevron-forward' ? 'secondary' : 'primary'}
+            size={icon === 'chevron-forward' ? 18 : 26}
+          />
+        )}
+      </HStack>
+      {children}
+    </>
+  );
+  const row = onPress ? (
+    <AppPressable {...view} style={style} onPress={onPress} onLongPress={onLongPress}>
+      {content}
+    </AppPressable>
+  ) : (
+    <View {...view} style={style}>
+      {content}
+    </View>
+  );
+  if (!flanked) return row;
+  return (
+    <HStack style={hairline}>
+      {before}
+      {row}
+      {after}
+    </HStack>
+  );
+}

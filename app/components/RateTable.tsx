@@ -1,0 +1,63 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '@/constants/tokens';
+import { formatDecimalHours, formatDuration, formatRate } from '@/domain/formats';
+import type { Totals } from '@/domain/totals';
+import { useTextScale } from '@/hooks/useTextScale';
+import { useDisplayLanguage, useTranslate } from '@/hooks/useTranslate';
+
+import { AppText } from './AppText';
+
+/** Above this, four columns no longer fit a phone. */
+const MAX_TABLE_SCALE = 1.15;
+
+const styles = StyleSheet.create({
+  table: { gap: 2 },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.xs },
+  rate: { flex: 4 },
+  duration: { flex: 4, textAlign: 'right' },
+  raw: { flex: 6, textAlign: 'right' },
+  weighted: { flex: 7, textAlign: 'right' },
+});
+const COLUMNS = [styles.rate, styles.duration, styles.raw, styles.weighted];
+
+/** Hours per rate. It shows only when a rate is not 100%, since it would otherwise repeat the total. */
+export function RateTable({ totals }: { totals: Totals }) {
+  const t = useTranslate();
+  const language = useDisplayLanguage();
+  const stacked = useTextScale() > MAX_TABLE_SCALE;
+  if (totals.byRate.every(({ rate }) => rate === 100)) return null;
+  const headings = [t('field.rate'), t('field.hoursMinutes'), t('field.raw'), t('field.weighted')];
+  const rows = totals.byRate.map(({ rate, minutes, raw, weighted }) => [
+    formatRate(rate),
+    formatDuration(minutes),
+    formatDecimalHours(raw, language),
+    formatDecimalHours(weighted, language),
+  ]);
+  return (
+    <View testID="rate-table" style={styles.table}>
+      {stacked
+        ? rows.map(([rate, duration, raw, weighted]) => (
+            <View key={rate}>
+              <AppText variant="tag">{`${rate} · ${duration}`}</AppText>
+              <AppText variant="small" tone="secondary">{`${t('field.raw')} ${raw}`}</AppText>
+              <AppText variant="small" tone="secondary">{`${t('field.weighted')} ${weighted}`}</AppText>
+            </View>
+          ))
+        : [headings, ...rows].map((cells) => (
+            <View key={cells[0]} style={styles.row}>
+              {cells.map((cell, column) => (
+                <AppText
+                  key={column}
+                  variant="small"
+                  tone={cells === headings ? 'secondary' : 'text'}
+                  style={COLUMNS[column]}
+                >
+                  {cell}
+                </AppText>
+              ))}
+            </View>
+          ))}
+    </View>
+  );
+}
