@@ -21,9 +21,8 @@ const useStyles = makeStyles((palette) => ({
     gap: SPACE.gutter,
     minHeight: TARGET.main,
     paddingVertical: 6,
-    borderTopWidth: 1,
-    borderColor: palette.hairline,
   },
+  hairline: { borderTopWidth: 1, borderColor: palette.hairline },
 }));
 
 interface SheetEntry {
@@ -36,10 +35,13 @@ interface SheetEntry {
 export type MenuItem = SheetEntry & { destructive?: boolean; onPress: () => unknown };
 export type SelectOption<Value> = SheetEntry & { value: Value };
 
-function SheetRow({ label, detail, icon, lock, destructive, ...pressable }: MenuItem & AppPressableProps) {
+type SheetRowProps = MenuItem & AppPressableProps & { divided: boolean };
+
+function SheetRow({ label, detail, icon, lock, destructive, divided, ...pressable }: SheetRowProps) {
+  const styles = useStyles();
   const checked = pressable['aria-checked'];
   return (
-    <AppPressable {...pressable} style={useStyles().row}>
+    <AppPressable {...pressable} style={[styles.row, divided && styles.hairline]}>
       {icon && <Icon name={icon} color={destructive ? 'error' : 'primary'} />}
       <Fill>
         <AppText variant={checked ? 'strong' : 'body'} tone={destructive ? 'error' : 'text'}>
@@ -68,19 +70,19 @@ export function MenuSheet({ title, items, onClose }: MenuProps & { onClose: () =
   return (
     <BottomSheet cancellable title={title} onClose={onClose}>
       <View>
-        {items.map(
-          (item, index) =>
-            item && (
-              <SheetRow
-                key={index}
-                {...item}
-                onPress={() => {
-                  onClose();
-                  return item.onPress();
-                }}
-              />
-            ),
-        )}
+        {items
+          .filter((item) => !!item)
+          .map((item, index) => (
+            <SheetRow
+              key={index}
+              divided={index > 0}
+              {...item}
+              onPress={() => {
+                onClose();
+                return item.onPress();
+              }}
+            />
+          ))}
       </View>
     </BottomSheet>
   );
@@ -109,30 +111,35 @@ interface ChoiceProps<Value> {
   onPick: (value: Value) => unknown;
 }
 
+/** Rows of which one is ticked. */
+export function OptionList<Value>({ label, options, value, onPick }: ChoiceProps<Value> & { label: string }) {
+  return (
+    <View role="radiogroup" aria-label={label}>
+      {options.map(({ value: offered, ...entry }, index) => (
+        <SheetRow
+          key={String(offered)}
+          role="radio"
+          aria-checked={offered === value}
+          divided={index > 0}
+          {...entry}
+          onPress={() => onPick(offered)}
+        />
+      ))}
+    </View>
+  );
+}
+
+type OptionSheetProps<Value> = ChoiceProps<Value> & { title: string; onClose: () => void };
+
 /** A sheet that picks one value, and closes with the choice. */
-export function OptionSheet<Value>({
-  title,
-  options,
-  value,
-  onPick,
-  onClose,
-}: ChoiceProps<Value> & { title: string; onClose: () => void }) {
+export function OptionSheet<Value>({ title, onPick, onClose, ...choice }: OptionSheetProps<Value>) {
+  function pick(value: Value) {
+    onClose();
+    return onPick(value);
+  }
   return (
     <BottomSheet cancellable title={title} onClose={onClose}>
-      <View role="radiogroup" aria-label={title}>
-        {options.map(({ value: offered, ...entry }) => (
-          <SheetRow
-            key={String(offered)}
-            role="radio"
-            aria-checked={offered === value}
-            {...entry}
-            onPress={() => {
-              onClose();
-              return onPick(offered);
-            }}
-          />
-        ))}
-      </View>
+      <OptionList {...choice} label={title} onPick={pick} />
     </BottomSheet>
   );
 }

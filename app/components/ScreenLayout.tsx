@@ -38,7 +38,8 @@ const useStyles = makeStyles((palette) => ({
 }));
 
 interface PageProps {
-  title: string;
+  /** Without one there is no header. */
+  title?: string;
   subtitle?: ReactNode;
   action?: ReactNode;
   /** The main actions, fixed within reach of the thumb. */
@@ -68,16 +69,18 @@ function PageFrame({
   const insets = useSafeAreaInsets();
   return (
     <View testID={testID} style={[styles.screen, { paddingTop: insets.top }]}>
-      <HStack style={styles.header}>
-        {leading}
-        <Fill>
-          <AppText role="heading" variant={large ? 'title' : 'heading'}>
-            {title}
-          </AppText>
-          {subtitle}
-        </Fill>
-        {action}
-      </HStack>
+      {title !== undefined && (
+        <HStack style={styles.header}>
+          {leading}
+          <Fill>
+            <AppText role="heading" variant={large ? 'title' : 'heading'}>
+              {title}
+            </AppText>
+            {subtitle}
+          </Fill>
+          {action}
+        </HStack>
+      )}
       <Fill>{children}</Fill>
       {footer && (
         <View style={[styles.bar, { paddingBottom: insets.bottom }]} onLayout={onBarLayout}>
@@ -119,7 +122,7 @@ export function ScreenLayout({
 }
 
 /** A page over the screen, which stays mounted and keeps its state. */
-export function FullScreenModal({ onClose, ...page }: PageProps & { onClose: () => void }) {
+export function FullScreenModal({ onClose, ...page }: PageProps & { title: string; onClose: () => void }) {
   const t = useTranslate();
   return (
     <ModalLayer title={page.title} onClose={onClose}>

@@ -1,24 +1,38 @@
 import { useRef, useState } from 'react';
-import type { TextInput } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { BackupProgress } from '@/components/BackupProgress';
 import { Card } from '@/components/Card';
-import { LanguageChips } from '@/components/Chips';
+import { IconCircle } from '@/components/Icon';
 import { ScreenLayout, ScrollBody } from '@/components/ScreenLayout';
+import { SegmentedControl } from '@/components/SegmentedControl';
 import { TextField } from '@/components/TextField';
 import { INPUT_LIMITS } from '@/constants/inputLimits';
+import { LANGUAGE_OPTIONS } from '@/components/languageOptions';
+import { RADIUS, SPACE, TARGET } from '@/constants/tokens';
 import { isBlank } from '@/domain/formats';
 import { useAppLanguage, useTranslate } from '@/hooks/useTranslate';
 import { importBackup, useBackupRun } from '@/stores/backup';
 import { useSession } from '@/stores/session';
 import { finishOnboarding } from '@/stores/startup';
 
+const styles = StyleSheet.create({
+  card: { marginTop: SPACE.sm, paddingVertical: SPACE.md, borderRadius: RADIUS.dialog },
+  greeting: { alignItems: 'center', gap: SPACE.xs, paddingBottom: SPACE.xs },
+  roomyGreeting: { gap: SPACE.sm, paddingTop: SPACE.md, paddingBottom: SPACE.md },
+  restore: { minHeight: TARGET.min },
+});
+
+/** Below this height the greeting shrinks, so that the disclaimer is in view beside the button that accepts it. */
+const ROOMY_HEIGHT = 800;
+
 export function WelcomeScreen() {
   const t = useTranslate();
   const language = useAppLanguage();
   const importing = useBackupRun((run) => run.task === 'import');
+  const roomy = useWindowDimensions().height >= ROOMY_HEIGHT;
   const nameField = useRef<TextInput>(null);
   const addressField = useRef<TextInput>(null);
   const [companyName, setCompanyName] = useState('');
@@ -32,22 +46,41 @@ export function WelcomeScreen() {
   }
   return (
     <ScreenLayout
-      icon="document-text"
-      title={t('onboarding.title')}
       footer={
-        <ActionButton
-          kind="gradient"
-          testID="onboarding-done"
-          disabled={importing}
-          label={t('onboarding.done')}
-          onPress={finish}
-        />
+        <>
+          <BackupProgress />
+          <ActionButton
+            kind="gradient"
+            testID="onboarding-done"
+            disabled={importing}
+            label={t('onboarding.done')}
+            onPress={finish}
+          />
+          <ActionButton
+            kind="tinted"
+            testID="onboarding-restore"
+            busy={importing}
+            label={t('onboarding.restore')}
+            style={styles.restore}
+            onPress={importBackup}
+          />
+        </>
       }
     >
       <ScrollBody>
-        <Card>
-          <AppText>{t('onboarding.lead')}</AppText>
-          <LanguageChips
+        <Card style={styles.card}>
+          <View style={[styles.greeting, roomy && styles.roomyGreeting]}>
+            <IconCircle name="document-text" color="accent" size={roomy ? 96 : 64} />
+            <AppText centered role="heading" variant="figure">
+              {t('onboarding.title')}
+            </AppText>
+            <AppText centered variant="detail" tone="secondary">
+              {t('onboarding.lead')}
+            </AppText>
+          </View>
+          <SegmentedControl
+            label={t('field.language')}
+            options={LANGUAGE_OPTIONS}
             value={language}
             onPick={(onboardingLanguage) => useSession.setState({ onboardingLanguage })}
           />
@@ -79,14 +112,6 @@ export function WelcomeScreen() {
             {t('about.disclaimer')}
           </AppText>
         </Card>
-        <ActionButton
-          kind="tinted"
-          testID="onboarding-restore"
-          busy={importing}
-          label={t('onboarding.restore')}
-          onPress={importBackup}
-        />
-        <BackupProgress />
       </ScrollBody>
     </ScreenLayout>
   );

@@ -1,5 +1,6 @@
 import { Card } from '@/components/Card';
-import { LanguageChips } from '@/components/Chips';
+import { LANGUAGE_OPTIONS } from '@/components/languageOptions';
+import { OptionList } from '@/components/Menus';
 import { ScreenLayout, ScrollBody } from '@/components/ScreenLayout';
 import { useAppLanguage, useTranslate } from '@/hooks/useTranslate';
 import { switchLanguage } from '@/stores/settings';
@@ -11,8 +12,13 @@ export function LanguageScreen({ navigation }: RouteProps<'Language'>) {
   return (
     <ScreenLayout title={t('field.language')} onBack={navigation.goBack}>
       <ScrollBody>
-        <Card>
-          <LanguageChips value={useAppLanguage()} onPick={switchLanguage} />
+        <Card flush>
+          <OptionList
+            label={t('field.language')}
+            options={LANGUAGE_OPTIONS}
+            value={useAppLanguage()}
+            onPick={switchLanguage}
+          />
         </Card>
       </ScrollBody>
     </ScreenLayout>
