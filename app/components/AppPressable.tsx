@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { TARGET } from '@/constants/tokens';
+import { doubleTapGuard } from '@/platform/doubleTap';
 import { runAction } from '@/stores/runAction';
 
 const styles = StyleSheet.create({
@@ -15,7 +16,10 @@ export type AppPressableProps = Omit<PressableProps, 'style' | 'onPress'> & {
   onPress: () => unknown;
 };
 
-/** Every tap goes through here: a failure reaches the user, and a second tap waits for the first. */
+/**
+ * Every tap goes through here: a failure reaches the user, a second tap waits for the first to finish,
+ * and a double tap does not reach another control that has slid under the finger.
+ */
 export function AppPressable({ style, onPress, disabled, ...pressable }: AppPressableProps) {
   const running = useRef(false);
   const [waiting, setWaiting] = useState(false);
@@ -36,7 +40,13 @@ export function AppPressable({ style, onPress, disabled, ...pressable }: AppPres
       role="button"
       {...pressable}
       disabled={disabled}
-      onPress={() => void respond()}
+      onPressIn={(event) => {
+        doubleTapGuard.touch(event, running, pressable.testID);
+        pressable.onPressIn?.(event);
+      }}
+      onPress={(event) => {
+        if (doubleTapGuard.accept(event, running, pressable.testID)) void respond();
+      }}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -164,7 +164,7 @@ export function ConfirmDialog() {
             <AppText variant="detail" tone="secondary" centered>
               {message}
             </AppText>
-            <DialogAnswers {...question} />
+            <DialogAnswers key={title} {...question} />
           </ScrollView>
         </View>
       </ModalLayer>

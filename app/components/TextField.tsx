@@ -5,6 +5,7 @@ import { INPUT_LIMITS } from '@/constants/inputLimits';
 import { SPACE, TARGET } from '@/constants/tokens';
 import { makeStyles, usePalette } from '@/hooks/usePalette';
 import { useTranslate } from '@/hooks/useTranslate';
+import { doubleTapGuard } from '@/platform/doubleTap';
 
 import { FieldFrame, FieldLabel, type FieldState } from './FieldFrame';
 import { Fill } from './Stack';
@@ -91,7 +92,12 @@ export function TextField({
             onSubmitEditing: onNext,
           })}
           {...input}
+          onPressIn={(event) => {
+            if (!focused) doubleTapGuard.touch(event, field);
+            input.onPressIn?.(event);
+          }}
           onFocus={(event) => {
+            if (!doubleTapGuard.accept(undefined, field)) return field.current?.blur();
             setFocused(true);
             if (selectTextOnFocus && input.value) field.current?.setSelection?.(0, input.value.length);
             input.onFocus?.(event);
