@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACE, TARGET, tint } from '@/constants/tokens';
+import { RADIUS, SPACE, TARGET, tint, type Palette } from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
 
 import { AppPressable, type AppPressableProps } from './AppPressable';
@@ -104,7 +104,12 @@ export function IconButton({ label, icon, tone, ...pressable }: ButtonProps & { 
 }
 
 /** A word to tap, as at the end of a field or a toast. */
-export function TextButton({ label, tone = 'primary', style, ...pressable }: ButtonProps) {
+export function TextButton({
+  label,
+  tone = 'primary',
+  style,
+  ...pressable
+}: AppPressableProps & { label: string; tone?: keyof Palette }) {
   return (
     <AppPressable {...pressable} style={[styles.text, style]}>
       <AppText variant="label" tone={tone}>

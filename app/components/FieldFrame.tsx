@@ -26,8 +26,8 @@ const useFieldStyles = makeStyles((palette) => ({
   content: { flex: 1, minWidth: 0 },
   button: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   label: { paddingTop: 6, paddingLeft: SPACE.gutter, pointerEvents: 'none' },
-  value: { paddingLeft: SPACE.gutter, paddingBottom: SPACE.sm },
-  icon: { paddingLeft: SPACE.xs, paddingRight: 10 },
+  value: { paddingLeft: SPACE.gutter, paddingBottom: SPACE.sm, fontVariant: ['proportional-nums'] },
+  icon: { paddingLeft: 2, paddingRight: SPACE.sm },
 }));
 
 /** For a platform's own control that takes the taps on a field which the app draws. */

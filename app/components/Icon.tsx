@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, TARGET, tint, type Palette } from '@/constants/tokens';
+import { iconTint, RADIUS, TARGET, type Palette } from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -22,10 +22,10 @@ export function Icon({ name, color = 'primary', size = 24 }: IconProps) {
 export function IconCircle({ name, color = 'primary', size = TARGET.min }: IconProps) {
   const palette = usePalette();
   const gold = color === 'pro';
-  const backgroundColor = gold ? palette.pro : tint(palette[color]);
+  const backgroundColor = gold ? palette.pro : iconTint(palette[color], palette);
   return (
     <View style={[styles.circle, { width: size, height: size, backgroundColor }]}>
-      <Icon name={name} color={gold ? 'onPro' : color} size={size / 2} />
+      <Icon name={name} color={gold ? 'onPro' : color} size={Math.max(18, size / 2)} />
     </View>
   );
 }

@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { SPACE } from '@/constants/tokens';
 import { formatDecimalHours, formatDuration, formatRate } from '@/domain/formats';
 import type { Totals } from '@/domain/totals';
+import { makeStyles } from '@/hooks/usePalette';
 import { useTextScale } from '@/hooks/useTextScale';
 import { useDisplayLanguage, useTranslate } from '@/hooks/useTranslate';
 
@@ -11,19 +12,21 @@ import { AppText } from './AppText';
 /** Above this, four columns no longer fit a phone. */
 const MAX_TABLE_SCALE = 1.15;
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles((palette) => ({
   table: { gap: 2 },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.xs },
   rate: { flex: 4 },
   duration: { flex: 4, textAlign: 'right' },
   raw: { flex: 6, textAlign: 'right' },
   weighted: { flex: 7, textAlign: 'right' },
-});
-const COLUMNS = [styles.rate, styles.duration, styles.raw, styles.weighted];
+  headings: { paddingBottom: 2, borderBottomWidth: 1, borderColor: palette.hairline },
+}));
+const COLUMNS = ['rate', 'duration', 'raw', 'weighted'] as const;
 
 /** Hours per rate. It shows only when a rate is not 100%, since it would otherwise repeat the total. */
 export function RateTable({ totals }: { totals: Totals }) {
   const t = useTranslate();
+  const styles = useStyles();
   const language = useDisplayLanguage();
   const stacked = useTextScale() > MAX_TABLE_SCALE;
   if (totals.byRate.every(({ rate }) => rate === 100)) return null;
@@ -45,15 +48,15 @@ export function RateTable({ totals }: { totals: Totals }) {
             </View>
           ))
         : [headings, ...rows].map((cells) => (
-            <View key={cells[0]} style={styles.row}>
-              {cells.map((cell, column) => (
+            <View key={cells[0]} style={[styles.row, cells === headings && styles.headings]}>
+              {COLUMNS.map((name, column) => (
                 <AppText
-                  key={column}
+                  key={name}
                   variant="small"
                   tone={cells === headings ? 'secondary' : 'text'}
-                  style={COLUMNS[column]}
+                  style={styles[name]}
                 >
-                  {cell}
+                  {cells[column]}
                 </AppText>
               ))}
             </View>

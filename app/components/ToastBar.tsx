@@ -30,12 +30,11 @@ const useStyles = makeStyles((palette) => ({
     rowGap: 0,
     minHeight: TARGET.min,
     paddingHorizontal: SPACE.gutter,
-    backgroundColor: palette.well,
-    borderWidth: 1,
-    borderColor: palette.outline,
+    backgroundColor: palette.toast,
     borderRadius: RADIUS.card,
     boxShadow: LIFTED_SHADOW,
   },
+  error: { backgroundColor: palette.errorToast },
   passive: { pointerEvents: 'none' },
   message: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingVertical: SPACE.gutter },
 }));
@@ -49,14 +48,17 @@ function ToastCard({ toast: { message, tone, undo }, position }: { toast: Toast;
   const styles = useStyles();
   return (
     <View style={[styles.layer, !undo && styles.passive, position]}>
-      <HStack wrap testID="toast" role="alert" style={styles.toast}>
+      <HStack wrap testID="toast" role="alert" style={[styles.toast, tone === 'error' && styles.error]}>
         <FlexItem minWidth={130} style={styles.message}>
-          <Icon name={ICONS[tone]} color={tone} />
-          <AppText variant="label">{message}</AppText>
+          <Icon name={ICONS[tone]} color="onToast" />
+          <AppText variant="label" tone="onToast">
+            {message}
+          </AppText>
         </FlexItem>
         {undo && (
           <TextButton
             testID="undo"
+            tone="toastAction"
             label={t('common.undo')}
             onPress={() => {
               showToast(undefined);

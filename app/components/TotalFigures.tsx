@@ -16,6 +16,7 @@ const TONES = { raw: 'text', weighted: 'primary' } as const;
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACE.sm },
+  onBaseline: { paddingBottom: 1 },
   figure: { flexGrow: 1, flexShrink: 1 },
   phrase: {
     flexShrink: 1,
@@ -90,7 +91,7 @@ export function TotalLine({ totals }: { totals: Totals }) {
             <AppText variant="strong" tone={TONES[kind]} testID={`total-${kind}`}>
               {formatShortHours(totals[kind], language)}
             </AppText>
-            <AppText variant="small" tone="secondary">
+            <AppText variant="small" tone="secondary" style={styles.onBaseline}>
               {t(`field.${kind}Short`)}
             </AppText>
           </View>

@@ -16,6 +16,10 @@ const light = {
   outline: '#8A8A8E',
   glass: '#FFFFFFEB',
   scrim: '#00000080',
+  toast: '#2C2C2E',
+  errorToast: '#B3121F',
+  onToast: '#FFFFFF',
+  toastAction: '#8CC4FF',
   pro: '#FFD700',
   onPro: '#000000',
   paper: '#FFFFFF',
@@ -46,12 +50,16 @@ const dark: Palette = {
   outline: '#7C7C80',
   glass: '#1C1C1EEB',
   scrim: '#000000B3',
+  toast: '#48484A',
 };
 
 export const PALETTES = { light, dark };
 
 /** A wash of a colour, faint enough for text in that colour to keep its contrast. */
 export const tint = (color: string) => `${color}1A`;
+
+/** Behind an icon, which needs less contrast than text. The faint wash would vanish on black. */
+export const iconTint = (color: string, palette: Palette) => (palette === dark ? `${color}33` : tint(color));
 
 export const FONTS = { regular: 'Inter-Regular', semibold: 'Inter-SemiBold', bold: 'Inter-Bold' } as const;
 

@@ -20,8 +20,17 @@ import { finishOnboarding } from '@/stores/startup';
 
 const styles = StyleSheet.create({
   card: { marginTop: SPACE.sm, paddingVertical: SPACE.md, borderRadius: RADIUS.dialog },
-  greeting: { alignItems: 'center', gap: SPACE.xs, paddingBottom: SPACE.xs },
-  roomyGreeting: { gap: SPACE.sm, paddingTop: SPACE.md, paddingBottom: SPACE.md },
+  sideBySide: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    alignItems: 'center',
+    columnGap: SPACE.gutter,
+    rowGap: SPACE.xs,
+    paddingBottom: SPACE.xs,
+  },
+  lead: { width: '100%' },
+  stacked: { alignItems: 'center', gap: SPACE.sm, paddingTop: SPACE.md, paddingBottom: SPACE.md },
   restore: { minHeight: TARGET.min },
 });
 
@@ -69,12 +78,12 @@ export function WelcomeScreen() {
     >
       <ScrollBody>
         <Card style={styles.card}>
-          <View style={[styles.greeting, roomy && styles.roomyGreeting]}>
+          <View style={roomy ? styles.stacked : styles.sideBySide}>
             <IconCircle name="document-text" color="accent" size={roomy ? 96 : 64} />
             <AppText centered role="heading" variant="figure">
               {t('onboarding.title')}
             </AppText>
-            <AppText centered variant="detail" tone="secondary">
+            <AppText centered variant="detail" tone="secondary" style={styles.lead}>
               {t('onboarding.lead')}
             </AppText>
           </View>

@@ -1,13 +1,16 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 
 import { DayPicker } from '@/components/DayPicker';
+import { useSession } from '@/stores/session';
 
 import { setUpPhone } from '../stores/phone';
 
-test("Android's date dialog opens once, whatever renders behind it", async () => {
-  await setUpPhone();
+beforeEach(() => setUpPhone());
+afterEach(() => jest.restoreAllMocks());
+
+test("Android's date dialog opens once, whatever renders behind it", () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
   const onPick = jest.fn();
@@ -18,4 +21,25 @@ test("Android's date dialog opens once, whatever renders behind it", async () =>
   expect(open).toHaveBeenCalledTimes(1);
   open.mock.lastCall[0].onValueChange({}, new Date(2027, 0, 12, 0, 30));
   expect(onPick).toHaveBeenCalledWith('2027-01-12');
+});
+
+test.each([
+  ['2027-01-26', 'Today, 26.01.2027'],
+  ['2027-01-25', 'Yesterday, 25.01.2027'],
+  ['2027-01-22', 'Fri 22.01.2027'],
+])('%s shows as "%s"', (day, caption) => {
+  useSession.setState({ today: '2027-01-26' });
+  render(<DayPicker testID="absence-from" label="From" day={day} onPick={jest.fn()} />);
+  expect(screen.getByTestId('absence-from')).toHaveAccessibleName(`From ${caption}`);
+});
+
+test.each([
+  [375, 1],
+  [320, 320 / 340],
+])("iOS's calendar, which sets its own width, fits a window of %i pt", (width, scale) => {
+  jest.spyOn(Dimensions, 'get').mockReturnValue({ width, height: 667, scale: 2, fontScale: 1 });
+  render(<DayPicker label="Date" day="2027-01-15" onPick={jest.fn()} />);
+  fireEvent.press(screen.getByTestId('report-date'));
+  fireEvent(screen.getByTestId('calendar'), 'layout', { nativeEvent: { layout: { width: 340 } } });
+  expect(screen.getByTestId('calendar')).toHaveStyle({ alignSelf: 'center', transform: [{ scale }] });
 });

@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform } from 'react-native';
 
 import { RatePicker } from '@/components/RatePicker';
 
@@ -26,11 +26,8 @@ test("Android's spinner has a name and picks a rate", () => {
   expect(onPick).toHaveBeenCalledWith(150);
 });
 
-test("a view around Android's spinner draws the field's border", () => {
-  const frame = screen
-    .UNSAFE_getAllByType(View)
-    .find(({ props }) => StyleSheet.flatten(props.style)?.borderWidth);
-  expect(frame.findAllByProps({ testID: 'time-rate' })).toContain(spinner());
-  expect(StyleSheet.flatten(frame.props.style).paddingVertical).toBe(0);
-  expect(Object.keys(spinner().props.style)).toEqual(['color']);
+test("Android's spinner lies unseen over a field that shows the label and the rate", () => {
+  expect(screen.getByText('Rate')).toBeVisible();
+  expect(screen.getByText('100%')).toBeVisible();
+  expect(spinner()).toHaveStyle({ position: 'absolute', width: '100%', height: '100%', opacity: 0 });
 });

@@ -1,0 +1,30 @@
+import { render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import { TotalFigures, TotalLine } from '@/components/TotalFigures';
+import { sumEntries } from '@/domain/totals';
+
+const totalsAt = (rate) => sumEntries([{ start: '07:00', end: '12:00', breakMin: 30, rate }]);
+const setFontScale = (fontScale) =>
+  jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 390, height: 844, scale: 3, fontScale });
+
+describe.each([
+  ['the line', TotalLine],
+  ['the figures', TotalFigures],
+])('%s', (_name, Total) => {
+  test('plain hours need no table of rates', () => {
+    render(<Total totals={totalsAt(100)} />);
+    expect(screen.getByTestId('total-raw')).toHaveTextContent('4.5 h');
+    expect(screen.queryByTestId('rate-table')).toBeNull();
+  });
+
+  test.each([
+    [1, 'Rateh:mmHours workedWeighted hours150%4:304.506.75'],
+    [2, '150% · 4:30Hours worked 4.50Weighted hours 6.75'],
+  ])('at text size %i every decimal of a higher rate has its heading', (fontScale, text) => {
+    setFontScale(fontScale);
+    render(<Total totals={totalsAt(150)} />);
+    expect(screen.getByTestId('total-weighted')).toHaveTextContent('6.75 h');
+    expect(screen.getByTestId('rate-table')).toHaveTextContent(text);
+  });
+});
