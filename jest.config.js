@@ -3,7 +3,15 @@ process.env.TZ = 'Europe/Zurich';
 
 const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const ESM_ONLY = ['p-timeout', '@streamparser', 'make-plural', 'quick-lru', 'hucre'];
+const ESM_ONLY = [
+  'p-timeout',
+  '@streamparser',
+  'make-plural',
+  'quick-lru',
+  'hucre',
+  'linebreak',
+  'unicode-trie',
+];
 
 const SOURCE = '\\.[jt]sx?$';
 const [, babel] = transform[SOURCE];
