@@ -1,10 +1,10 @@
 import { useTranslate } from '@/hooks/useTranslate';
-import { useBackupRun } from '@/stores/backup';
+import { useBackupTask } from '@/stores/backupTask';
 
 import { Notice } from './Card';
 
 export function BackupProgress() {
   const t = useTranslate();
-  const percent = useBackupRun((run) => run.percent);
+  const percent = useBackupTask((run) => run.percent);
   return percent === undefined ? null : <Notice tone="secondary" text={t('backup.working', { percent })} />;
 }

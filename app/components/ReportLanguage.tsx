@@ -8,12 +8,12 @@ import { Chip, LanguageChips } from './Chips';
 import { BottomSheet } from './Overlays';
 
 /** Switches the language of this report's signing screen and PDF. */
-export function ReportLanguage({ language }: { language: Language }) {
+export function ReportLanguage({ reportId, language }: { reportId: string; language: Language }) {
   const [open, setOpen] = useState(false);
   const title = translator(language)('field.language');
   function pick(picked: Language) {
     setOpen(false);
-    setDetails({ language: picked });
+    if (picked !== language) setDetails(reportId, { language: picked });
   }
   return (
     <>

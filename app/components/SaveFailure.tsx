@@ -1,13 +1,13 @@
 import { useTranslate } from '@/hooks/useTranslate';
-import { flushDraft, useDraft } from '@/stores/draft';
+import { flushDrafts, useDrafts } from '@/stores/draft';
 
 import { RetryNotice } from './RetryNotice';
 
-/** Stays until the open report is stored. */
+/** Stays until every open report is stored. */
 export function SaveFailure() {
   const t = useTranslate();
-  const failed = useDraft((draft) => draft.saveFailed);
+  const failed = useDrafts((drafts) => Object.values(drafts).some((draft) => draft.saveFailed));
   return failed ? (
-    <RetryNotice testID="save-failed" text={t('editor.saveFailed')} onRetry={flushDraft} />
+    <RetryNotice testID="save-failed" text={t('editor.saveFailed')} onRetry={flushDrafts} />
   ) : null;
 }

@@ -15,3 +15,20 @@ export const DEFAULT_TASK_KEYS = SECTIONS.flatMap((section) => DEFAULT_TASKS[sec
 export const OPTIONAL_BLOCKS = ['materials', 'tasks', 'notes'] as const;
 export const LAYOUT_BLOCKS = ['time', ...OPTIONAL_BLOCKS] as const;
 export type LayoutBlock = (typeof LAYOUT_BLOCKS)[number];
+
+/** What the app remembers for a client. */
+export const CLIENT_FIELDS = ['siteAddress', 'clientEmail', 'language'] as const;
+
+export const SUGGESTION_KINDS = ['client', 'site', 'material', 'signer'] as const;
+
+export const ABSENCE_KINDS = [
+  'holiday',
+  'publicHoliday',
+  'sickness',
+  'accident',
+  'service',
+  'training',
+  'inLieu',
+  'other',
+] as const;
+export type AbsenceKind = (typeof ABSENCE_KINDS)[number];

@@ -27,11 +27,11 @@ export function statusTitle(report: Report, t: Translate): string {
   return `${t('status.exported')} · ${t(isSigned(report) ? 'status.signed' : 'status.unsigned')}`;
 }
 
-export function lastExportText({ lastExportAt }: Setup, t: Translate): string {
-  if (!lastExportAt) return t('backup.never');
-  const moment = new Date(lastExportAt);
-  return t('backup.last', { day: formatDay(dayOf(moment)), clock: clockOf(moment) });
-}
+export const momentTitle = (instant: string) =>
+  `${formatDay(dayOf(new Date(instant)))}, ${clockOf(new Date(instant))}`;
+
+export const lastExportText = ({ lastExportAt }: Setup, t: Translate) =>
+  lastExportAt ? t('backup.last', { moment: momentTitle(lastExportAt) }) : t('backup.never');
 
 /** Why a month's total is partial, or undefined where it is whole. */
 export function incompleteNotice({ gaps }: MonthSheet, t: Translate): string | undefined {

@@ -1,24 +1,26 @@
-import { isBlank, formatNumber } from './formats';
+import pick from 'lodash/pick';
+
+import { isBlank } from './formats';
 import { isEmptyMaterial, isUnfinishedMaterial, normalizeQuantity } from './material';
-import type { Report, Setup } from './schemas';
+import { reportNumber, UNNUMBERED } from './numbering';
+import { CONTENT_FIELDS, type Report, type Setup, type SignedReport, type UnsignedReport } from './schemas';
 import { tickedSlotIds } from './slots';
 import { isEmptyEntry, isUnfinishedEntry, normalizeTimes } from './timeEntry';
 
-/** The number of a report that has not been stored yet. */
-export const UNNUMBERED = 0;
-
-export const isSigned = (report: Report) => report.signedAt !== undefined;
+export const isSigned = (report: Report): report is SignedReport => report.signedAt !== undefined;
 
 /** The language of its signing screen and PDF. */
 export const customerLanguage = (report: Report, setup: Setup) => report.language ?? setup.settings.language;
 
 type Origin = Pick<Report, 'id' | 'companyId' | 'type' | 'date' | 'technicianIds'>;
 
-export const blankReport = (origin: Origin, now: Date): Report => ({
+export const blankReport = (origin: Origin, now: Date): UnsignedReport => ({
   ...origin,
   number: UNNUMBERED,
   clientName: '',
   siteAddress: '',
+  orderReference: '',
+  clientEmail: '',
   notes: '',
   status: 'draft',
   revision: 1,
@@ -27,16 +29,17 @@ export const blankReport = (origin: Origin, now: Date): Report => ({
   timeEntries: [],
   materials: [],
   checks: [],
+  earlierVersions: [],
 });
 
-export const withoutEmptyRows = (report: Report): Report => ({
+export const withoutEmptyRows = <Kind extends Report>(report: Kind): Kind => ({
   ...report,
   timeEntries: report.timeEntries.filter((entry) => !isEmptyEntry(entry)),
   materials: report.materials.filter((line) => !isEmptyMaterial(line)),
 });
 
 /** Without empty rows, and with every readable number in its standard spelling. */
-export function normalizeReport(report: Report): Report {
+export function normalizeReport<Kind extends Report>(report: Kind): Kind {
   const { timeEntries, materials } = withoutEmptyRows(report);
   return {
     ...report,
@@ -44,6 +47,12 @@ export function normalizeReport(report: Report): Report {
     materials: materials.map((line) => ({ ...line, qty: normalizeQuantity(line.qty) })),
   };
 }
+
+/** What a sheet says, in a form that compares equal however it was typed. */
+export const contentOf = (report: Report) => ({
+  ...pick(normalizeReport(report), CONTENT_FIELDS),
+  checks: tickedSlotIds(report.checks).sort(),
+});
 
 const recordsWork = (report: Report) =>
   !report.timeEntries.every(isEmptyEntry) ||
@@ -73,5 +82,5 @@ export function findValidationIssue(report: Report): ValidationIssue | undefined
 }
 
 /** How lists, dialogs and mail subjects name a report. */
-export const reportCaption = (report: Report) =>
-  [formatNumber(report.number), report.clientName.trim()].filter(Boolean).join(' – ');
+export const reportCaption = (report: Pick<Report, 'number' | 'numberPrefix' | 'clientName'>) =>
+  [reportNumber(report), report.clientName.trim()].filter(Boolean).join(' – ');

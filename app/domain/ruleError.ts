@@ -1,17 +1,13 @@
-type RuleErrorReason =
-  | 'signed'
-  | 'incomplete'
-  | 'tooManyRows'
-  | 'notesFull'
-  | 'noTechnician'
-  | 'companyInUse'
-  | 'lastCompany'
-  | 'notSaved'
-  | 'unreadable';
+import type { MessageKey, Translate } from '@/locales';
 
-/** A rule said no. The reason names the message that the user reads. */
+type ReasonOf<Key> = Key extends `rule.${infer Reason}` ? Reason : never;
+
+/** A rule said no. The reason names the message that the user reads, and `values` fill it in. */
 export class RuleError extends Error {
-  constructor(readonly reason: RuleErrorReason) {
+  constructor(
+    readonly reason: ReasonOf<MessageKey>,
+    readonly values?: Parameters<Translate>[1],
+  ) {
     super(reason);
   }
 }

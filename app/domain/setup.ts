@@ -2,10 +2,15 @@ import type { Language } from '@/constants/languages';
 import { PDF_ACCENTS } from '@/constants/tokens';
 import { translator } from '@/locales';
 
-import type { FieldLayout, Setup, Slot, Technician } from './schemas';
+import { isAllowed } from './limits';
+import type { FieldLayout, Setup, Slot, Technician, Template } from './schemas';
 import { DEFAULT_TASKS, LAYOUT_BLOCKS, SECTIONS } from './enums';
 
 export const STANDARD_LAYOUT: FieldLayout = { order: [...LAYOUT_BLOCKS], hidden: [] };
+
+/** A layout that came with a Pro backup is kept on free, but not used. */
+export const layoutInEffect = (template: Template, pro: boolean) =>
+  (isAllowed('ownLayout', pro) && template.layout) || STANDARD_LAYOUT;
 
 export interface OnboardingAnswers {
   language: Language;

@@ -1,7 +1,9 @@
 import sortBy from 'lodash/sortBy';
 
+import type { Translate } from '@/locales';
+
 import { limitFor } from './limits';
-import type { Report, Slot } from './schemas';
+import type { FieldLayout, Report, Slot } from './schemas';
 import { SECTIONS, type Section } from './enums';
 
 const inOrder = (slots: Slot[]) => sortBy(slots, [(slot) => SECTIONS.indexOf(slot.section), 'order']);
@@ -15,11 +17,15 @@ export const usableSlots = (slots: Slot[], pro: boolean) =>
 export const tickedSlotIds = (checks: Report['checks']) =>
   checks.filter((check) => check.checked).map((check) => check.slotId);
 
-export function groupBySection(slots: Slot[]): { section: Section; slots: Slot[] }[] {
-  const ordered = inOrder(slots);
+/** The heading that prints. A customer would not understand "Middle Block". */
+export const sectionHeading = (section: Section, layout: FieldLayout | undefined, t: Translate) =>
+  layout?.headings?.[section] ?? t(section === 'middleBlock' ? 'section.nextSteps' : `section.${section}`);
+
+export function groupBySection(slots: Slot[], layout?: FieldLayout): { section: Section; slots: Slot[] }[] {
+  const ordered = sortBy(slots, 'order');
   return SECTIONS.map((section) => ({
     section,
-    slots: ordered.filter((slot) => slot.section === section),
+    slots: ordered.filter((slot) => (layout?.slotSections?.[slot.id] ?? slot.section) === section),
   })).filter((group) => group.slots.length > 0);
 }
 

@@ -4,13 +4,13 @@ import { useCallback, useRef, useState } from 'react';
 import type { DictationRun } from '@/platform/contracts';
 import { startDictation } from '@/platform/dictation';
 import { runAction } from '@/stores/runAction';
-import { currentReport } from '@/stores/draft';
+import { useDrafts } from '@/stores/draft';
 import { showToast } from '@/stores/feedback';
 import { appendToNotes } from '@/stores/reportEdits';
 
 import { useAppLanguage, useTranslate } from './useTranslate';
 
-export function useDictation() {
+export function useDictation(reportId: string) {
   const t = useTranslate();
   const language = useAppLanguage();
   const navigation = useNavigation();
@@ -22,11 +22,12 @@ export function useDictation() {
   async function listen() {
     if (starting.current) return;
     starting.current = true;
-    const { id } = currentReport();
+
     await runAction(async () => {
       const started = await startDictation(language, {
         onPartial: setPartial,
-        onResult: (text) => void runAction(() => currentReport().id === id && appendToNotes(text)),
+        onResult: (text) =>
+          void runAction(() => reportId in useDrafts.getState() && appendToNotes(reportId, text)),
         onEnd(failure) {
           setRun(undefined);
           setPartial('');

@@ -1,14 +1,14 @@
-import { useCallback } from 'react';
+import { useQuery } from '@tanstack/react-query';
 
 import { buildSuggestions } from '@/domain/suggestions';
 import { loadSuggestions } from '@/stores/history';
 
-import { useLoaded } from './useLoaded';
-
 const NO_SUGGESTIONS = buildSuggestions([]);
 
-/** What the other recent reports have to suggest. */
-export function useSuggestions(openReportId: string) {
-  const load = useCallback(() => loadSuggestions(openReportId), [openReportId]);
-  return useLoaded(load) ?? NO_SUGGESTIONS;
-}
+/** What the other reports have to suggest. The editor works without, so loading and failing look the same. */
+export const useSuggestions = (openReportId: string) =>
+  useQuery({
+    queryKey: ['suggestions', openReportId],
+    queryFn: () => loadSuggestions(openReportId),
+    gcTime: 0,
+  }).data ?? NO_SUGGESTIONS;

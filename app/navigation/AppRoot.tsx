@@ -1,6 +1,7 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -16,7 +17,10 @@ import { ToastBar } from '@/components/ToastBar';
 import { FONTS } from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
 import { ErrorScreen } from '@/screens/ErrorScreen';
-import { flushDraft } from '@/stores/draft';
+import { MigrationScreen } from '@/screens/MigrationScreen';
+import { logError } from '@/services/errorLog';
+import { flushDrafts } from '@/stores/draft';
+import { queryClient } from '@/stores/queryClient';
 import { refreshToday, useSession } from '@/stores/session';
 import { restartApp, resumeApp, startApp } from '@/stores/startup';
 
@@ -34,7 +38,7 @@ function useAppLifetime() {
     void startApp();
     const clock = setInterval(refreshToday, MIDNIGHT_CHECK_MS);
     const presence = AppState.addEventListener('change', (state) =>
-      state === 'active' ? resumeApp() : void flushDraft(),
+      state === 'active' ? resumeApp() : void flushDrafts(),
     );
     return () => {
       clearInterval(clock);
@@ -55,10 +59,17 @@ export function AppRoot() {
       <SafeAreaProvider>
         <KeyboardProvider>
           <StatusBar style="auto" />
+          <MigrationScreen />
           {failure && <ErrorScreen onRetry={startApp} />}
           {repository && (fontsLoaded || fontError) && (
-            <ErrorBoundary resetKeys={[repository]} fallback={<ErrorScreen onRetry={restartApp} />}>
-              <MainStack />
+            <ErrorBoundary
+              onError={logError}
+              resetKeys={[repository]}
+              fallback={<ErrorScreen onRetry={restartApp} />}
+            >
+              <QueryClientProvider client={queryClient}>
+                <MainStack />
+              </QueryClientProvider>
             </ErrorBoundary>
           )}
           <ConfirmDialog />

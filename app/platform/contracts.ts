@@ -14,7 +14,7 @@ export interface KeyValueStore {
 export interface LogoFolder {
   read(name: string): Promise<string | undefined>;
   add(name: string, png: string): Promise<void>;
-  keepOnly(names: string[]): Promise<void>;
+  remove(names: string[]): Promise<void>;
 }
 
 export interface IncomingFile {

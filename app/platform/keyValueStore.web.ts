@@ -1,4 +1,5 @@
 import { createStore, delMany, get, keys, setMany } from 'idb-keyval';
+import once from 'lodash/once';
 
 import type { KeyValueStore } from './contracts';
 
@@ -23,10 +24,13 @@ const claim = () =>
       .catch(() => resolve(false));
   });
 
+/** Otherwise the browser may clear the data when space runs short. It is free to say no. */
+const requestPersistence = once(() => void navigator.storage.persist());
+
 export const keyValueStore: KeyValueStore = {
   claim,
   get: (key) => get<string>(key, database),
-  set: (entries) => setMany(entries, database),
+  set: (entries) => setMany(entries, database).then(requestPersistence),
   remove: (names) => delMany(names, database),
   keys: () => keys<string>(database),
 };

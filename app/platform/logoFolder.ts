@@ -14,13 +14,12 @@ export const logoFolder: LogoFolder = {
     return file.exists ? file.base64() : undefined;
   },
   async add(name, png) {
-    if (new File(folder(), name).exists) return;
     // File writes are not atomic, so the name appears only once the bytes are whole.
     const partial = new File(folder(), `${name}.partial`);
     await partial.write(png, { encoding: 'base64' });
-    await partial.move(new File(folder(), name));
+    await partial.move(new File(folder(), name), { overwrite: true });
   },
-  async keepOnly(names) {
-    for (const file of folder().list()) if (!names.includes(file.name)) file.delete();
+  async remove(names) {
+    for (const file of folder().list()) if (names.includes(file.name)) file.delete();
   },
 };

@@ -4,7 +4,7 @@ import { ActionButton } from '@/components/ActionButton';
 import { EmptyState } from '@/components/Card';
 import { bodyPadding } from '@/components/ScreenLayout';
 import { useTranslate } from '@/hooks/useTranslate';
-import { exportBackup } from '@/stores/backup';
+import { exportBackup } from '@/stores/backupExport';
 import { useSession } from '@/stores/session';
 
 /** For a failed start and for a crash. */

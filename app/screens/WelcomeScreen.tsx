@@ -14,7 +14,8 @@ import { LANGUAGE_OPTIONS } from '@/components/languageOptions';
 import { RADIUS, SPACE, TARGET } from '@/constants/tokens';
 import { isBlank } from '@/domain/formats';
 import { useAppLanguage, useTranslate } from '@/hooks/useTranslate';
-import { importBackup, useBackupRun } from '@/stores/backup';
+import { importBackup } from '@/stores/backupImport';
+import { useBackupTask } from '@/stores/backupTask';
 import { useSession } from '@/stores/session';
 import { finishOnboarding } from '@/stores/startup';
 
@@ -40,7 +41,7 @@ const ROOMY_HEIGHT = 800;
 export function WelcomeScreen() {
   const t = useTranslate();
   const language = useAppLanguage();
-  const importing = useBackupRun((run) => run.task === 'import');
+  const importing = useBackupTask((run) => run.task === 'import');
   const roomy = useWindowDimensions().height >= ROOMY_HEIGHT;
   const nameField = useRef<TextInput>(null);
   const addressField = useRef<TextInput>(null);

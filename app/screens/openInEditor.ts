@@ -1,8 +1,12 @@
-import type { Report } from '@/domain/schemas';
-import { openReport } from '@/stores/reportLifecycle';
+import { openReport } from '@/stores/draft';
 
 import type { TabProps } from './routes';
 
-export async function openInEditor(navigation: TabProps['navigation'], { id }: Report): Promise<void> {
-  if (await openReport(id)) navigation.navigate('Editor');
+/** Loads the report first, so that the editor slides in whole. */
+export async function openInEditor(
+  navigation: TabProps['navigation'],
+  { id }: { id: string },
+): Promise<void> {
+  await openReport(id);
+  navigation.navigate('Editor', { reportId: id });
 }

@@ -1,13 +1,13 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { MonthChoice } from '@/domain/month';
+import type { PrintTarget } from '@/stores/printing';
 
 export type Routes = {
   Welcome: undefined;
   Home: undefined;
-  Editor: undefined;
-  Signature: undefined;
-  Preview: { month: MonthChoice } | undefined;
+  Editor: { reportId: string };
+  Signature: { reportId: string };
+  Preview: PrintTarget;
   Settings: undefined;
   Companies: undefined;
   Company: { id: string } | undefined;

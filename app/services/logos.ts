@@ -2,16 +2,26 @@ import { pngSchema } from '@/domain/schemas';
 import { sha256 } from '@/platform/ids';
 import { logoFolder } from '@/platform/logoFolder';
 
+import type { LogoStore } from './backup/format';
+import { logError } from './errorLog';
+
 /** Named after its bytes, so that a logo that a signed report uses is never overwritten. */
-export const logoName = async (png: string) => `${await sha256(png)}.png`;
+const logoName = async (png: string) => `${await sha256(png)}.png`;
 
 export async function saveLogo(png: string): Promise<string> {
   const name = await logoName(png);
-  await logoFolder.add(name, png);
+  if ((await loadLogo(name)) !== png) await logoFolder.add(name, png);
   return name;
 }
 
 /** Undefined where there is none or it is damaged; the PDF then has the company's name alone. */
 export async function loadLogo(name: string | undefined): Promise<string | undefined> {
-  return name ? pngSchema.safeParse(await logoFolder.read(name)).data : undefined;
+  return name ? pngSchema.safeParse(await logoFolder.read(name).catch(logError)).data : undefined;
 }
+
+export const logoStore: LogoStore = {
+  nameOf: logoName,
+  load: loadLogo,
+  save: saveLogo,
+  remove: logoFolder.remove,
+};

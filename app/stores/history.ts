@@ -4,7 +4,7 @@ import { monthOf } from '@/domain/calendar';
 import { limitFor } from '@/domain/limits';
 import { buildSuggestions } from '@/domain/suggestions';
 import { surroundingDays } from '@/domain/timeHints';
-import { newestFirst } from '@/services/storage/reportRepository';
+import { newestFirst } from '@/domain/reportOrder';
 
 import { isPro, repository } from './session';
 
@@ -17,15 +17,17 @@ export async function freeHistory() {
   return maxReports === Infinity ? undefined : repository().reports.lastCreated(maxReports);
 }
 
-export async function loadHistory(wanted: number) {
+export async function loadHistory(count: number, cursor?: string) {
   const reportRepository = repository().reports;
   const limited = await freeHistory();
-  const reports = limited ? newestFirst(limited) : await reportRepository.latestDated(wanted);
+  const { reports, next } = limited
+    ? { reports: newestFirst(limited), next: undefined }
+    : await reportRepository.listByDate(count, cursor);
   const damage = reportRepository.damage();
   return {
     reports,
     damage,
-    hasMore: !limited && reports.length === wanted,
+    next,
     /** Undefined until the free history is full. */
     hidden:
       reports.length === limitFor('history', !limited)

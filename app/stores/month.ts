@@ -1,14 +1,14 @@
-import { create } from 'zustand';
-
 import { monthOf } from '@/domain/calendar';
 import { summariseMonth, type MonthChoice, type MonthSheet } from '@/domain/month';
+import { loadLogo } from '@/services/logos';
+import { monthDocument } from '@/services/pdf/monthDocument';
 
 import { freeHistory } from './history';
-import { currentSetup, refreshToday, repository } from './session';
+import { createViewStore, currentSetup, refreshToday, repository } from './session';
 import { withinLimit } from './upgrade';
 
 /** Without a month, Monthly follows the calendar. */
-export const useMonthChoice = create<Partial<MonthChoice>>(() => ({}));
+export const useMonthChoice = createViewStore<Partial<MonthChoice>>({});
 
 export function chooseMonth(month: string): void {
   const isCurrent = month === monthOf(refreshToday());
@@ -33,4 +33,12 @@ export async function loadMonth(choice: MonthChoice): Promise<MonthSheet> {
       unreadable: reportRepository.damage(choice.month)?.reports ?? 0,
     },
   );
+}
+
+export async function loadMonthDocument(choice: MonthChoice) {
+  const setup = currentSetup();
+  const logos = await Promise.all(
+    setup.companies.map(async ({ id, logoUri }) => [id, await loadLogo(logoUri)] as const),
+  );
+  return monthDocument(await loadMonth(choice), setup, new Map(logos));
 }

@@ -1,40 +1,76 @@
+import { queryOptions, skipToken } from '@tanstack/react-query';
+
 import { isAllowed } from '@/domain/limits';
 import type { MonthChoice } from '@/domain/month';
 import { customerLanguage } from '@/domain/report';
-import { contextOf } from '@/domain/signing';
+import { afterSharing, contextOf, earlierVersion } from '@/domain/signing';
+import { newId } from '@/platform/ids';
+import { makePdf } from '@/platform/pdfFile';
 import { loadLogo } from '@/services/logos';
 import type { PrintDocument } from '@/services/pdf/document';
-import { monthDocument } from '@/services/pdf/monthDocument';
 import { renderHtml } from '@/services/pdf/renderHtml';
 import { reportDocument } from '@/services/pdf/reportDocument';
 
-import { currentReport } from './draft';
-import { loadMonth } from './month';
+import { commitReport, loadReport, useDrafts } from './draft';
+import { loadMonthDocument } from './month';
 import { currentSetup, isPro } from './session';
 
-async function openReportDocument(): Promise<PrintDocument> {
-  const report = currentReport();
-  const setup = currentSetup();
-  const context = contextOf(report, setup, isPro());
-  return reportDocument(
-    report,
-    context,
-    customerLanguage(report, setup),
-    await loadLogo(context.company.logoUri),
-  );
+export type PrintTarget =
+  | {
+      kind: 'report';
+      reportId: string;
+      /** For a signed version that Edit has superseded. */
+      earlierRevision?: number;
+    }
+  | { kind: 'month'; choice: MonthChoice };
+
+interface Printable {
+  document: PrintDocument;
+  onShared?: () => Promise<void>;
 }
 
-async function chosenMonthDocument(choice: MonthChoice): Promise<PrintDocument> {
+async function loadPrintable(target: PrintTarget): Promise<Printable> {
+  if (target.kind === 'month') return { document: await loadMonthDocument(target.choice) };
+  const { reportId, earlierRevision } = target;
+  const current = await loadReport(reportId);
+  const printed = earlierRevision ? earlierVersion(current, earlierRevision) : current;
   const setup = currentSetup();
-  const logos = await Promise.all(
-    setup.companies.map(async ({ id, logoUri }) => [id, await loadLogo(logoUri)] as const),
-  );
-  return monthDocument(await loadMonth(choice), setup, new Map(logos));
+  const context = contextOf(printed, setup, isPro());
+  return {
+    document: reportDocument(
+      printed,
+      context,
+      customerLanguage(printed, setup),
+      await loadLogo(context.company.logoUri),
+    ),
+    onShared: earlierRevision
+      ? undefined
+      : () => commitReport(reportId, (report) => afterSharing(report, printed, context)),
+  };
 }
 
-/** The pages of a month or, without one, of the open report. */
-export async function buildPages(month?: MonthChoice) {
-  const printed = await (month ? chosenMonthDocument(month) : openReportDocument());
-  const html = renderHtml(printed, { watermark: !isAllowed('cleanPdfs', isPro()) });
-  return { html, fileName: printed.fileName, subject: printed.subject };
+export async function buildPages(target: PrintTarget) {
+  const { document, onShared } = await loadPrintable(target);
+  const html = renderHtml(document, { watermark: !isAllowed('cleanPdfs', isPro()) });
+  return { id: newId(), html, fileName: document.fileName, subject: document.subject, onShared };
 }
+
+/** Only the tier and the language can change under an open preview, and nothing is kept once it closes. */
+export const pagesQuery = (target: PrintTarget) =>
+  queryOptions({
+    queryKey: [
+      'pages',
+      target,
+      isPro(),
+      target.kind === 'report' && useDrafts.getState()[target.reportId]?.report.language,
+    ],
+    queryFn: () => buildPages(target),
+    gcTime: 0,
+  });
+
+export const pdfFileQuery = (pages?: Awaited<ReturnType<typeof buildPages>>) =>
+  queryOptions({
+    queryKey: ['pdfFile', pages?.id],
+    queryFn: pages ? () => makePdf(pages.html, pages.fileName) : skipToken,
+    gcTime: 0,
+  });

@@ -6,12 +6,14 @@ import type { Company, Setup, Technician } from '@/domain/schemas';
 import { activeTechnicians, upsert } from '@/domain/setup';
 import { saveLogo } from '@/services/logos';
 
-import { flushDraft } from './draft';
+import { flushDrafts } from './draft';
 import { currentSetup, repository, useSession } from './session';
 import { withinLimit } from './upgrade';
 
 export async function changeSetup(change: (setup: Setup) => Partial<Setup>): Promise<void> {
-  useSession.setState({ setup: await repository().updateSetup((setup) => ({ ...setup, ...change(setup) })) });
+  useSession.setState({
+    setup: await repository().live.updateSetup((setup) => ({ ...setup, ...change(setup) })),
+  });
 }
 
 export const switchLanguage = (language: Language) =>
@@ -36,7 +38,7 @@ export async function saveCompany(
 }
 
 export async function checkCompanyIsUnused(id: string): Promise<void> {
-  if (!(await flushDraft())) throw new RuleError('notSaved');
+  if (!(await flushDrafts())) throw new RuleError('notSaved');
   if (await repository().reports.usesCompany(id)) throw new RuleError('companyInUse');
   if (currentSetup().companies.length === 1) throw new RuleError('lastCompany');
 }

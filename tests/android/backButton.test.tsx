@@ -1,12 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter, Modal } from 'react-native';
 
-import { currentReport } from '@/stores/draft';
 import { currentSetup, isPro, repository } from '@/stores/session';
 
 import storage from '../mocks/asyncStorage';
 import { allById, byId, launch, scribble, tap, type, wait } from '../screens/user';
-import { exportedFile, offerFile, setUpPhone, wipePhone, writeReport } from '../stores/phone';
+import { currentReport, exportedFile, offerFile, setUpPhone, wipePhone, writeReport } from '../stores/phone';
 
 const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => {});
 
@@ -28,6 +27,7 @@ function holdNextWrite() {
   storage.multiSet.mockImplementationOnce((entries) => held.then(() => write(entries)));
   return async () => {
     release();
+    await wait();
     await wait();
   };
 }

@@ -1,7 +1,7 @@
 /** @jest-environment node */
 import { readFileSync } from 'node:fs';
 
-import { isPlainObject, set, sortBy } from 'lodash';
+import { isPlainObject, omit, set, sortBy } from 'lodash';
 
 import { LANGUAGES } from '@/constants/languages';
 import { translator } from '@/locales';
@@ -29,7 +29,7 @@ async function restore(content, pieceSize?) {
   const { logoPngs } = await importBackup(await Repository.open(store), fileOf(content, pieceSize));
   const repository = await Repository.open(store.restarted());
   return {
-    setup: repository.setup,
+    setup: omit(repository.setup, 'backedUpIds'),
     reports: await allReports(repository),
     counters: repository.reports.counters,
     logoPngs,
@@ -87,10 +87,10 @@ test.each([
   ['broken syntax', sample.replace('"reports":', '"reports"'), { kind: 'garbled' }],
   ['two files in one', sample + sample, { kind: 'garbled' }],
   ['another encoding', Buffer.from(sample, 'latin1'), { kind: 'garbled' }],
-  ['a newer version', changed('version', 2), { kind: 'newer' }],
+  ['a newer version', changed('version', 3), { kind: 'newer' }],
   [
     'a newer version named last',
-    `{"reports":[{}],${' '.repeat(2000)}"format":"timesheet-service-report","version":2}`,
+    `{"reports":[{}],${' '.repeat(2000)}"format":"timesheet-service-report","version":3}`,
     { kind: 'newer' },
   ],
   ['no report list', changed('reports', undefined), { kind: 'invalid', path: ['reports'] }],
@@ -117,7 +117,7 @@ test.each([
   [
     'a logo that is no PNG',
     changed('logos.0.png', '"><b>', signed),
-    { kind: 'invalid', path: ['logos', 0, 'png'] },
+    { kind: 'damagedImage', path: ['logos', 0, 'png'] },
   ],
   [
     'a repeated id',
@@ -175,7 +175,7 @@ test('a randomly damaged file is refused, or gives data that can be backed up ag
       continue;
     }
     outcomes.accepted++;
-    expect(result).toHaveProperty('reports');
+    expect(result).toHaveProperty('logoPngs');
     const again = await restore((await exportBackup(repository, result.logoPngs)).text);
     expect(again.reports).toHaveLength(JSON.parse(signed).reports.length);
   }

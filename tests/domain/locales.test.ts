@@ -19,6 +19,8 @@ describe.each([
     [
       '%{label} (optional)',
       'Total',
+      'Checkbox',
+      'Status',
       'UID',
       'Name',
       'Material',
@@ -28,7 +30,7 @@ describe.each([
       'Orange',
     ],
   ],
-  ['fr', fr, ['Total', 'Client', 'Date', 'Signature', 'Version %{version}', 'Orange', 'Violet']],
+  ['fr', fr, ['Total', 'Absence', 'Client', 'Date', 'Signature', 'Version %{version}', 'Orange', 'Violet']],
   ['it', it, ['Backup']],
 ])('%s', (_, phrases, sameAsEnglish) => {
   test('differs from English but for the words that the two share', () => {

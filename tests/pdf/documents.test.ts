@@ -15,7 +15,7 @@ import {
 
 const render = (report, setup) => renderHtml(documentOf(report, setup), { watermark: true });
 
-test('case 12: a signed PDF ignores later changes in Settings', () => {
+test('a signed PDF ignores later changes in Settings', () => {
   const setup = sampleSetup();
   const report = signed(setup, { checks: allTicked(setup) });
   const changed = {
@@ -30,7 +30,7 @@ test('case 12: a signed PDF ignores later changes in Settings', () => {
   expect(linesOf(render(draft(setup), changed))).toContain('Other firm');
 });
 
-test('case 18: the signature is never split or alone, and each page names the report', () => {
+test('the signature is never split or alone, and each page names the report', () => {
   const setup = sampleSetup();
   for (let count = 1; count <= 60; count++) {
     const pages = pagesOf(render(signed(setup, { materials: materials(count) }), setup));
@@ -43,7 +43,7 @@ test('case 18: the signature is never split or alone, and each page names the re
   }
 });
 
-test('case 19: a short signed report with a watermark is one page', () => {
+test('a short signed report with a watermark is one page', () => {
   const setup = sampleSetup();
   expect(pagesOf(render(signed(setup), setup))).toHaveLength(1);
 });
@@ -52,7 +52,7 @@ test.each([
   ['Kovačević & Şahin', 'Kovačević-&-Şahin'],
   ['Петровић', 'Петровић'],
   ["D'Angelo", "D'Angelo"],
-])('case 20: %s stays as typed in page, file name and subject', (clientName, inFileName) => {
+])('%s stays as typed in page, file name and subject', (clientName, inFileName) => {
   const setup = sampleSetup();
   const report = signed(setup, { clientName });
   expect(linesOf(render(report, setup))).toContain(clientName);
@@ -62,7 +62,7 @@ test.each([
   });
 });
 
-test('case 21: text is not taken for markup', () => {
+test('text is not taken for markup', () => {
   const setup = sampleSetup();
   setup.template.footerText = '%{x} $& {{y}}';
   const html = render(signed(setup, { clientName: 'Meier <Bau> & Co', notes: 'Rohr <20 mm' }), setup);
@@ -70,7 +70,7 @@ test('case 21: text is not taken for markup', () => {
   expect(html).not.toContain('<Bau>');
 });
 
-test('case 25: a month prints all 45 reports and their totals', () => {
+test('a month prints all 45 reports and their totals', () => {
   const setup = sampleSetup();
   const reports = monthOfReports(setup, 45);
   const lines = linesOf(renderHtml(monthDocumentOf(reports, setup), { watermark: false }));

@@ -25,7 +25,7 @@ test.each([
   ['android', ['en-GB', 'fr-FR'], 'fr-FR'],
   ['android', ['en-GB'], 'en-GB'],
   ['ios', ['fr-CH'], 'en-GB'],
-])('case 24: French on %s with %j listens in %s, on the device', async (system, installedLocales, lang) => {
+])('French on %s with %j listens in %s, on the device', async (system, installedLocales, lang) => {
   runOn(system, 34);
   recognizer.getSupportedLocales.mockResolvedValue({ installedLocales });
   await startDictation('fr', listener);

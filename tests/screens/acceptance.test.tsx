@@ -135,7 +135,7 @@ describe('the acceptance checks', () => {
     await writeReports(3);
     await sign();
     await launch();
-    await tap('open-settings', 'settings-backup', 'backup-export');
+    await tap('open-settings', 'settings-backup', 'backup-export', 'dialog-confirm');
     const file = await lastShared();
     screen.unmount();
     await setUpPhone();

@@ -1,11 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { currentReport, flushDraft } from '@/stores/draft';
+import { flushDrafts } from '@/stores/draft';
 import { useSession } from '@/stores/session';
 import { addMaterial, addTimeEntry } from '@/stores/rowEdits';
 import { saveTechnician } from '@/stores/settings';
 
-import { MORNING, setUpPhone, sign, writeReport } from '../stores/phone';
+import { currentReport, MORNING, openId, setUpPhone, sign, writeReport } from '../stores/phone';
 import { allById, byId, launch, tap, type, wait } from './user';
 
 const goPro = () => act(() => useSession.setState({ pro: true }));
@@ -21,9 +21,9 @@ test('typing in one of 30 entries and 100 materials renders no other row', async
   goPro();
   await tap('new-report');
   await act(async () => {
-    for (let n = 0; n < 30; n++) addTimeEntry(MORNING);
-    for (let n = 0; n < 100; n++) addMaterial({ name: `Pipe ${n}`, unit: 'm' });
-    await flushDraft();
+    for (let n = 0; n < 30; n++) addTimeEntry(openId(), MORNING);
+    for (let n = 0; n < 100; n++) addMaterial(openId(), { name: `Pipe ${n}`, unit: 'm' });
+    await flushDrafts();
   });
   const ids = ['time-start', 'time-end', 'time-break', 'material-name', 'material-qty', 'material-unit'];
   // Each render of a field hands it a new change handler.
@@ -151,6 +151,7 @@ test('a crew member’s entry can be handed to another', async () => {
   const other = { id: '00000000-0000-4000-8000-000000000002', name: 'Beat Beispiel', active: true };
   await act(() => saveTechnician(other));
   await act(writeReport);
+  await wait();
   await tap('report-row');
   await tap(allById('report-technician')[1]);
   await tap('back', 'new-report', 'back', 'report-row', 'time-technician');

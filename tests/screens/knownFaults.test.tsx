@@ -2,7 +2,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { Path } from 'react-native-svg';
 
-import { closeDraft } from '@/stores/draft';
+import { closeDrafts } from '@/stores/draft';
 import { buyPro } from '@/stores/purchase';
 import { repository } from '@/stores/session';
 
@@ -32,7 +32,7 @@ beforeEach(async () => {
 });
 
 describe('faults known from other apps', () => {
-  test('case 8: resuming in a new month moves new reports and the free month on', async () => {
+  test('resuming in a new month moves new reports and the free month on', async () => {
     await writeReport();
     await launch();
     await tap('tab-monthly');
@@ -46,28 +46,28 @@ describe('faults known from other apps', () => {
     expect(await repository().reports.lastCreated(1)).toMatchObject([{ date: '2027-02-01' }]);
   });
 
-  test('case 14: untouched reports are not stored and take no number', async () => {
+  test('untouched reports are not stored and take no number', async () => {
     await launch();
     const before = new Map(values);
     for (let times = 0; times < 5; times++) await tap('new-report', 'back');
     expect(values).toEqual(before);
   });
 
-  test('case 15: a note and half an entry survive a kill in the background', async () => {
+  test('a note and half an entry survive a kill in the background', async () => {
     await launch();
     await tap('new-report', 'add-time');
     fireEvent.changeText(byId('notes'), 'Valve leaks');
     fireEvent.changeText(byId('time-start'), '07:3');
     await moveApp('background');
     // A kill runs no clean-up, so leaving the editor must have nothing left to save.
-    act(closeDraft);
+    act(closeDrafts);
     await relaunch();
     await tap('report-row');
     expect(byId('notes')).toHaveDisplayValue('Valve leaks');
     expect(byId('time-start')).toHaveDisplayValue('07:3');
   });
 
-  test('case 22: strokes survive a resize, and Clear or a dot turns Confirm off', async () => {
+  test('strokes survive a resize, and Clear or a dot turns Confirm off', async () => {
     const strokes = () =>
       within(byId('signature-pad'))
         .UNSAFE_queryAllByType(Path)
@@ -88,7 +88,7 @@ describe('faults known from other apps', () => {
     expect(byId('signature-confirm')).toBeDisabled();
   });
 
-  test('case 23: a double tap on New report, Confirm, Share or Buy counts once', async () => {
+  test('a double tap on New report, Confirm, Share or Buy counts once', async () => {
     await launch();
     await doubleTap('new-report');
     await type('client-name', 'Keller AG');
@@ -107,7 +107,7 @@ describe('faults known from other apps', () => {
     expect(allById('report-row')).toHaveLength(1);
   });
 
-  test('case 25: all 45 reports of last month are listed and printed', async () => {
+  test('all 45 reports of last month are listed and printed', async () => {
     await buyPro();
     await writeReports(45, { date: '2026-12-15' });
     await writeReport();
@@ -120,7 +120,7 @@ describe('faults known from other apps', () => {
     expect(previewHtml()).not.toContain('Keller AG');
   });
 
-  test('case 26: a failed read offers Retry and writes nothing', async () => {
+  test('a failed read offers Retry and writes nothing', async () => {
     await writeReport();
     const before = new Map(values);
     storage.getItem.mockRejectedValueOnce(new Error('storage is busy'));
@@ -131,7 +131,7 @@ describe('faults known from other apps', () => {
     expect(values).toEqual(before);
   });
 
-  test('case 27: Pro survives a restart with no network', async () => {
+  test('Pro survives a restart with no network', async () => {
     await buyPro();
     store.online = false;
     await openStoredReport();

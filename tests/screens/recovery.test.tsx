@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { INPUT_LIMITS } from '@/constants/inputLimits';
+import { BACKUP_LIMITS, INPUT_LIMITS } from '@/constants/inputLimits';
 import * as totals from '@/domain/totals';
-import { currentReport, flushDraft } from '@/stores/draft';
+import { flushDrafts } from '@/stores/draft';
+import { repository } from '@/stores/session';
 
 import { values } from '../mocks/asyncStorage';
 import { lastShared, setUpPhone, writeReport } from '../stores/phone';
@@ -27,7 +28,7 @@ test('a crashed screen offers a backup and a restart, and neither loses the last
 
   await tap('backup-export');
   expect(JSON.parse(await lastShared()).reports).toMatchObject([{ timeEntries: [{ end: '13:15' }] }]);
-  await tap('retry', 'report-row');
+  await tap('dialog-confirm', 'retry', 'report-row');
   expect(byId('time-end')).toHaveDisplayValue('13:15');
 });
 
@@ -43,7 +44,7 @@ test('Home and Monthly name a damaged page, and new reports leave it alone', asy
   await type('notes', 'Works');
   await tap('back', 'tab-monthly');
   expect(byId('month-incomplete')).toHaveTextContent(/25 unreadable reports/);
-  expect(currentReport().number).toBe(27);
+  expect(await repository().reports.lastCreated(1)).toMatchObject([{ number: 27 }]);
   expect(values.get('g1:page:0')).toBe('{"half');
 });
 
@@ -60,18 +61,18 @@ test.each([
   await type(field, 'y'.repeat(maxLength + 1));
   expect(screen.getByText(`At most ${maxLength} characters.`)).toBeOnTheScreen();
   expect(byId(field)).toHaveDisplayValue('x'.repeat(maxLength));
-  expect(await act(flushDraft)).toBe(true);
+  expect(await act(flushDrafts)).toBe(true);
 });
 
 test('an export says so exactly when the file is too large to import', async () => {
   await launch();
   await tap('open-settings', 'settings-backup', 'backup-export');
   const bytes = Buffer.byteLength(await lastShared());
-  const ceiling = jest.replaceProperty(INPUT_LIMITS, 'backupBytes', bytes);
-  await tap('backup-export');
-  expect(byId('toast')).not.toHaveTextContent(/cannot import/);
+  const ceiling = jest.replaceProperty(BACKUP_LIMITS, 'fileBytes', bytes);
+  await tap('dialog-cancel', 'backup-export');
+  expect(screen.queryByText(/cannot import/)).toBeNull();
   ceiling.replaceValue(bytes - 1);
-  await tap('backup-export');
-  expect(byId('toast')).toHaveTextContent(/cannot import/);
+  await tap('dialog-cancel', 'backup-export');
+  expect(screen.getByText(/cannot import/)).toBeOnTheScreen();
   ceiling.restore();
 });

@@ -4,7 +4,7 @@ import { enabledSlots } from '@/domain/slots';
 import { activeTechnicians, STANDARD_LAYOUT } from '@/domain/setup';
 import { newId } from '@/platform/ids';
 import { runAction } from '@/stores/runAction';
-import { closeDraft, currentReport } from '@/stores/draft';
+import { closeDrafts } from '@/stores/draft';
 import { useFeedback } from '@/stores/feedback';
 import { loadHistory } from '@/stores/history';
 import { chooseMonth, useMonthChoice } from '@/stores/month';
@@ -17,11 +17,11 @@ import { currentSetup, isPro, repository, useSession } from '@/stores/session';
 import { saveCompany, saveTechnician, saveTemplate } from '@/stores/settings';
 import { resolvePrompt, useUpgrade } from '@/stores/upgrade';
 
-import { exportedFile, importFile, setUpPhone, writeReport } from './phone';
+import { currentReport, exportedFile, importFile, openId, setUpPhone, writeReport } from './phone';
 
 const settled = () => new Promise((resolve) => setImmediate(resolve));
 const slotIds = () => enabledSlots(currentSetup().slots).map(({ id }) => id);
-const addPipe = () => addMaterial({ name: 'Pipe', unit: 'm' });
+const addPipe = () => addMaterial(openId(), { name: 'Pipe', unit: 'm' });
 const addCompany = () =>
   saveCompany({ id: newId(), name: 'Second AG', address: '', createdAt: new Date().toISOString() });
 const addTechnician = (active = true) => saveTechnician({ id: newId(), name: 'Beat', active });
@@ -30,7 +30,7 @@ beforeEach(async () => {
   await setUpPhone();
   await writeReport();
 });
-afterEach(closeDraft);
+afterEach(closeDrafts);
 
 describe.each([
   {
@@ -43,8 +43,11 @@ describe.each([
   },
   {
     limit: 'tasks',
-    fill: () => slotIds().slice(0, 6).forEach(toggleTask),
-    exceed: () => toggleTask(slotIds()[6]),
+    fill: () =>
+      slotIds()
+        .slice(0, 6)
+        .forEach((slotId) => toggleTask(openId(), slotId)),
+    exceed: () => toggleTask(openId(), slotIds()[6]),
     read: () => currentReport().checks.length,
     free: 6,
     pro: 7,
@@ -102,10 +105,12 @@ test('the eleventh report hides the first from history and month, and Pro brings
   const history = await loadHistory(50);
   expect(history.hidden).toBe(1);
   expect(history.reports.map(({ number }) => number)).toEqual([11, 10, 9, 8, 7, 6, 5, 4, 3, 2]);
-  expect((await buildPages({ month })).html).toContain('1 hidden report is left out.');
+  expect((await buildPages({ kind: 'month', choice: { month } })).html).toContain(
+    '1 hidden report is left out.',
+  );
   await buyPro();
   expect((await loadHistory(50)).reports).toHaveLength(11);
-  expect((await buildPages({ month })).html).not.toContain('left out');
+  expect((await buildPages({ kind: 'month', choice: { month } })).html).not.toContain('left out');
 });
 
 test('a backup made with Pro keeps its data on a free phone but unlocks nothing', async () => {
@@ -117,7 +122,7 @@ test('a backup made with Pro keeps its data on a free phone but unlocks nothing'
   await setUpPhone();
   await importFile(file);
   expect(isPro()).toBe(false);
-  expect((await repository().reports.load(id)).materials).toHaveLength(2);
+  expect((await repository().reports.get(id)).materials).toHaveLength(2);
 });
 
 test('no sequence of actions takes a free user past a limit', async () => {
@@ -125,14 +130,14 @@ test('no sequence of actions takes a free user past a limit', async () => {
   const actions = {
     addPipe,
     addCompany,
-    repeatForToday,
+    repeat: () => repeatForToday(openId(), () => {}),
     resolvePrompt,
     newReport: () => writeReport(),
     addTechnician: (n) => addTechnician(n % 2 === 0),
-    removeMaterial: () => removeMaterial(currentReport().materials[0]?.id),
+    removeMaterial: () => removeMaterial(openId(), currentReport().materials[0]?.id),
     undo: () => useFeedback.getState().toast?.undo?.(),
-    tick: (n) => toggleTask(pick(slotIds(), n)),
-    joinCrew: (n) => toggleTechnician(pick(currentSetup().technicians, n).id),
+    tick: (n) => toggleTask(openId(), pick(slotIds(), n)),
+    joinCrew: (n) => toggleTechnician(openId(), pick(currentSetup().technicians, n).id),
     toggleActive(n) {
       const technician = pick(currentSetup().technicians, n);
       return saveTechnician({ ...technician, active: !technician.active });

@@ -1,13 +1,15 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
 
-import { exportBackup, importBackup } from '@/stores/backup';
-import { closeDraft, currentReport, flushDraft } from '@/stores/draft';
+import { exportBackup } from '@/stores/backupExport';
+import { importBackup } from '@/stores/backupImport';
+import { closeDrafts, flushDrafts, getReport, useDrafts } from '@/stores/draft';
 import { useFeedback } from '@/stores/feedback';
-import { loadHistory } from '@/stores/history';
+import { buildPages } from '@/stores/printing';
 import { setDetails } from '@/stores/reportEdits';
 import { signReport, startReport } from '@/stores/reportLifecycle';
 import { addTimeEntry } from '@/stores/rowEdits';
+import { sharePdf } from '@/stores/sharing';
 import { finishOnboarding, startApp } from '@/stores/startup';
 
 import { values } from '../mocks/asyncStorage';
@@ -18,7 +20,7 @@ import { SIGNATURE_PNG } from '../mocks/images';
 export const MORNING = { start: '07:00', end: '12:00', breakMin: 30, rate: 150 };
 
 export function wipePhone() {
-  closeDraft();
+  closeDrafts();
   values.clear();
   disk.clear();
   resetStore();
@@ -37,19 +39,37 @@ export async function setUpPhone() {
 }
 
 export async function writeReport(details = {}) {
-  await startReport();
-  setDetails({ clientName: 'Keller AG', ...details });
-  addTimeEntry(MORNING);
-  await flushDraft();
-  return currentReport();
+  const id = await startReport();
+  setDetails(id, { clientName: 'Keller AG', ...details });
+  addTimeEntry(id, MORNING);
+  await flushDrafts();
+  return getReport(id);
 }
 
-export const sign = () => signReport({ signerName: 'R. Keller', signaturePng: SIGNATURE_PNG });
+/** Of the report that was opened last. */
+export const openId = () => Object.keys(useDrafts.getState()).at(-1);
+export const currentReport = () => getReport(openId());
+
+export const sign = (id = openId()) =>
+  signReport(id, { signerName: 'R. Keller', signaturePng: SIGNATURE_PNG });
+export const share = (reportId = openId()) => sharePdf({ kind: 'report', reportId });
+export const pdfHtml = async (reportId = openId()) => (await buildPages({ kind: 'report', reportId })).html;
+
+/** Gives this answer to every question during `action`, and resolves to the last one. */
+export async function answering(yes, action) {
+  let asked;
+  const stop = useFeedback.subscribe(({ question }) => {
+    asked = question ?? asked;
+    question?.answer(yes);
+  });
+  await action().finally(stop);
+  return asked;
+}
 
 export const lastShared = () => new File(shareAsync.mock.lastCall[0]).text();
 
 export async function exportedFile() {
-  await exportBackup();
+  await answering(true, exportBackup);
   return lastShared();
 }
 
@@ -59,13 +79,9 @@ export function offerFile(text) {
   getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri: file.uri, size: file.size }] });
 }
 
-export async function importFile(text) {
+export function importFile(text, yes = true) {
   offerFile(text);
-  const stopAnswering = useFeedback.subscribe(({ question }) => question?.answer(true));
-  await importBackup();
-  stopAnswering();
-  // As Home does: only a listed report can be opened.
-  await loadHistory(50);
+  return answering(yes, importBackup);
 }
 
 export async function writeReports(count, details = {}) {

@@ -1,9 +1,8 @@
 import { newId } from '@/platform/ids';
-import { closeDraft, currentReport, flushDraft, removeDraft, useDraft } from '@/stores/draft';
-import { buildPages } from '@/stores/printing';
+import { closeDrafts, flushDrafts, deleteReport, getDraft, openReport } from '@/stores/draft';
 import { buyPro } from '@/stores/purchase';
 import { appendToNotes, setDetails, toggleTask } from '@/stores/reportEdits';
-import { markExported, openReport, readyToIssue, reopenSigned } from '@/stores/reportLifecycle';
+import { readyToIssue, reopenSigned } from '@/stores/reportLifecycle';
 import { addMaterial, addTimeEntry, removeTimeEntry, updateRow } from '@/stores/rowEdits';
 import { currentSetup, repository } from '@/stores/session';
 import { deleteCompany, saveCompany, saveTechnician, saveTemplate } from '@/stores/settings';
@@ -11,9 +10,20 @@ import { startApp } from '@/stores/startup';
 
 import storage from '../mocks/asyncStorage';
 import { LOGO_PNG, SIGNATURE_PNG } from '../mocks/images';
-import { exportedFile, importFile, setUpPhone, sign, wipePhone, writeReport } from './phone';
+import {
+  currentReport,
+  exportedFile,
+  importFile,
+  openId,
+  pdfHtml,
+  setUpPhone,
+  share,
+  sign,
+  wipePhone,
+  writeReport,
+} from './phone';
 
-const stored = () => repository().reports.load(report.id);
+const stored = () => repository().reports.get(report.id);
 const fillDisk = () => storage.multiSet.mockRejectedValueOnce(new Error('disk full'));
 let report;
 
@@ -21,73 +31,76 @@ beforeEach(async () => {
   await setUpPhone();
   report = await writeReport();
 });
-afterEach(closeDraft);
+afterEach(closeDrafts);
 
 describe('a signed report', () => {
-  beforeEach(sign);
+  beforeEach(() => sign());
 
   test.each([
-    ['the client', () => setDetails({ clientName: 'Other' })],
-    ['dictation', () => appendToNotes('more')],
-    ['a task', () => toggleTask(currentSetup().slots[0].id)],
-    ['a new time entry', () => addTimeEntry()],
-    ['a changed time entry', () => updateRow('timeEntries', report.timeEntries[0].id, { end: '13:00' })],
-    ['a removed time entry', () => removeTimeEntry(report.timeEntries[0].id)],
-    ['a material', () => addMaterial()],
+    ['the client', () => setDetails(openId(), { clientName: 'Other' })],
+    ['dictation', () => appendToNotes(openId(), 'more')],
+    ['a task', () => toggleTask(openId(), currentSetup().slots[0].id)],
+    ['a new time entry', () => addTimeEntry(openId())],
+    [
+      'a changed time entry',
+      () => updateRow(openId(), 'timeEntries', report.timeEntries[0].id, { end: '13:00' }),
+    ],
+    ['a removed time entry', () => removeTimeEntry(openId(), report.timeEntries[0].id)],
+    ['a material', () => addMaterial(openId())],
     ['a second signature', sign],
   ])('refuses %s, also once exported', async (_, edit) => {
-    await markExported();
+    await share();
     const before = await stored();
     await expect((async () => edit())()).rejects.toMatchObject({ reason: 'signed' });
     expect(currentReport()).toEqual(before);
   });
 
   test('reopens as a new revision without the signature', async () => {
-    await reopenSigned();
+    await reopenSigned(openId());
     expect(await stored()).toMatchObject({ status: 'draft', revision: 2 });
-    expect((await buildPages()).html).not.toContain(SIGNATURE_PNG);
+    expect(await pdfHtml()).not.toContain(SIGNATURE_PNG);
   });
 });
 
 describe('a pending autosave', () => {
-  beforeEach(() => setDetails({ notes: 'Just typed' }));
+  beforeEach(() => setDetails(openId(), { notes: 'Just typed' }));
 
   test('lands by itself', async () => {
     jest.useFakeTimers();
-    await flushDraft();
-    setDetails({ notes: 'Typed on' });
+    await flushDrafts();
+    setDetails(openId(), { notes: 'Typed on' });
     await jest.advanceTimersByTimeAsync(500);
     jest.useRealTimers();
     expect((await stored()).notes).toBe('Typed on');
   });
 
   test('does not undo a signature', async () => {
-    await Promise.all([sign(), flushDraft()]);
+    await Promise.all([sign(), flushDrafts()]);
     expect(await stored()).toMatchObject({ status: 'signed', notes: 'Just typed' });
   });
 
   test('does not bring a deleted report back', async () => {
-    await Promise.all([removeDraft(), flushDraft()]);
+    await Promise.all([deleteReport(openId()), flushDrafts()]);
     await startApp();
     expect(repository().reports.count).toBe(0);
   });
 
   test('does not write into imported data', async () => {
     const file = await exportedFile();
-    setDetails({ notes: 'After the backup' });
+    setDetails(openId(), { notes: 'After the backup' });
     await importFile(file);
-    await flushDraft();
+    await flushDrafts();
     expect((await stored()).notes).toBe('Just typed');
   });
 });
 
 test('a failed save is shown, blocks signing, and loses nothing', async () => {
-  setDetails({ notes: 'Valve replaced' });
+  setDetails(openId(), { notes: 'Valve replaced' });
   fillDisk();
-  await expect(readyToIssue()).rejects.toMatchObject({ reason: 'notSaved' });
-  expect(useDraft.getState().saveFailed).toBe(true);
-  await flushDraft();
-  expect(useDraft.getState().saveFailed).toBe(false);
+  await expect(readyToIssue(openId())).rejects.toMatchObject({ reason: 'notSaved' });
+  expect(getDraft(openId()).saveFailed).toBe(true);
+  await flushDrafts();
+  expect(getDraft(openId()).saveFailed).toBe(false);
   expect((await stored()).notes).toBe('Valve replaced');
 });
 
@@ -101,12 +114,12 @@ test('a company with reports cannot be deleted', async () => {
   await expect(deleteCompany(report.companyId)).rejects.toMatchObject({ reason: 'companyInUse' });
 });
 
-test('case 12: a signed PDF does not change with the master data', async () => {
+test('a signed PDF does not change with the master data', async () => {
   const { companies, technicians, slots, template } = currentSetup();
   await saveCompany(companies[0], LOGO_PNG);
-  toggleTask(slots[0].id);
+  toggleTask(openId(), slots[0].id);
   await sign();
-  const issued = await buildPages();
+  const issued = await pdfHtml();
   await saveCompany({ ...companies[0], name: 'Renamed AG' }, SIGNATURE_PNG);
   await saveTechnician({ ...technicians[0], name: 'Someone else' });
   await saveTemplate({
@@ -115,13 +128,13 @@ test('case 12: a signed PDF does not change with the master data', async () => {
   });
   await startApp();
   await openReport(report.id);
-  expect(await buildPages()).toEqual(issued);
+  expect(await pdfHtml()).toEqual(issued);
 });
 
-test('case 13: a number is never given twice, and each company counts by itself', async () => {
+test('a number is never given twice, and each company counts by itself', async () => {
   await writeReport();
   await writeReport();
-  await removeDraft();
+  await deleteReport(openId());
   const file = await exportedFile();
   await setUpPhone();
   await importFile(file);
@@ -132,12 +145,12 @@ test('case 13: a number is never given twice, and each company counts by itself'
   expect((await writeReport({ companyId })).number).toBe(1);
 });
 
-test('case 16: the logo prints on a new phone', async () => {
+test('the logo prints on a new phone', async () => {
   await saveCompany(currentSetup().companies[0], LOGO_PNG);
   const file = await exportedFile();
   wipePhone();
   await startApp();
   await importFile(file);
   await openReport(report.id);
-  expect((await buildPages()).html).toContain(LOGO_PNG);
+  expect(await pdfHtml()).toContain(LOGO_PNG);
 });

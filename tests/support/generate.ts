@@ -1,18 +1,27 @@
 import { createHash } from 'node:crypto';
+import { crc32 } from 'node:zlib';
 
 import { shiftDay } from '@/domain/calendar';
 import { blankReport } from '@/domain/report';
 import { initialSetup } from '@/domain/setup';
 import { contextOf, withSignature } from '@/domain/signing';
-import { readBackup } from '@/services/backup/readBackup';
+import { restoreBackup } from '@/services/backup/restore';
 import { writeBackup } from '@/services/backup/writeBackup';
 import { Repository } from '@/services/storage/repository';
+import { signedVersions } from '@/services/storage/signatures';
 
 const NOW = new Date('2027-01-31T12:00:00Z');
 const REPORTS_PER_DAY = 3;
 const CLIENTS = ['Kovačević & Şahin', 'Петровић', "D'Angelo", 'Meier <Bau> & Co', 'Müller 🔧', 'Beispiel AG'];
 const PIXEL =
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNkYPhfDwAChwGA60e6kgAAAABJRU5ErkJggg==';
+
+export function pngChunk(type, data) {
+  const chunk = Buffer.concat([Buffer.alloc(4), Buffer.from(type), data, Buffer.alloc(4)]);
+  chunk.writeUInt32BE(data.length);
+  chunk.writeUInt32BE(crc32(chunk.subarray(4, -4)), chunk.length - 4);
+  return chunk;
+}
 
 /** Repeatable test data. */
 export function generator(seed) {
@@ -25,11 +34,12 @@ export function generator(seed) {
   const pick = (items) => items[below(items.length)];
   const id = () => `${seed.toString(16).padStart(8, '0')}-0000-4000-8000-${String(++made).padStart(12, '0')}`;
 
-  /** A one-pixel PNG, made unique and filled up to about `length` characters behind its end. */
-  const png = (length = 0) =>
-    Buffer.concat([Buffer.from(PIXEL, 'base64'), Buffer.from(id()), Buffer.alloc(length * 0.75, 7)]).toString(
-      'base64',
-    );
+  /** A one-pixel PNG, made unique and filled up to about `length` characters by a comment. */
+  function png(length = 0) {
+    const pixel = Buffer.from(PIXEL, 'base64');
+    const comment = pngChunk('tEXt', Buffer.from(`Comment\0${id()}`.padEnd(length * 0.75, '.')));
+    return Buffer.concat([pixel.subarray(0, -12), comment, pixel.subarray(-12)]).toString('base64');
+  }
 
   function setup() {
     const first = initialSetup(
@@ -101,11 +111,21 @@ export function generator(seed) {
 
 export const nameOfLogo = (png) => `${createHash('sha256').update(png).digest('hex').slice(0, 16)}.png`;
 
-export async function replaceWith(repository, contents) {
-  const replacement = await repository.beginReplacement();
-  await replacement.addImages(contents.reports);
-  await replacement.commit(contents);
-}
+/** Fills the store without a backup file. */
+export const replaceWith = (repository, contents) =>
+  repository.replace(async (staging) => {
+    await staging.addImages(
+      contents.reports.flatMap((report) =>
+        signedVersions(report).map(({ revision, signaturePng }) => ({
+          id: report.id,
+          revision,
+          png: signaturePng,
+        })),
+      ),
+    );
+    await staging.fill(contents);
+    return true;
+  });
 
 export async function openWith(store, contents) {
   const repository = await Repository.open(store);
@@ -113,10 +133,10 @@ export async function openWith(store, contents) {
   return repository;
 }
 
-/** Every readable report with its image. Listing them also lets the repository find them by id. */
+/** Every readable report with its image. */
 export async function allReports({ reports }) {
   const listed = await reports.lastCreated(Infinity);
-  return Promise.all(listed.reverse().map((report) => reports.withImage(report)));
+  return Promise.all(listed.reverse().map((report) => reports.withImages(report)));
 }
 
 export function fileOf(content, pieceSize = 256 * 1024) {
@@ -131,26 +151,26 @@ export function fileOf(content, pieceSize = 256 * 1024) {
   };
 }
 
-export async function exportBackup({ setup, reports }, logoPngs = []) {
+function logosInMemory(pngs) {
+  return {
+    nameOf: async (png) => nameOfLogo(png),
+    load: async (name) => pngs.find((png) => nameOfLogo(png) === name),
+    save: async (png) => pngs.push(png),
+    remove: async () => {},
+  };
+}
+
+export async function exportBackup(repository, logoPngs = []) {
   const parts = [];
-  const losses = await writeBackup(
-    { append: async (text) => void parts.push(text) },
-    { setup, reports, loadLogo: async (name) => logoPngs.find((png) => nameOfLogo(png) === name) },
-  );
-  return { text: parts.join(''), ...losses };
+  const written = await writeBackup(repository, {
+    append: async (text) => void parts.push(text),
+    logos: logosInMemory(logoPngs),
+  });
+  return { text: parts.join(''), ...written };
 }
 
 export async function importBackup(repository, file) {
-  const replacement = await repository.beginReplacement();
-  try {
-    const contents = await readBackup(file, {
-      addImages: replacement.addImages,
-      logoName: async (png) => nameOfLogo(png),
-    });
-    await replacement.commit(contents);
-    return contents;
-  } catch (error) {
-    await replacement.abandon();
-    throw error;
-  }
+  const logoPngs = [];
+  await restoreBackup(repository, file, { logos: logosInMemory(logoPngs), confirm: async () => true });
+  return { logoPngs };
 }

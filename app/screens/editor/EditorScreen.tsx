@@ -1,22 +1,25 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { Keyboard, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { ActionButton } from '@/components/ActionButton';
 import { HStack, longColumn } from '@/components/Stack';
+import { QueryState } from '@/components/QueryState';
 import { SaveFailure } from '@/components/SaveFailure';
 import { ScreenLayout, ScrollBody } from '@/components/ScreenLayout';
 import { StatusTag } from '@/components/StatusTag';
-import { isSigned, reportCaption, UNNUMBERED } from '@/domain/report';
+import { UNNUMBERED } from '@/domain/numbering';
+import { isSigned, reportCaption } from '@/domain/report';
+import { useOpenReport } from '@/hooks/useOpenReport';
 import { useSuggestions } from '@/hooks/useSuggestions';
 import { useTranslate } from '@/hooks/useTranslate';
 import { reportReference } from '@/services/pdf/reportDocument';
-import { currentReport, flushDraft, removeDraft, reportOf, useDraft } from '@/stores/draft';
+import { deleteReport, getDraft, getReport } from '@/stores/draft';
 import { ask, showToast } from '@/stores/feedback';
 import { readyToIssue, reopenSigned, repeatForToday } from '@/stores/reportLifecycle';
 
 import type { RouteProps } from '../routes';
-import { ScrollToContext, useReportSelector } from './editorState';
+import { ReportIdContext, ScrollToContext, useReportSelector } from './editorState';
 import { HeadCard } from './HeadCard';
 import { MaterialCard } from './MaterialCard';
 import { NotesCard } from './NotesCard';
@@ -37,7 +40,7 @@ function DraftForm({ id }: { id: string }) {
   );
 }
 
-const OpenStatus = () => <StatusTag testID="report-status" report={useDraft(reportOf)} />;
+const OpenStatus = () => <StatusTag testID="report-status" report={useReportSelector((report) => report)} />;
 
 function OpenReport({ navigation }: RouteProps<'Editor'>) {
   const t = useTranslate();
@@ -53,20 +56,20 @@ function OpenReport({ navigation }: RouteProps<'Editor'>) {
     if (content.current)
       view.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y: y - 80 }));
   }, []);
-  useEffect(() => () => void flushDraft(), []);
 
   async function issue(route: 'Signature' | 'Preview') {
     Keyboard.dismiss();
-    if (await readyToIssue()) {
+    if (await readyToIssue(id)) {
       // An Undo must not be on offer to the customer.
       showToast(undefined);
-      navigation.navigate(route);
-    } else if (useDraft.getState().validationIssue?.kind === 'client') scroller.current?.scrollTo({ y: 0 });
+      if (route === 'Signature') navigation.navigate(route, { reportId: id });
+      else navigation.navigate(route, { kind: 'report', reportId: id });
+    } else if (getDraft(id).validationIssue?.kind === 'client') scroller.current?.scrollTo({ y: 0 });
   }
   const confirm = (title: string, message: string, label: string) =>
-    ask({ title, message, confirm: label, subject: reportCaption(currentReport()), destructive: true });
+    ask({ title, message, confirm: label, subject: reportCaption(getReport(id)), destructive: true });
   const edit = async () =>
-    (await confirm(t('editor.editTitle'), t('editor.editWarning'), t('editor.edit'))) && reopenSigned();
+    (await confirm(t('editor.editTitle'), t('editor.editWarning'), t('editor.edit'))) && reopenSigned(id);
   async function remove() {
     if (
       !(await confirm(
@@ -76,7 +79,7 @@ function OpenReport({ navigation }: RouteProps<'Editor'>) {
       ))
     )
       return;
-    await removeDraft();
+    await deleteReport(id);
     navigation.goBack();
   }
 
@@ -114,7 +117,7 @@ function OpenReport({ navigation }: RouteProps<'Editor'>) {
             testID="repeat-report"
             icon="copy-outline"
             label={t('editor.repeat')}
-            onPress={repeatForToday}
+            onPress={() => repeatForToday(id, (reportId) => navigation.setParams({ reportId }))}
           />
         )}
         {stored && (
@@ -132,5 +135,19 @@ function OpenReport({ navigation }: RouteProps<'Editor'>) {
   );
 }
 
-export const EditorScreen = (route: RouteProps<'Editor'>) =>
-  useDraft((draft) => !!draft.report) ? <OpenReport {...route} /> : null;
+export function EditorScreen(props: RouteProps<'Editor'>) {
+  const t = useTranslate();
+  const { reportId } = props.route.params;
+  const { isOpen, query } = useOpenReport(reportId);
+  return isOpen ? (
+    <ReportIdContext key={reportId} value={reportId}>
+      <OpenReport {...props} />
+    </ReportIdContext>
+  ) : (
+    <ScreenLayout title={t('report.word')} onBack={props.navigation.goBack}>
+      <ScrollBody>
+        <QueryState query={query} />
+      </ScrollBody>
+    </ScreenLayout>
+  );
+}

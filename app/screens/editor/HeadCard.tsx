@@ -13,14 +13,14 @@ import { lacksClient } from '@/domain/report';
 import { daySchema } from '@/domain/schemas';
 import { findClient, filterByQuery, type Suggestions } from '@/domain/suggestions';
 import { useTranslate } from '@/hooks/useTranslate';
-import { reportOf, useDraft } from '@/stores/draft';
 import { chooseClient, setDetails, toggleTechnician } from '@/stores/reportEdits';
 import { setupOf, useSession } from '@/stores/session';
 
-import { useReportSelector } from './editorState';
+import { useDraftSelector, useReportId, useReportSelector } from './editorState';
 
 export function HeadCard({ suggestions }: { suggestions: Suggestions }) {
   const t = useTranslate();
+  const reportId = useReportId();
   const { companies, technicians } = useSession(setupOf);
   const today = useSession((session) => session.today);
   const head = useReportSelector(({ type, date, companyId, clientName, siteAddress, technicianIds }) => ({
@@ -31,12 +31,12 @@ export function HeadCard({ suggestions }: { suggestions: Suggestions }) {
     siteAddress,
     technicianIds,
   }));
-  const clientMissing = useDraft((draft) => !!draft.validationIssue && lacksClient(reportOf(draft)));
+  const clientMissing = useDraftSelector((draft) => !!draft.validationIssue && lacksClient(draft.report));
   const site = useRef<TextInput>(null);
   const sites = findClient(suggestions, head.clientName)?.sites ?? [];
   const people = technicians.filter(({ id, active }) => active || head.technicianIds.includes(id));
   function startNewSite() {
-    setDetails({ siteAddress: '' });
+    setDetails(reportId, { siteAddress: '' });
     site.current?.focus();
   }
   return (
@@ -49,7 +49,7 @@ export function HeadCard({ suggestions }: { suggestions: Suggestions }) {
               testID={`type-${type}`}
               label={t(`reportType.${type}`)}
               selected={type === head.type}
-              onPress={() => setDetails({ type })}
+              onPress={() => setDetails(reportId, { type })}
             />
           </FlexItem>
         ))}
@@ -67,13 +67,13 @@ export function HeadCard({ suggestions }: { suggestions: Suggestions }) {
             testID={`date-${name}`}
             label={t(`calendar.${name}`)}
             selected={date === head.date}
-            onPress={() => setDetails({ date })}
+            onPress={() => setDetails(reportId, { date })}
           />
         ))}
         <DayPicker
           label={t('field.date')}
           day={head.date}
-          onPick={(date) => daySchema.safeParse(date).success && setDetails({ date })}
+          onPick={(date) => daySchema.safeParse(date).success && setDetails(reportId, { date })}
         />
       </HStack>
       {companies.length > 1 && (
@@ -83,7 +83,7 @@ export function HeadCard({ suggestions }: { suggestions: Suggestions }) {
               key={id}
               label={name}
               selected={id === head.companyId}
-              onPress={() => setDetails({ companyId: id })}
+              onPress={() => setDetails(reportId, { companyId: id })}
             />
           ))}
         </ChipStrip>
@@ -96,13 +96,15 @@ export function HeadCard({ suggestions }: { suggestions: Suggestions }) {
         label={t('field.client')}
         value={head.clientName}
         error={clientMissing && t('common.required')}
-        onChangeText={(clientName) => setDetails({ clientName: clientName.replace(/[\r\n]+/g, ' ') })}
+        onChangeText={(clientName) =>
+          setDetails(reportId, { clientName: clientName.replace(/[\r\n]+/g, ' ') })
+        }
         onNext={() => site.current?.focus()}
       />
       <NameChips
         testID="client-suggestion"
         items={filterByQuery(suggestions.clients, head.clientName)}
-        onPick={({ name }) => chooseClient(suggestions, name)}
+        onPick={({ name }) => chooseClient(reportId, suggestions, name)}
       />
       <TextField
         multiline
@@ -111,7 +113,7 @@ export function HeadCard({ suggestions }: { suggestions: Suggestions }) {
         maxLength={INPUT_LIMITS.address}
         label={t('field.site')}
         value={head.siteAddress}
-        onChangeText={(siteAddress) => setDetails({ siteAddress })}
+        onChangeText={(siteAddress) => setDetails(reportId, { siteAddress })}
       />
       <ChipStrip>
         {sites.some(({ name }) => name === head.siteAddress) && (
@@ -125,7 +127,7 @@ export function HeadCard({ suggestions }: { suggestions: Suggestions }) {
               key={name}
               testID="site-suggestion"
               label={name}
-              onPress={() => setDetails({ siteAddress: name })}
+              onPress={() => setDetails(reportId, { siteAddress: name })}
             />
           ))}
       </ChipStrip>
@@ -146,7 +148,7 @@ export function HeadCard({ suggestions }: { suggestions: Suggestions }) {
                 label={name}
                 selected={selected}
                 lock={selected ? undefined : { limit: 'technicians', count: head.technicianIds.length + 1 }}
-                onPress={() => toggleTechnician(id)}
+                onPress={() => toggleTechnician(reportId, id)}
               />
             );
           })}

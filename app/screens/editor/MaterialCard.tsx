@@ -7,11 +7,12 @@ import { filterByQuery, type Suggestions } from '@/domain/suggestions';
 import { useTranslate } from '@/hooks/useTranslate';
 import { addMaterial } from '@/stores/rowEdits';
 
-import { useReportSelector } from './editorState';
 import { MaterialRow } from './MaterialRow';
+import { useReportId, useReportSelector } from './editorState';
 
 export function MaterialCard({ suggestions }: { suggestions: Suggestions }) {
   const t = useTranslate();
+  const reportId = useReportId();
   const lines = useReportSelector((report) => report.materials);
   const used = new Set(lines.map(({ name }) => name));
   const offered = filterByQuery(
@@ -32,7 +33,7 @@ export function MaterialCard({ suggestions }: { suggestions: Suggestions }) {
             testID="material-suggestion"
             label={name}
             lock={fillsEmptyRow ? undefined : lock}
-            onPress={() => addMaterial({ name, unit })}
+            onPress={() => addMaterial(reportId, { name, unit })}
           />
         ))}
       </ChipStrip>
@@ -42,7 +43,7 @@ export function MaterialCard({ suggestions }: { suggestions: Suggestions }) {
         icon="add"
         label={t('editor.addMaterial')}
         lock={lock}
-        onPress={() => addMaterial()}
+        onPress={() => addMaterial(reportId)}
       />
     </Card>
   );

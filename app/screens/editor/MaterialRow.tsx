@@ -12,10 +12,11 @@ import { materialProblems, stepQuantity, normalizeQuantity } from '@/domain/mate
 import type { MaterialLine } from '@/domain/schemas';
 import { filterByQuery, type Suggestions } from '@/domain/suggestions';
 import { useAppLanguage, useTranslate } from '@/hooks/useTranslate';
-import { useDraft } from '@/stores/draft';
+import { getDraft } from '@/stores/draft';
 import { activateRow, removeMaterial, updateRow } from '@/stores/rowEdits';
 
 import { RowContainer } from './RowContainer';
+import { useDraftSelector, useReportId } from './editorState';
 
 export const MaterialRow = memo(function MaterialRow({
   line,
@@ -25,18 +26,19 @@ export const MaterialRow = memo(function MaterialRow({
   known: Suggestions['materials'];
 }) {
   const t = useTranslate();
+  const reportId = useReportId();
   const language = useAppLanguage();
   const { id, name, qty, unit } = line;
-  const active = useDraft((draft) => draft.activeRowId === id);
-  const blocked = useDraft((draft) => !!draft.validationIssue);
-  const [fresh] = useState(() => useDraft.getState().freshRowId === id);
+  const active = useDraftSelector((draft) => draft.activeRowId === id);
+  const blocked = useDraftSelector((draft) => !!draft.validationIssue);
+  const [fresh] = useState(() => getDraft(reportId).freshRowId === id);
   const [typingQuantity, setTypingQuantity] = useState(false);
   const quantityField = useRef<TextInput>(null);
   const unitField = useRef<TextInput>(null);
-  const update = (patch: Partial<MaterialLine>) => updateRow('materials', id, patch);
+  const update = (patch: Partial<MaterialLine>) => updateRow(reportId, 'materials', id, patch);
   const problems = materialProblems(line);
   const badQuantity = problems.qty && !typingQuantity;
-  const onFocus = () => activateRow(id);
+  const onFocus = () => activateRow(reportId, id);
   const stepper = (step: 1 | -1) => (
     <IconButton
       icon={step > 0 ? 'add' : 'remove'}
@@ -64,7 +66,7 @@ export const MaterialRow = memo(function MaterialRow({
           tone="error"
           icon="trash-outline"
           label={t('editor.removeMaterial')}
-          onPress={() => removeMaterial(id)}
+          onPress={() => removeMaterial(reportId, id)}
         />
       </HStack>
       {active && !isBlank(name) && (

@@ -7,7 +7,7 @@ import { useDictation } from '@/hooks/useDictation';
 import { useTranslate } from '@/hooks/useTranslate';
 import { setDetails } from '@/stores/reportEdits';
 
-import { useReportSelector } from './editorState';
+import { useReportId, useReportSelector } from './editorState';
 
 function spokenLanguage(locale: string): string {
   const known = LANGUAGES.find((language) => locale.startsWith(language));
@@ -16,8 +16,9 @@ function spokenLanguage(locale: string): string {
 
 export function NotesCard() {
   const t = useTranslate();
+  const reportId = useReportId();
   const notes = useReportSelector((report) => report.notes);
-  const { run, partial, listen } = useDictation();
+  const { run, partial, listen } = useDictation(reportId);
   const microphone = (
     <IconButton
       testID="dictate"
@@ -44,7 +45,7 @@ export function NotesCard() {
         maxLength={INPUT_LIMITS.notes}
         label={t('block.notes')}
         value={notes}
-        onChangeText={(text) => setDetails({ notes: text })}
+        onChangeText={(text) => setDetails(reportId, { notes: text })}
       />
     </Card>
   );

@@ -3,15 +3,14 @@ import { View } from 'react-native';
 
 import { useCardStyles } from '@/components/Card';
 import { SPACE } from '@/constants/tokens';
-import { useDraft } from '@/stores/draft';
 
-import { ScrollToContext } from './editorState';
+import { ScrollToContext, useDraftSelector } from './editorState';
 
 /** A row that comes into view when it is what blocks Sign or Create PDF. */
 export function RowContainer({ id, children }: { id: string; children: ReactNode }) {
   const view = useRef<View>(null);
   const scrollToView = useContext(ScrollToContext);
-  const validationIssue = useDraft((draft) =>
+  const validationIssue = useDraftSelector((draft) =>
     draft.validationIssue?.rowId === id ? draft.validationIssue : undefined,
   );
   useEffect(() => {

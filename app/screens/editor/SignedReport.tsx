@@ -4,19 +4,21 @@ import { Card } from '@/components/Card';
 import { PaperImage } from '@/components/PaperImage';
 import { TotalFigures } from '@/components/TotalFigures';
 import { formatDay } from '@/domain/formats';
+import { isSigned } from '@/domain/report';
 import { STANDARD_LAYOUT } from '@/domain/setup';
 import { sumEntries } from '@/domain/totals';
 import { useAppLanguage, useTranslate } from '@/hooks/useTranslate';
 import { confirmedBlocks } from '@/services/pdf/reportDocument';
-import { reportOf, useDraft } from '@/stores/draft';
+
+import { useDraftSelector } from './editorState';
 
 /** The whole report, also the blocks that its layout keeps off the PDF. */
 export function SignedReport() {
   const t = useTranslate();
   const language = useAppLanguage();
-  const report = useDraft(reportOf);
-  const { frozen, signaturePng, signerName = '' } = report;
-  if (!frozen) return null;
+  const report = useDraftSelector((draft) => draft.report);
+  if (!isSigned(report)) return null;
+  const { frozen, signaturePng, signerName } = report;
   const context = { ...frozen, template: { ...frozen.template, layout: STANDARD_LAYOUT } };
   return (
     <>

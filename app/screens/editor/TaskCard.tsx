@@ -11,10 +11,11 @@ import { toggleTask } from '@/stores/reportEdits';
 import { setupOf, useSession } from '@/stores/session';
 import { promptUpgrade } from '@/stores/upgrade';
 
-import { useReportSelector } from './editorState';
+import { useReportId, useReportSelector } from './editorState';
 
 export function TaskCard() {
   const t = useTranslate();
+  const reportId = useReportId();
   const language = useAppLanguage();
   const { slots } = useSession(setupOf);
   const usable = usableSlots(
@@ -45,7 +46,7 @@ export function TaskCard() {
                 testID="task"
                 label={slotLabel(slot, language)}
                 checked={ticked.includes(slot.id)}
-                onPress={() => toggleTask(slot.id)}
+                onPress={() => toggleTask(reportId, slot.id)}
               />
             ))}
           </View>

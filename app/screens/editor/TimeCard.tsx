@@ -1,4 +1,5 @@
-import { useCallback, useMemo } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
@@ -11,17 +12,17 @@ import type { Suggestions } from '@/domain/suggestions';
 import { isEmptyEntry } from '@/domain/timeEntry';
 import { findTimeHints } from '@/domain/timeHints';
 import { sumEntries } from '@/domain/totals';
-import { useLoaded } from '@/hooks/useLoaded';
 import { useTranslate } from '@/hooks/useTranslate';
 import { loadNeighbours } from '@/stores/history';
 import { addTimeEntry, copyTimesToCrew, missingCrewEntries } from '@/stores/rowEdits';
 import { setupOf, useSession } from '@/stores/session';
 
-import { useReportSelector } from './editorState';
 import { TimeRow } from './TimeRow';
+import { useReportId, useReportSelector } from './editorState';
 
 export function TimeCard({ suggestions }: { suggestions: Suggestions }) {
   const t = useTranslate();
+  const reportId = useReportId();
   const { divided } = useCardStyles();
   const { technicians } = useSession(setupOf);
   const { id, date, entries, crewIds, crewWaits } = useReportSelector((report) => ({
@@ -35,7 +36,11 @@ export function TimeCard({ suggestions }: { suggestions: Suggestions }) {
     () => technicians.filter((person) => crewIds.includes(person.id)),
     [technicians, crewIds],
   );
-  const neighbours = useLoaded(useCallback(() => loadNeighbours(id, date), [id, date]));
+  const neighbours = useQuery({
+    queryKey: ['neighbours', id, date],
+    queryFn: () => loadNeighbours(id, date),
+    gcTime: 0,
+  }).data;
   const hints = findTimeHints(date, entries, neighbours ?? []);
   const offered = suggestions.spans.filter((span) =>
     entries.every((entry) => isEmptyEntry(entry) || entry.start !== span.start),
@@ -55,7 +60,12 @@ export function TimeCard({ suggestions }: { suggestions: Suggestions }) {
             .filter(Boolean)
             .join(' · ');
           return (
-            <Chip key={label} testID="span-suggestion" label={label} onPress={() => addTimeEntry(span)} />
+            <Chip
+              key={label}
+              testID="span-suggestion"
+              label={label}
+              onPress={() => addTimeEntry(reportId, span)}
+            />
           );
         })}
       </ChipStrip>
@@ -65,7 +75,7 @@ export function TimeCard({ suggestions }: { suggestions: Suggestions }) {
           testID="same-times"
           icon="people-outline"
           label={t('editor.sameTimes')}
-          onPress={copyTimesToCrew}
+          onPress={() => copyTimesToCrew(reportId)}
         />
       )}
       <ActionButton
@@ -73,7 +83,7 @@ export function TimeCard({ suggestions }: { suggestions: Suggestions }) {
         testID="add-time"
         icon="add"
         label={t('editor.addTime')}
-        onPress={() => addTimeEntry()}
+        onPress={() => addTimeEntry(reportId)}
       />
       <View style={divided}>
         <TotalFigures totals={sumEntries(entries)} />

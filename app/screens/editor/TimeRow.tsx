@@ -17,11 +17,12 @@ import type { Technician, TimeEntry } from '@/domain/schemas';
 import { validateEntry, endsNextDay, isEmptyEntry, normalizeTimes, type TimeField } from '@/domain/timeEntry';
 import type { TimeHints } from '@/domain/timeHints';
 import { useTranslate } from '@/hooks/useTranslate';
-import { useDraft } from '@/stores/draft';
+import { getDraft } from '@/stores/draft';
 import { activateRow, removeTimeEntry, updateRow } from '@/stores/rowEdits';
 
 import { BreakChips } from './BreakChips';
 import { RowContainer } from './RowContainer';
+import { useDraftSelector, useReportId } from './editorState';
 
 const FIELDS = { start: 'start', end: 'end', breakMin: 'break' } as const;
 
@@ -33,17 +34,18 @@ export const TimeRow = memo(function TimeRow({
   overlap,
 }: TimeHints & { entry: TimeEntry; crew: Technician[] }) {
   const t = useTranslate();
+  const reportId = useReportId();
   const { id } = entry;
-  const active = useDraft((draft) => draft.activeRowId === id);
-  const blocked = useDraft((draft) => !!draft.validationIssue);
+  const active = useDraftSelector((draft) => draft.activeRowId === id);
+  const blocked = useDraftSelector((draft) => !!draft.validationIssue);
   const [firstFocus] = useState(
-    () => useDraft.getState().freshRowId === id && (isBlank(entry.start) ? 'start' : 'end'),
+    () => getDraft(reportId).freshRowId === id && (isBlank(entry.start) ? 'start' : 'end'),
   );
   const [typingIn, setTypingIn] = useState<TimeField>();
   const [left, setLeft] = useState<TimeField[]>([]);
   const end = useRef<TextInput>(null);
   const pause = useRef<TextInput>(null);
-  const update = (patch: Partial<TimeEntry>) => updateRow('timeEntries', id, patch);
+  const update = (patch: Partial<TimeEntry>) => updateRow(reportId, 'timeEntries', id, patch);
   const { span, problems } = validateEntry(entry);
   const midTyping = typingIn !== undefined && typingIn !== 'breakMin' && entry[typingIn].length < 4;
 
@@ -69,7 +71,7 @@ export const TimeRow = memo(function TimeRow({
       setTypingIn(field);
       update({ [field]: text });
     },
-    onFocus: () => activateRow(id),
+    onFocus: () => activateRow(reportId, id),
     onBlur() {
       setTypingIn(undefined);
       setLeft([...left, field]);
@@ -98,7 +100,7 @@ export const TimeRow = memo(function TimeRow({
                 testID="time-technician"
                 label={active ? person.name : `${person.name} ▾`}
                 selected={person.id === entry.technicianId}
-                onPress={() => (active ? update({ technicianId: person.id }) : activateRow(id))}
+                onPress={() => (active ? update({ technicianId: person.id }) : activateRow(reportId, id))}
               />
             ))}
         </HStack>
@@ -152,7 +154,7 @@ export const TimeRow = memo(function TimeRow({
           tone="error"
           icon="trash-outline"
           label={t('editor.removeTime')}
-          onPress={() => removeTimeEntry(id)}
+          onPress={() => removeTimeEntry(reportId, id)}
         />
       </HStack>
     </RowContainer>

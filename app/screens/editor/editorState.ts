@@ -1,13 +1,22 @@
-import { createContext } from 'react';
+import { createContext, useContext } from 'react';
 import type { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { Report } from '@/domain/schemas';
-import { reportOf, useDraft } from '@/stores/draft';
+import { getDraft, useDrafts, type Draft } from '@/stores/draft';
 
-/** A part of the open report, so that typing elsewhere re-renders nothing here. */
-export const useReportSelector = <Part>(pick: (report: Report) => Part) =>
-  useDraft(useShallow((draft) => pick(reportOf(draft))));
+/** The report that this editor's route names. */
+export const ReportIdContext = createContext('');
+export const useReportId = () => useContext(ReportIdContext);
+
+/** A part of the draft, so that typing elsewhere re-renders nothing here. */
+export function useDraftSelector<Part>(select: (draft: Draft) => Part) {
+  const id = useReportId();
+  return useDrafts(useShallow(() => select(getDraft(id))));
+}
+
+export const useReportSelector = <Part>(select: (report: Report) => Part) =>
+  useDraftSelector((draft) => select(draft.report));
 
 /** Scrolls the editor to a view. */
 export const ScrollToContext = createContext<(view: View) => void>(() => {});

@@ -1,4 +1,5 @@
-import { useCallback, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { FlatList } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
@@ -6,15 +7,16 @@ import { AppText } from '@/components/AppText';
 import { FlexItem, HStack, VStack } from '@/components/Stack';
 import { EmptyState, useCardStyles } from '@/components/Card';
 import { ProBadge } from '@/components/ProBadge';
+import { QueryState } from '@/components/QueryState';
 import { RetryNotice } from '@/components/RetryNotice';
 import { SaveFailure } from '@/components/SaveFailure';
 import { bodyPadding } from '@/components/ScreenLayout';
 import { AppPressable } from '@/components/AppPressable';
 import { monthOf } from '@/domain/calendar';
 import { monthTitle } from '@/domain/labels';
-import { useStoredReports } from '@/hooks/useStoredReports';
 import { useTranslate } from '@/hooks/useTranslate';
 import { loadHistory } from '@/stores/history';
+import { STORED } from '@/stores/queryClient';
 import { startReport } from '@/stores/reportLifecycle';
 import { restartApp } from '@/stores/startup';
 import { promptUpgrade } from '@/stores/upgrade';
@@ -28,20 +30,27 @@ const BATCH = 30;
 export function ReportsTab({ navigation }: TabProps) {
   const t = useTranslate();
   const { card } = useCardStyles();
-  const [wanted, setWanted] = useState(BATCH);
-  const history = useStoredReports(useCallback(() => loadHistory(wanted), [wanted]));
-  const { reports = [], damage, hidden } = history ?? {};
+  const history = useInfiniteQuery({
+    queryKey: [STORED, 'history'],
+    queryFn: ({ pageParam }) => loadHistory(BATCH, pageParam),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (batch) => batch.next,
+    subscribed: useIsFocused(),
+  });
+  const reports = history.data?.pages.flatMap((batch) => batch.reports) ?? [];
+  const { damage, hidden } = history.data?.pages.at(-1) ?? {};
   const affected = damage?.reports
     ? t('home.damageDetail', {
         reports: t('count.reports', { count: damage.reports }),
         months: damage.months.map((month) => monthTitle(month, t)).join(', '),
       })
     : '';
-  const beginReport = async () => (await startReport()) && navigation.navigate('Editor');
+  const beginReport = async () => navigation.navigate('Editor', { reportId: await startReport() });
 
   const notices = (
     <VStack>
       <SaveFailure />
+      <QueryState query={history} />
       {damage && (
         <RetryNotice testID="damage-notice" text={`${t('home.damage')} ${affected}`} onRetry={restartApp} />
       )}
@@ -75,10 +84,10 @@ export function ReportsTab({ navigation }: TabProps) {
         data={reports}
         initialNumToRender={12}
         contentContainerStyle={[bodyPadding, { paddingTop: 0, paddingBottom: TAB_CLEARANCE }]}
-        onEndReached={() => history?.hasMore && setWanted(reports.length + BATCH)}
+        onEndReached={() => history.hasNextPage && !history.isFetching && history.fetchNextPage()}
         ListHeaderComponent={notices}
         ListEmptyComponent={
-          history && !damage ? (
+          history.data && !damage ? (
             <EmptyState testID="empty-state" icon="document-text-outline" text={t('home.empty')} />
           ) : null
         }

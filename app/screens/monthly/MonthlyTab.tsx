@@ -1,16 +1,16 @@
 import groupBy from 'lodash/groupBy';
-import { useCallback } from 'react';
 import { FlatList } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { VStack } from '@/components/Stack';
 import { Card, EmptyState, Notice } from '@/components/Card';
 import { Chip, ChipStrip } from '@/components/Chips';
+import { QueryState } from '@/components/QueryState';
 import { bodyPadding } from '@/components/ScreenLayout';
 import { TotalFigures } from '@/components/TotalFigures';
 import { monthOf } from '@/domain/calendar';
 import { dayTitle, incompleteNotice } from '@/domain/labels';
-import { useStoredReports } from '@/hooks/useStoredReports';
+import { useStoredQuery } from '@/hooks/useStoredQuery';
 import { useTranslate } from '@/hooks/useTranslate';
 import { loadMonth, setMonthFilter, useMonthChoice } from '@/stores/month';
 import { setupOf, useSession } from '@/stores/session';
@@ -50,9 +50,9 @@ export function MonthlyTab({ navigation }: TabProps) {
   const { companies, technicians } = useSession(setupOf);
   const thisMonth = useSession((session) => monthOf(session.today));
   const { month = thisMonth, companyId, technicianId } = useMonthChoice();
-  const sheet = useStoredReports(
-    useCallback(() => loadMonth({ month, companyId, technicianId }), [month, companyId, technicianId]),
-  );
+  const choice = { month, companyId, technicianId };
+  const query = useStoredQuery(['month', choice], () => loadMonth(choice));
+  const sheet = query.isError ? undefined : query.data;
   const incomplete = sheet && incompleteNotice(sheet, t);
   const rates = sheet?.totals.byRate.map(({ rate }) => rate) ?? [];
   const head = (
@@ -60,6 +60,7 @@ export function MonthlyTab({ navigation }: TabProps) {
       <MonthStepper month={month} />
       <MonthFilter field="companyId" options={companies} />
       <MonthFilter field="technicianId" options={technicians} />
+      <QueryState query={query} />
       {incomplete && <Notice testID="month-incomplete" text={incomplete} />}
       {sheet && (
         <Card>
@@ -80,7 +81,7 @@ export function MonthlyTab({ navigation }: TabProps) {
           icon="document-outline"
           disabled={!sheet?.reports.length}
           label={t('month.export')}
-          onPress={() => navigation.navigate('Preview', { month: { month, companyId, technicianId } })}
+          onPress={() => navigation.navigate('Preview', { kind: 'month', choice })}
         />
       }
     >

@@ -7,14 +7,16 @@ import { Card } from '@/components/Card';
 import { ScreenLayout, ScrollBody } from '@/components/ScreenLayout';
 import { lastExportText } from '@/domain/labels';
 import { useTranslate } from '@/hooks/useTranslate';
-import { exportBackup, importBackup, useBackupRun } from '@/stores/backup';
+import { exportBackup } from '@/stores/backupExport';
+import { importBackup } from '@/stores/backupImport';
+import { useBackupTask } from '@/stores/backupTask';
 import { setupOf, useSession } from '@/stores/session';
 
 import type { RouteProps } from '../routes';
 
 export function BackupScreen({ navigation }: RouteProps<'Backup'>) {
   const t = useTranslate();
-  const { task, percent } = useBackupRun();
+  const { task, percent } = useBackupTask();
   // No report may be edited while its store is being replaced.
   usePreventRemove(task === 'import' && percent !== undefined, () => {});
   return (

@@ -1,4 +1,5 @@
-import { useCallback, useRef, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
@@ -8,7 +9,6 @@ import { TextField } from '@/components/TextField';
 import { INPUT_LIMITS } from '@/constants/inputLimits';
 import type { Company } from '@/domain/schemas';
 import { isValidUid } from '@/domain/uid';
-import { useLoaded } from '@/hooks/useLoaded';
 import { useTranslate } from '@/hooks/useTranslate';
 import { newId } from '@/platform/ids';
 import { pickLogo } from '@/platform/images';
@@ -35,7 +35,10 @@ export function CompanyForm({ navigation, route }: RouteProps<'Company'>) {
   const [newLogo, setNewLogo] = useState<{ png?: string }>();
   const [typingUid, setTypingUid] = useState(false);
   const addressField = useRef<TextInput>(null);
-  const storedLogo = useLoaded(useCallback(() => loadLogo(original.logoUri), [original]));
+  const storedLogo = useQuery({
+    queryKey: ['logo', original.logoUri],
+    queryFn: async () => (await loadLogo(original.logoUri)) ?? null,
+  }).data;
   const logo = newLogo ? newLogo.png : storedLogo;
   const uid = company.uid?.trim() || undefined;
   const choose = () =>

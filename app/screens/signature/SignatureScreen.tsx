@@ -22,7 +22,7 @@ import { translator } from '@/locales';
 import { haptics } from '@/platform/haptics';
 import { confirmedBlocks } from '@/services/pdf/reportDocument';
 import { runAction } from '@/stores/runAction';
-import { reportOf, useDraft } from '@/stores/draft';
+import { getReport, useDrafts } from '@/stores/draft';
 import { signReport } from '@/stores/reportLifecycle';
 import { isPro, setupOf, useSession } from '@/stores/session';
 
@@ -35,8 +35,9 @@ const PAD_SHARE_OF_SCREEN = 0.26;
 /** Below this height at the standard text size, a fixed name field would leave no room for the summary. */
 const ROOMY_HEIGHT = 720;
 
-export function SignatureScreen({ navigation }: RouteProps<'Signature'>) {
-  const report = useDraft(reportOf);
+export function SignatureScreen({ navigation, route }: RouteProps<'Signature'>) {
+  const { reportId } = route.params;
+  const report = useDrafts(() => getReport(reportId));
   const setup = useSession(setupOf);
   const language = customerLanguage(report, setup);
   const t = translator(language);
@@ -56,10 +57,10 @@ export function SignatureScreen({ navigation }: RouteProps<'Signature'>) {
   const confirm = () =>
     runAction(async () => {
       await saveAndUnguard(async () =>
-        signReport({ signerName, signaturePng: (await pad.current?.snapshot()) ?? '' }),
+        signReport(reportId, { signerName, signaturePng: (await pad.current?.snapshot()) ?? '' }),
       );
       haptics.success();
-      navigation.replace('Preview');
+      navigation.replace('Preview', { kind: 'report', reportId });
     }, 'sign.failed');
 
   const signer = (
@@ -113,7 +114,7 @@ export function SignatureScreen({ navigation }: RouteProps<'Signature'>) {
         title={t('sign.title')}
         onBack={navigation.goBack}
         footer={footer}
-        action={<ReportLanguage language={language} />}
+        action={<ReportLanguage reportId={reportId} language={language} />}
       >
         <SummaryScroller moreLabel={t('sign.more')} showEnd={cramped && (nameMissing || typingName)}>
           <BlockCards blocks={confirmedBlocks(report, contextOf(report, setup, isPro()), language)} />

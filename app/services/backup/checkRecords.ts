@@ -1,14 +1,23 @@
 import isPlainObject from 'lodash/isPlainObject';
 import mapValues from 'lodash/mapValues';
-import type { z } from 'zod';
+import union from 'lodash/union';
+import { z } from 'zod';
 
+import { INPUT_LIMITS } from '@/constants/inputLimits';
 import { isUnfinishedMaterial } from '@/domain/material';
-import { reportSchema, type Report, type Setup } from '@/domain/schemas';
+import { reportNumber } from '@/domain/numbering';
+import { isSigned } from '@/domain/report';
+import {
+  COLLECTION_NAMES,
+  type Collections,
+  type Report,
+  type Setup,
+  type SignedVersion,
+} from '@/domain/schemas';
 import { isUnfinishedEntry } from '@/domain/timeEntry';
 
-import { BackupError } from './format';
-
-type Path = PropertyKey[];
+import { migrateReport } from '../formats/migrations';
+import { BackupError, type Path } from './format';
 
 /** Other programs write null for a field that is not set. */
 function withoutNulls(value: unknown): unknown {
@@ -16,58 +25,100 @@ function withoutNulls(value: unknown): unknown {
   return isPlainObject(value) ? mapValues(value as object, withoutNulls) : (value ?? undefined);
 }
 
-export function checkShape<Value>(schema: z.ZodType<Value>, record: unknown, path: Path): Value {
-  const result = schema.safeParse(withoutNulls(record));
-  if (result.success) return result.data;
-  throw new BackupError({ kind: 'invalid', path: [...path, ...(result.error.issues[0]?.path ?? [])] });
+/** Turns a schema's complaint into one about the file. */
+export function checkShape<Value>(parse: (record: unknown) => Value, record: unknown, path: Path): Value {
+  try {
+    return parse(withoutNulls(record));
+  } catch (error) {
+    if (!(error instanceof z.ZodError)) throw error;
+    throw new BackupError({ kind: 'invalid', path: [...path, ...(error.issues[0]?.path ?? [])], record });
+  }
 }
 
-function checkDistinctIds(records: { id: string }[], path: Path): void {
-  const seen = new Set<string>();
-  records.forEach(({ id }, index) => {
-    if (seen.has(id)) throw new BackupError({ kind: 'duplicate', path: [...path, index, 'id'] });
-    seen.add(id);
-  });
+/** The position of the first item whose key came before, or -1. */
+function findRepeat<Item>(items: Item[], keyOf: (item: Item) => unknown): number {
+  const seen = new Set();
+  return items.findIndex((item, index) => seen.add(keyOf(item)).size === index);
 }
 
-/** A signature is whole or absent, and what was signed has no half-typed rows. */
-function findSigningFault(report: Report): Path | undefined {
-  const parts = ['signaturePng', 'signerName', 'signedAt'] as const;
-  if (report.status !== 'signed' && !report.frozen && parts.every((part) => !report[part])) return undefined;
-  const missing = parts.find((part) => !report[part]);
-  if (missing) return [missing];
-  if (report.status === 'draft') return ['status'];
-  const entry = report.timeEntries.findIndex(isUnfinishedEntry);
-  if (entry >= 0) return ['timeEntries', entry];
-  const line = report.materials.findIndex(isUnfinishedMaterial);
-  return line >= 0 ? ['materials', line] : undefined;
-}
+const idOf = ({ id }: { id: string }) => id;
 
-export function checkReport(record: unknown, index: number): Report {
-  const path = ['reports', index];
-  const report = checkShape(reportSchema, record, path);
-  const fault = findSigningFault(report);
-  if (fault) throw new BackupError({ kind: 'invalid', path: [...path, ...fault] });
-  checkDistinctIds(report.timeEntries, [...path, 'timeEntries']);
-  checkDistinctIds(report.materials, [...path, 'materials']);
-  return report;
-}
+export function checkReport(record: unknown, index: number, format: number, setup: Setup): Report {
+  const report = checkShape((raw) => migrateReport(raw, format, setup), record, ['reports', index]);
+  function refuseIf(
+    condition: boolean,
+    kind: 'invalid' | 'duplicate' | 'dangling' | 'tooManyRows',
+    ...field: Path
+  ) {
+    if (condition) throw new BackupError({ kind, path: ['reports', index, ...field], record });
+  }
+  const need = (records: { id: string }[], wanted: string, ...field: Path) =>
+    refuseIf(!records.some(({ id }) => id === wanted), 'dangling', ...field);
 
-export function checkReferences(setup: Setup, reports: Report[]): void {
-  for (const list of ['companies', 'technicians', 'slots'] as const) checkDistinctIds(setup[list], [list]);
-  checkDistinctIds(reports, ['reports']);
-
-  reports.forEach((report, index) => {
-    const need = (records: { id: string }[], wanted: string, ...field: Path) => {
-      if (records.some(({ id }) => id === wanted)) return;
-      throw new BackupError({ kind: 'dangling', path: ['reports', index, ...field] });
-    };
-    need(setup.companies, report.companyId, 'companyId');
-    report.technicianIds.forEach((id, n) => need(setup.technicians, id, 'technicianIds', n));
-    report.timeEntries.forEach(({ technicianId }, n) => {
-      need(setup.technicians, technicianId, 'timeEntries', n, 'technicianId');
-      need(report.frozen?.technicians ?? setup.technicians, technicianId, 'frozen', 'technicians');
+  function checkVersion(
+    { technicianIds, timeEntries, materials, checks, frozen }: Report | SignedVersion,
+    ...at: Path
+  ) {
+    refuseIf(timeEntries.length + materials.length > INPUT_LIMITS.rows, 'tooManyRows', ...at);
+    refuseIf(findRepeat(timeEntries, idOf) >= 0, 'duplicate', ...at, 'timeEntries');
+    refuseIf(findRepeat(materials, idOf) >= 0, 'duplicate', ...at, 'materials');
+    technicianIds.forEach((id, n) => need(setup.technicians, id, ...at, 'technicianIds', n));
+    checks.forEach(({ slotId }, n) => need(setup.slots, slotId, ...at, 'checks', n, 'slotId'));
+    // What was signed has no half-typed rows.
+    materials.forEach((line, n) =>
+      refuseIf(!!frozen && isUnfinishedMaterial(line), 'invalid', ...at, 'materials', n),
+    );
+    timeEntries.forEach((entry, n) => {
+      refuseIf(!!frozen && isUnfinishedEntry(entry), 'invalid', ...at, 'timeEntries', n);
+      need(setup.technicians, entry.technicianId, ...at, 'timeEntries', n, 'technicianId');
+      if (frozen) need(frozen.technicians, entry.technicianId, ...at, 'frozen', 'technicians');
     });
-    report.checks.forEach(({ slotId }, n) => need(setup.slots, slotId, 'checks', n, 'slotId'));
+  }
+
+  need(setup.companies, report.companyId, 'companyId');
+  checkVersion(report);
+  report.earlierVersions.forEach((version, n, versions) => {
+    refuseIf(
+      version.revision >= (versions[n + 1] ?? report).revision,
+      'invalid',
+      'earlierVersions',
+      n,
+      'revision',
+    );
+    checkVersion(version, 'earlierVersions', n);
   });
+  refuseIf(!isSigned(report) && report.status === 'draft' && !!report.sharedLabels, 'invalid', 'status');
+  return {
+    ...report,
+    technicianIds: union(
+      report.technicianIds,
+      report.timeEntries.map((entry) => entry.technicianId),
+    ),
+  };
+}
+
+/** What only the file as a whole can show. */
+export function checkWhole(setup: Setup, reports: Report[], collections: Collections): void {
+  const { companies, technicians, slots } = setup;
+  for (const [list, records] of Object.entries<{ id: string }[]>({
+    companies,
+    technicians,
+    slots,
+    reports,
+    ...collections,
+  })) {
+    const index = findRepeat(records, idOf);
+    if (index >= 0)
+      throw new BackupError({ kind: 'duplicate', path: [list, index, 'id'], record: records[index] });
+  }
+  const twin = findRepeat(reports, (report) => report.companyId + reportNumber(report));
+  if (twin >= 0)
+    throw new BackupError({ kind: 'duplicate', path: ['reports', twin, 'number'], record: reports[twin] });
+
+  for (const name of COLLECTION_NAMES) {
+    const index = collections[name].findIndex(
+      (item) => 'technicianId' in item && !technicians.some(({ id }) => id === item.technicianId),
+    );
+    if (index >= 0) throw new BackupError({ kind: 'dangling', path: [name, index, 'technicianId'] });
+  }
 }

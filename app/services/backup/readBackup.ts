@@ -1,84 +1,125 @@
-import union from 'lodash/union';
+import pick from 'lodash/pick';
+import { z } from 'zod';
 
-import type { Company, Report, Setup } from '@/domain/schemas';
-import { contextOf, freeze } from '@/domain/signing';
+import { BACKUP_LIMITS } from '@/constants/inputLimits';
+import { countersAfter, highestCounters } from '@/domain/numbering';
+import {
+  COLLECTION_NAMES,
+  COLLECTIONS,
+  instantSchema,
+  nextNumberSchema,
+  type Collections,
+  type Report,
+  type Setup,
+} from '@/domain/schemas';
 import type { IncomingFile } from '@/platform/contracts';
 
-import { withoutImage, type Counters } from '../storage/layout';
-import type { Contents } from '../storage/staging';
-import { checkReferences, checkReport, checkShape } from './checkRecords';
-import { backupLogoSchema, backupSetupSchema, BackupError } from './format';
-import { scanJson } from './scanJson';
+import { migrateSetup } from '../formats/migrations';
+import { signedVersions } from '../storage/signatures';
+import type { Contents, OnProgress, Staging } from '../storage/staging';
+import { checkLogo, renameLogos, takeImages } from './checkImages';
+import { checkReport, checkShape, checkWhole } from './checkRecords';
+import { BackupError, SETUP_FIELDS, type ListName, type LogoStore } from './format';
+import { scanJson, type ScannedPiece } from './scanJson';
 
-interface Intake {
-  /** Takes signature images as they pass, so that they never fill the memory. */
-  addImages: (reports: Report[]) => Promise<void>;
-  /** The name that a logo has on this phone. A name from the file is never used as a path. */
-  logoName: (png: string) => Promise<string>;
-  onProgress?: (share: number) => void;
+interface ReadOptions {
+  addImages: Staging['addImages'];
+  logoName: LogoStore['nameOf'];
+  onProgress?: OnProgress;
 }
 
-type Logos = Map<string, { name: string; png: string }>;
-
-const withOwnLogo = (company: Company, logos: Logos): Company => ({
-  ...company,
-  logoUri: logos.get(company.logoUri ?? '')?.name,
+const envelopeSchema = z.object({
+  // Only shown, so a file without a readable date loses nothing.
+  exportedAt: instantSchema.optional().catch(undefined),
+  /** So that a list whose key is damaged does not pass for an empty one. */
+  lists: z.array(z.string()).default([]),
+  companies: z.array(z.object({ id: z.string(), nextNumber: nextNumberSchema.default(1) })),
 });
 
-/** Works out what the format leaves optional. */
-function complete(read: Report, setup: Setup, logos: Logos): Report {
-  const working = read.timeEntries.map((entry) => entry.technicianId);
-  const report = { ...read, technicianIds: union(read.technicianIds, working) };
-  if (!report.signedAt) return report;
-  const frozen = report.frozen
-    ? { ...report.frozen, company: withOwnLogo(report.frozen.company, logos) }
-    : freeze(contextOf(report, setup, false), new Date(report.signedAt));
-  return { ...report, frozen };
-}
-
-/** Checks a whole backup, or throws BackupRefused. */
-export async function readBackup(
-  file: IncomingFile,
-  intake: Intake,
-): Promise<Contents & { logoPngs: string[] }> {
+/** Every record of the file. Reports wait only where the file names its version and setup after them. */
+async function readRecords(file: IncomingFile, { addImages, onProgress }: ReadOptions) {
+  const waiting: Partial<Record<ListName, unknown[]>> = {};
   const reports: Report[] = [];
-  const logos: Logos = new Map();
-  let head: Record<string, unknown> = {};
-  let refusal: BackupError | undefined;
+  let scanned: Pick<ScannedPiece, 'head' | 'lists'> = { head: {}, lists: new Set() };
+  let setup: Setup | undefined;
+  let fault: BackupError | undefined;
+
+  function take([list, raw]: ScannedPiece['records'][number]) {
+    const queue = (waiting[list] ??= []);
+    const index = queue.length + (list === 'reports' ? reports.length : 0);
+    if (index >= BACKUP_LIMITS.records) throw new BackupError({ kind: 'tooManyRecords' });
+    const { record, images } = list === 'reports' ? takeImages(raw, index) : { record: raw, images: [] };
+    queue.push(record);
+    return images;
+  }
+
+  function checkWaitingReports(): Setup {
+    const format = Number(scanned.head.version);
+    setup ??= checkShape((raw) => migrateSetup(raw, format), pick(scanned.head, SETUP_FIELDS), []);
+    for (const record of waiting.reports?.splice(0) ?? [])
+      reports.push(checkReport(record, reports.length, format, setup));
+    return setup;
+  }
 
   for await (const piece of scanJson(file)) {
-    head = piece.head;
-    intake.onProgress?.(piece.share);
+    scanned = piece;
+    onProgress?.(piece.share);
     try {
-      if (refusal) throw refusal;
-      const checked = piece.reports.map((record, offset) => checkReport(record, reports.length + offset));
-      await intake.addImages(checked);
-      reports.push(...checked.map(withoutImage));
-      for (const record of piece.logos) {
-        const { name, png } = checkShape(backupLogoSchema, record, ['logos', logos.size]);
-        logos.set(name, { name: await intake.logoName(png), png });
-      }
+      if (fault) throw fault;
+      await addImages(piece.records.flatMap(take));
+      if (['format', 'version', ...SETUP_FIELDS].every((field) => field in piece.head)) checkWaitingReports();
     } catch (error) {
       // A version still to come may explain the record better than a complaint about its fields.
-      if (!(error instanceof BackupError) || 'version' in head) throw error;
-      refusal = error;
+      if (!(error instanceof BackupError) || 'version' in piece.head) throw error;
+      fault = error;
     }
   }
-  if (refusal) throw refusal;
+  if (fault) throw fault;
+  return { ...scanned, setup: checkWaitingReports(), reports, others: waiting };
+}
 
-  const { companies, ...rest } = checkShape(backupSetupSchema, head, []);
-  const setup = {
-    ...rest,
-    companies: companies.map(({ nextNumber: _, ...company }) => withOwnLogo(company, logos)),
-  };
-  checkReferences(setup, reports);
-  const counters: Counters = Object.fromEntries(companies.map(({ id, nextNumber }) => [id, nextNumber ?? 1]));
-  for (const { companyId, number } of reports)
-    counters[companyId] = Math.max(counters[companyId] ?? 1, number + 1);
+/** Checks a whole backup and gives it in today's format, or throws a BackupError. */
+export async function readBackup(
+  file: IncomingFile,
+  options: ReadOptions,
+): Promise<Required<Contents> & { logoPngs: string[]; exportedAt?: string }> {
+  const { head, lists, setup, reports, others } = await readRecords(file, options);
+  const envelope = checkShape(envelopeSchema.parse, head, []);
+  const companies = [
+    ...setup.companies,
+    ...reports.flatMap(signedVersions).map(({ frozen }) => frozen.company),
+  ];
+  const needed = [
+    'reports',
+    ...envelope.lists,
+    ...(companies.some(({ logoUri }) => logoUri) ? ['logos'] : []),
+  ];
+  const missing = needed.find((list) => !lists.has(list));
+  if (missing) throw new BackupError({ kind: 'invalid', path: [missing] });
+
+  const collections = Object.fromEntries(
+    COLLECTION_NAMES.map((name) => [
+      name,
+      checkShape(z.array(COLLECTIONS[name]).parse, others[name] ?? [], [name]),
+    ]),
+  ) as Collections;
+  checkWhole(setup, reports, collections);
+
+  const logos = (others.logos ?? []).map(checkLogo);
+  renameLogos(
+    companies,
+    new Map(
+      await Promise.all(logos.map(async ({ name, png }) => [name, await options.logoName(png)] as const)),
+    ),
+  );
+
+  const stated = Object.fromEntries(envelope.companies.map(({ id, nextNumber }) => [id, nextNumber]));
   return {
     setup,
-    reports: reports.map((report) => complete(report, setup, logos)),
-    counters,
-    logoPngs: [...logos.values()].map(({ png }) => png),
+    reports,
+    collections,
+    counters: highestCounters(stated, countersAfter(reports)),
+    logoPngs: logos.map(({ png }) => png),
+    exportedAt: envelope.exportedAt,
   };
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { KeyValueStore } from '@/platform/contracts';
 
+import { logError } from '../errorLog';
 import { ROOT_KEY } from './layout';
 
 /** At three bytes a character this stays under 500 KB. Some Android phones cannot read 1 MB back. */
@@ -15,7 +16,9 @@ const pieceKeys = (key: string, { splitInto, side }: Split) =>
   range(splitInto).map((n) => `${key}#${side}${n}`);
 
 /** The store answered, but not with what was written. */
-export class CorruptValueError extends Error {}
+export class CorruptValueError extends Error {
+  override name = 'CorruptValueError';
+}
 
 function decode<Value>(key: string, text: string, schema: z.ZodType<Value>): Value {
   try {
@@ -64,6 +67,7 @@ export class ChunkedJsonStore {
       );
       if (!failsAgain) throw error;
       await this.store.get(ROOT_KEY);
+      logError(error);
       return 'damaged' as const;
     });
   }
@@ -78,7 +82,7 @@ export class ChunkedJsonStore {
   }
 
   /** In one batch, which is not atomic: only for keys that nothing points to yet. */
-  async writeUnseen(values: [string, unknown][]): Promise<void> {
+  async writeBatch(values: (readonly [string, unknown])[]): Promise<void> {
     if (values.length > 0)
       await this.store.set(values.flatMap(([key, value]) => this.encode(key, value).entries));
   }
@@ -87,11 +91,26 @@ export class ChunkedJsonStore {
   async discard(keys: string[]): Promise<void> {
     const pieces = keys.flatMap((key) => {
       const split = this.splits.get(key);
-      this.splits.delete(key);
-      this.failedSwitches.delete(key);
+      this.forget(key);
       return split ? pieceKeys(key, split) : [];
     });
-    if (keys.length > 0) await this.store.remove([...keys, ...pieces]).catch(() => {});
+    if (keys.length > 0) await this.store.remove([...keys, ...pieces]).catch(logError);
+  }
+
+  keys(): Promise<readonly string[]> {
+    return this.store.keys();
+  }
+
+  /** Each with its pieces. */
+  async removeWhere(matches: (key: string) => boolean): Promise<void> {
+    const keys = (await this.store.keys()).filter((key) => matches(key.replace(/#.*/, '')));
+    for (const key of keys) this.forget(key);
+    if (keys.length > 0) await this.store.remove(keys);
+  }
+
+  private forget(key: string): void {
+    this.splits.delete(key);
+    this.failedSwitches.delete(key);
   }
 
   private async switchOver(key: string, head: [string, string][], split?: Split): Promise<void> {
@@ -117,6 +136,7 @@ export class ChunkedJsonStore {
 
 /** For `.catch`: damage becomes a result, while a failed read stays an error. */
 export function asDamaged(error: unknown): 'damaged' {
-  if (error instanceof CorruptValueError) return 'damaged';
-  throw error;
+  if (!(error instanceof CorruptValueError)) throw error;
+  logError(error);
+  return 'damaged';
 }

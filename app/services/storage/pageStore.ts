@@ -1,21 +1,19 @@
+import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
 import range from 'lodash/range';
 import sum from 'lodash/sum';
+import QuickLRU from 'quick-lru';
 
+import { highestCounters, type Counters } from '@/domain/numbering';
 import type { Report } from '@/domain/schemas';
-import type { KeyValueStore } from '@/platform/contracts';
 
-import {
-  catalogSchema,
-  countMonths,
-  highestCounters,
-  indexOfPageKey,
-  pageSchema,
-  type Catalog,
-  type Counters,
-  type GenerationKeys,
-} from './layout';
-import { asDamaged, type ChunkedJsonStore } from './chunkedJsonStore';
+import { logError } from '../errorLog';
+import { asDamaged, CorruptValueError, type ChunkedJsonStore } from './chunkedJsonStore';
+import { catalogSchema, indexOfPageKey, type Catalog, type GenerationKeys } from './layout';
+import { countMonths, EMPTY_PAGE, UNKNOWN_MONTH, type Page } from './page';
+
+/** The library keeps between this many and twice as many. */
+const CACHED_PAGES = 40;
 
 export interface Damage {
   reports: number;
@@ -25,9 +23,13 @@ export interface Damage {
 /** The pages of one generation and the catalog that says which month is where. Callers take turns. */
 export class PageStore {
   counters: Counters = {};
-  private months: Catalog['pages'] = [];
-  private cache = new Map<number, Report[]>();
-  private unreadable = new Set<number>();
+  editions: number[] = [];
+  months: Catalog['pages'] = [];
+  private cache = new QuickLRU<number, Page>({ maxSize: CACHED_PAGES });
+  /** Pages as they were before a write that failed. Reading one back on iOS would show the failed write. */
+  private beforeFailure = new Map<number, Page>();
+  /** By page, how many reports of each month cannot be read. */
+  private unreadable = new Map<number, Record<string, number>>();
   private unsettled = new Set<number>();
   /** Undefined where both catalogs are damaged, and therefore left alone. */
   private catalogKey?: string;
@@ -37,12 +39,14 @@ export class PageStore {
   constructor(
     private json: ChunkedJsonStore,
     private keys: GenerationKeys,
+    private load: (key: string) => Promise<Page | undefined>,
   ) {}
 
-  async open(store: KeyValueStore): Promise<void> {
-    const catalog = (await this.findCatalog()) ?? (await this.guessCatalog(store));
+  async open(): Promise<void> {
+    const catalog = (await this.findCatalog()) ?? (await this.guessCatalog());
     this.counters = catalog.counters;
     this.months = catalog.pages;
+    this.editions = catalog.pages.map((_, index) => catalog.editions[index] ?? 0);
     this.unsettled = new Set(catalog.unsettled);
     for (const index of catalog.unsettled) await this.read(index);
   }
@@ -64,68 +68,67 @@ export class PageStore {
     return range(this.count).filter((index) => this.months[index]?.[month]);
   }
 
-  /** What the pages that could not be read hold, of one month or of all. */
+  /** The reports found to be unreadable, of one month or of all. */
   damage(month?: string): Damage | undefined {
     if (this.unreadable.size === 0) return undefined;
-    const counts = [...this.unreadable]
-      .flatMap((index) => Object.entries(this.months[index] ?? {}))
+    const counts = [...this.unreadable.values()]
+      .flatMap((months) => Object.entries(months))
       .filter(([name]) => !month || name === month);
     return {
       reports: sum(counts.map(([, count]) => count)),
-      months: [...new Set(counts.map(([name]) => name))],
+      months: [...new Set(counts.map(([name]) => name))].filter((name) => name !== UNKNOWN_MONTH),
     };
   }
 
   /** Undefined where the page cannot be read. Passes over the whole history do not `keep` their pages. */
-  async read(index: number, { keep = true } = {}): Promise<Report[] | undefined> {
-    const cached = this.cache.get(index);
-    if (cached) return cached;
+  async read(index: number, { keep = true } = {}): Promise<Page | undefined> {
+    const known = this.beforeFailure.get(index) ?? this.cache.get(index);
+    if (known) return known;
     try {
-      const page = await this.json.read(this.keys.page(index), pageSchema);
-      if (!page && !isEqual(this.months[index], {})) throw new Error(`Page ${index} is missing`);
-      const reports = page?.reports ?? [];
-      this.counters = highestCounters(this.counters, page?.counters ?? {});
-      this.settle(index, reports);
-      if (keep) this.cache.set(index, reports);
-      return reports;
-    } catch {
-      this.unreadable.add(index);
-      return undefined;
+      const stored = await this.load(this.keys.page(index));
+      if (!stored && !isEmpty(this.months[index])) throw new CorruptValueError(this.keys.page(index));
+      const page = stored ?? EMPTY_PAGE;
+      this.settle(index, page);
+      if (keep) this.cache.set(index, page);
+      return page;
+    } catch (error) {
+      this.unreadable.set(index, this.months[index] ?? {});
+      return logError(error);
     }
   }
 
-  /** Where a report that has been listed or saved is. */
-  locate(id: string): { index: number; reports: Report[]; report: Report } | undefined {
-    for (const [index, reports] of this.cache) {
-      const report = reports.find((candidate) => candidate.id === id);
-      if (report) return { index, reports, report };
-    }
-    return undefined;
+  /** The page of a report, if that page is in memory. */
+  cachedPageOf(id: string): number | undefined {
+    return [...this.cache].find(([, page]) => page.reports.some((report) => report.id === id))?.[0];
   }
 
   /** The page write is the commit. Before it, the catalog learns that this page is about to change. */
-  async commit(index: number, reports: Report[], counters = this.counters): Promise<void> {
-    const { catalogKey, written } = this;
-    this.months[index] ??= {};
-    // A new page is empty until a write succeeds. Reading it back on iOS would show a failed one.
-    if (!this.cache.has(index)) this.cache.set(index, []);
-    // Stays so after a failed write, which iOS may still carry out later.
+  async commit(index: number, old: Page, reports: Report[], counters = this.counters): Promise<void> {
+    const { catalogKey, written, months, editions } = this;
+    months[index] ??= {};
+    editions[index] ??= 0;
+    // Both stay after a failed write, which iOS may still carry out later.
+    this.beforeFailure.set(index, old);
     this.unsettled.add(index);
     if (catalogKey && !(written?.unsettled.includes(index) && isEqual(written.counters, counters))) {
-      const catalog: Catalog = { counters, pages: this.months, unsettled: [...this.unsettled] };
+      const catalog: Catalog = { counters, pages: months, editions, unsettled: [...this.unsettled] };
       await this.json.write(catalogKey, catalog);
       this.written = catalog;
     }
-    await this.json.write(this.keys.page(index), { counters, reports });
-    this.counters = counters;
-    this.cache.set(index, reports);
-    this.settle(index, reports);
+    const page: Page = { ...old, counters, reports, edition: old.edition + 1 };
+    await this.json.write(this.keys.page(index), page);
+    this.beforeFailure.delete(index);
+    this.cache.set(index, page);
+    this.settle(index, page);
   }
 
-  private settle(index: number, reports: Report[]): void {
-    this.months[index] = countMonths(reports);
+  private settle(index: number, page: Page): void {
+    this.counters = highestCounters(this.counters, page.counters);
+    this.months[index] = countMonths(page);
+    this.editions[index] = page.edition;
     this.unsettled.delete(index);
-    this.unreadable.delete(index);
+    if (page.unreadable.length === 0) this.unreadable.delete(index);
+    else this.unreadable.set(index, countMonths({ ...page, reports: [] }));
   }
 
   private async findCatalog(): Promise<Catalog | undefined> {
@@ -137,9 +140,9 @@ export class PageStore {
   }
 
   /** A catalog that trusts nothing, so that opening reads every page. */
-  private async guessCatalog(store: KeyValueStore): Promise<Catalog> {
-    const own = (await store.keys()).filter((key) => key.startsWith(this.keys.prefix));
+  private async guessCatalog(): Promise<Catalog> {
+    const own = (await this.json.keys()).filter((key) => key.startsWith(this.keys.prefix));
     const indexes = range(Math.max(-1, ...own.flatMap((key) => indexOfPageKey(key) ?? []).map(Number)) + 1);
-    return { counters: {}, pages: indexes.map(() => ({})), unsettled: indexes };
+    return { counters: {}, pages: indexes.map(() => ({})), editions: [], unsettled: indexes };
   }
 }

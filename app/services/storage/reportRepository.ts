@@ -1,26 +1,41 @@
-import type { Mutex } from 'async-mutex';
-import orderBy from 'lodash/orderBy';
+import differenceBy from 'lodash/differenceBy';
 
 import { monthOf } from '@/domain/calendar';
+import { countersAfter, highestCounters, withNumber, type Counters } from '@/domain/numbering';
+import { newestFirst, sortKey } from '@/domain/reportOrder';
 import { RuleError } from '@/domain/ruleError';
-import { isSigned } from '@/domain/report';
-import { pngSchema, reportSchema, type Report } from '@/domain/schemas';
+import { pngSchema, reportSchema, type Company, type Report } from '@/domain/schemas';
 import { upsert } from '@/domain/setup';
 
-import { REPORTS_PER_PAGE, withoutImage, type GenerationKeys } from './layout';
+import type { DerivedStore } from './derivedStore';
+import { lookUpPage, rememberPage } from './idIndex';
+import { REPORTS_PER_PAGE } from './layout';
+import { EMPTY_PAGE, type Page } from './page';
 import type { PageStore } from './pageStore';
-import type { ChunkedJsonStore } from './chunkedJsonStore';
+import { signedVersions, withImages, withoutImages } from './signatures';
+import type { StoreQueue } from './storeQueue';
 
-/** Newest day first, and within a day the last created. */
-export const newestFirst = (reports: Report[]) => orderBy(reports, ['date', 'createdAt'], ['desc', 'desc']);
+export interface ImageStore {
+  /** Undefined where it cannot be read. */
+  read(id: string, revision: number): Promise<string | undefined>;
+  write(id: string, revision: number, png: string): Promise<void>;
+  discard(id: string, revision: number): Promise<void>;
+}
 
-/** The reports of one generation. Lists come without signature images; `load` adds the image. */
+interface Place {
+  index: number;
+  page: Page;
+  report?: Report;
+}
+
+/** The reports of one generation. Lists come without signature images; `get` adds them. */
 export class ReportRepository {
   constructor(
     private pages: PageStore,
-    private json: ChunkedJsonStore,
-    private keys: GenerationKeys,
-    private queue: Mutex,
+    private images: ImageStore,
+    readonly derived: DerivedStore,
+    private queue: StoreQueue,
+    private companies: () => Company[],
   ) {}
 
   get count() {
@@ -31,91 +46,106 @@ export class ReportRepository {
     return this.pages.counters;
   }
 
+  /** For each page, a number that changes whenever the page does. */
+  get pageEditions(): readonly number[] {
+    return this.pages.editions;
+  }
+
   damage(month?: string) {
     return this.pages.damage(month);
   }
 
+  /** A signed version comes without `signaturePng` only where that image cannot be read. */
+  get(id: string): Promise<Report> {
+    return this.queue.read(async () => this.withImages((await this.locate(id)).report));
+  }
+
+  withImages(report: Report): Promise<Report> {
+    return withImages(report, (revision) => this.images.read(report.id, revision));
+  }
+
+  /** Resolves to the report with its number. */
+  create(report: Report): Promise<Report> {
+    return this.queue.write(async () => {
+      if (await this.lookUp(report.id)) throw new Error('The report exists already');
+      const place = await this.pageWithRoom();
+      const created = await this.store(report, place);
+      await rememberPage(this.derived, report.id, place.index);
+      return created;
+    });
+  }
+
+  /** Resolves to the report with its number, which is a new one where it has changed company. */
+  update(report: Report): Promise<Report> {
+    return this.queue.write(async () => this.store(report, await this.locate(report.id)));
+  }
+
+  remove(id: string): Promise<void> {
+    return this.queue.write(async () => {
+      const { index, page, report } = await this.locate(id);
+      await this.pages.commit(
+        index,
+        page,
+        page.reports.filter((other) => other !== report),
+      );
+      for (const { revision } of signedVersions(report)) await this.images.discard(id, revision);
+    });
+  }
+
+  /** A counter that is higher already stays. */
+  raiseCounters(counters: Counters): Promise<void> {
+    return this.queue.write(async () => {
+      const { index, page } = await this.pageWithRoom();
+      await this.pages.commit(index, page, page.reports, highestCounters(this.counters, counters));
+    });
+  }
+
   /** The last created first. */
   lastCreated(count: number): Promise<Report[]> {
-    return this.queue.runExclusive(async () => {
+    return this.queue.read(async () => {
       const found: Report[] = [];
       for (let index = this.pages.count - 1; index >= 0 && found.length < count; index--) {
-        found.push(...[...((await this.pages.read(index)) ?? [])].reverse());
+        found.push(...[...((await this.pages.read(index))?.reports ?? [])].reverse());
       }
       return found.slice(0, count);
     });
   }
 
   inMonth(month: string): Promise<Report[]> {
-    return this.queue.runExclusive(async () => {
+    return this.queue.read(async () => {
       const pages = await Promise.all(this.pages.holding(month).map((index) => this.pages.read(index)));
-      return pages.flatMap((reports) => reports ?? []).filter((report) => monthOf(report.date) === month);
+      return pages.flatMap((page) => page?.reports ?? []).filter((report) => monthOf(report.date) === month);
     });
   }
 
-  async latestDated(count: number): Promise<Report[]> {
+  /** Newest first. `next` is the cursor of the following batch, which no change elsewhere shifts. */
+  async listByDate(count: number, cursor?: string): Promise<{ reports: Report[]; next?: string }> {
     let found: Report[] = [];
     for (const month of this.pages.monthsInUse()) {
-      if (found.length >= count) break;
-      found = found.concat(await this.inMonth(month));
+      if (found.length > count) break;
+      if (cursor && month > monthOf(cursor)) continue;
+      found = found.concat(
+        (await this.inMonth(month)).filter((report) => !cursor || sortKey(report) < cursor),
+      );
     }
-    return newestFirst(found).slice(0, count);
+    const reports = newestFirst(found).slice(0, count);
+    const last = reports.at(-1);
+    return { reports, next: last && found.length > count ? sortKey(last) : undefined };
   }
 
-  /** Every readable page, oldest first, without filling the memory. */
+  /** Undefined where it cannot be read. A pass over the whole history should not `keep` its pages in memory. */
+  readPage(
+    index: number,
+    options?: { keep: boolean },
+  ): Promise<Pick<Page, 'edition' | 'reports'> | undefined> {
+    return this.queue.read(() => this.pages.read(index, options));
+  }
+
+  /** Every readable report in the order of creation, without filling the memory. */
   async *pageByPage(): AsyncGenerator<Report[]> {
     for (let index = 0; index < this.pages.count; index++) {
-      yield (await this.queue.runExclusive(() => this.pages.read(index, { keep: false }))) ?? [];
+      yield (await this.readPage(index, { keep: false }))?.reports ?? [];
     }
-  }
-
-  /** A signed report comes back without `signaturePng` only where that image cannot be read. */
-  async withImage(report: Report): Promise<Report> {
-    if (!isSigned(report)) return report;
-    const signaturePng = await this.json.read(this.keys.signature(report), pngSchema).catch(() => undefined);
-    return { ...report, signaturePng };
-  }
-
-  /** A report that one of the lists has shown. */
-  load(id: string): Promise<Report> {
-    return this.queue.runExclusive(() => {
-      const place = this.pages.locate(id);
-      if (!place) throw new RuleError('unreadable');
-      return this.withImage(place.report);
-    });
-  }
-
-  /** Returns the report's number: its company's next one, where it is new or has changed company. */
-  save(report: Report): Promise<number> {
-    return this.queue.runExclusive(async () => {
-      const place = this.pages.locate(report.id);
-      const old = place?.report;
-      const { index, reports } = place ?? (await this.pageWithRoom());
-      const { companyId } = report;
-      const kept = old?.companyId === companyId ? old.number : undefined;
-      const number = kept ?? this.counters[companyId] ?? 1;
-      const counters = kept ? this.counters : { ...this.counters, [companyId]: number + 1 };
-      // What the schema would refuse on reading must never reach a page.
-      const stored = reportSchema.parse({ ...withoutImage(report), number });
-
-      const wasSigned = old !== undefined && isSigned(old);
-      if (isSigned(report) && !wasSigned) {
-        await this.json.write(this.keys.signature(report), pngSchema.parse(report.signaturePng));
-      }
-      await this.pages.commit(index, upsert(reports, stored), counters);
-      if (wasSigned && !isSigned(report)) await this.json.discard([this.keys.signature(old)]);
-      return number;
-    });
-  }
-
-  remove(id: string): Promise<void> {
-    return this.queue.runExclusive(async () => {
-      const place = this.pages.locate(id);
-      if (!place) return;
-      const others = place.reports.filter((report) => report.id !== id);
-      await this.pages.commit(place.index, others);
-      if (isSigned(place.report)) await this.json.discard([this.keys.signature(place.report)]);
-    });
   }
 
   /** Refuses to answer no while some reports cannot be read. */
@@ -128,11 +158,47 @@ export class ReportRepository {
     return false;
   }
 
-  private async pageWithRoom(): Promise<{ index: number; reports: Report[] }> {
+  private async store(changed: Report, { index, page, report: old }: Place): Promise<Report> {
+    const report = withNumber(changed, old, this.counters, this.companies());
+    // What the schema would refuse on reading must never reach a page.
+    const record = reportSchema.parse(withoutImages(report));
+    for (const version of differenceBy(signedVersions(report), old ? signedVersions(old) : [], 'revision')) {
+      await this.images.write(report.id, version.revision, pngSchema.parse(version.signaturePng));
+    }
+    const counters = highestCounters(this.counters, countersAfter([report]));
+    await this.pages.commit(index, page, upsert(page.reports, record), counters);
+    return report;
+  }
+
+  private async findOn(index: number, id: string, keep: boolean): Promise<Required<Place> | undefined> {
+    const page = index >= 0 && index < this.pages.count ? await this.pages.read(index, { keep }) : undefined;
+    const report = page?.reports.find((candidate) => candidate.id === id);
+    return page && report && { index, page, report };
+  }
+
+  private async lookUp(id: string): Promise<Required<Place> | undefined> {
+    const index = this.pages.cachedPageOf(id) ?? (await lookUpPage(this.derived, id));
+    return index === undefined ? undefined : this.findOn(index, id, true);
+  }
+
+  /** Where the index is damaged or behind, searches the pages and mends it. */
+  private async locate(id: string): Promise<Required<Place>> {
+    const indexed = await this.lookUp(id);
+    if (indexed) return indexed;
+    for (let index = this.pages.count - 1; index >= 0; index--) {
+      const place = await this.findOn(index, id, false);
+      if (!place) continue;
+      await rememberPage(this.derived, id, index);
+      return place;
+    }
+    throw new RuleError(this.damage() ? 'unreadable' : 'notFound');
+  }
+
+  private async pageWithRoom(): Promise<Place> {
     const last = this.pages.count - 1;
-    const reports = last >= 0 ? await this.pages.read(last) : undefined;
-    return reports && reports.length < REPORTS_PER_PAGE
-      ? { index: last, reports }
-      : { index: last + 1, reports: [] };
+    const page = last >= 0 ? await this.pages.read(last) : undefined;
+    return page && page.reports.length < REPORTS_PER_PAGE
+      ? { index: last, page }
+      : { index: last + 1, page: EMPTY_PAGE };
   }
 }

@@ -1,111 +1,109 @@
-import { Mutex } from 'async-mutex';
-import maxBy from 'lodash/maxBy';
 import { z } from 'zod';
 
-import { entitlementSchema, setupSchema, type Entitlement, type Setup } from '@/domain/schemas';
+import { RuleError } from '@/domain/ruleError';
+import { entitlementSchema, type Entitlement, type Setup } from '@/domain/schemas';
 import type { KeyValueStore } from '@/platform/contracts';
 
+import { logError } from '../errorLog';
+import { CURRENT_FORMAT } from '../formats/migrations';
+import { asDamaged, ChunkedJsonStore } from './chunkedJsonStore';
+import { openGeneration, type Generation } from './generation';
 import {
   ENTITLEMENT_KEY,
   generationKeys,
-  generationOfSetupKey,
+  generationOfKey,
+  isSetupKey,
   OPEN_PURCHASE_KEY,
-  ROOT_KEY,
-  rootSchema,
-  STORE_VERSION,
-  storedSetupSchema,
+  type Root,
 } from './layout';
-import { PageStore } from './pageStore';
-import { ReportRepository } from './reportRepository';
-import { Staging, type Contents } from './staging';
-import { asDamaged, CorruptValueError, ChunkedJsonStore } from './chunkedJsonStore';
+import { migrateGeneration } from './migrateGeneration';
+import { readRoot, writeRoot } from './root';
+import { Staging, type OnProgress } from './staging';
+import { StoreQueue } from './storeQueue';
 
-/** The store must not be touched, for a reason that waiting will not mend. */
+/** The store cannot be used, for a reason that the user can be told. */
 export class StoreUnavailableError extends Error {
-  constructor(readonly reason: 'newer' | 'otherTab') {
-    super(reason);
+  override name = 'StoreUnavailableError';
+
+  constructor(
+    readonly reason: 'newer' | 'otherTab' | 'migration',
+    options?: ErrorOptions,
+  ) {
+    super(reason, options);
   }
 }
 
-export interface Replacement {
-  addImages: Staging['addImages'];
-  commit(contents: Contents, onProgress?: (share: number) => void): Promise<void>;
-  abandon(): Promise<void>;
-}
-
-interface Generation {
-  number: number;
-  setup: Setup;
-  edition: number;
-  /** The copies of the setup that are not damaged. */
-  setupKeys: string[];
-  reports: ReportRepository;
-}
-
-/** The only way to the device's storage. Opening writes nothing. */
+/** The only way to the app's data on the device. */
 export class Repository {
-  private queue = new Mutex();
-  private json: ChunkedJsonStore;
-  private live?: Generation;
+  readonly queue = new StoreQueue();
+  private generation?: Generation;
 
-  private constructor(private store: KeyValueStore) {
-    this.json = new ChunkedJsonStore(store);
-  }
+  private constructor(
+    private json: ChunkedJsonStore,
+    private root: Root,
+  ) {}
 
-  static async open(store: KeyValueStore): Promise<Repository> {
+  /** Writes nothing, unless the store is of an earlier format. */
+  static async open(store: KeyValueStore, onMigrationProgress?: OnProgress): Promise<Repository> {
     if (!(await store.claim())) throw new StoreUnavailableError('otherTab');
-    const repository = new Repository(store);
-    const generation = await repository.findGeneration();
-    if (generation) repository.live = await repository.openGeneration(generation);
+    const json = new ChunkedJsonStore(store);
+    const root = await readRoot(json);
+    if (root.version > CURRENT_FORMAT) throw new StoreUnavailableError('newer');
+    const repository = new Repository(json, root);
+    if (!root.generation) return repository;
+    repository.generation = await openGeneration(root.generation, json, repository.queue);
+    if (repository.live.format < CURRENT_FORMAT) await repository.migrate(onMigrationProgress);
     return repository;
   }
 
   /** Undefined before onboarding. */
   get setup(): Setup | undefined {
-    return this.live?.setup;
+    return this.generation?.setup;
   }
 
-  get reports(): ReportRepository {
-    return this.requireLive().reports;
+  get live(): Generation {
+    if (!this.generation) throw new Error('Nothing is set up yet');
+    return this.generation;
   }
 
-  updateSetup(change: (setup: Setup) => Setup): Promise<Setup> {
-    return this.queue.runExclusive(async () => {
-      const live = this.requireLive();
-      const setup = setupSchema.parse(change(live.setup));
-      const [first, ...spares] = live.setupKeys;
-      const stored = { ...setup, edition: ++live.edition };
-      if (first) await this.json.write(first, stored);
-      live.setup = setup;
-      // The change is committed; a spare that lags catches up with the next one.
-      for (const key of spares) await this.json.write(key, stored).catch(() => {});
-      return setup;
+  get reports() {
+    return this.live.reports;
+  }
+
+  /** When the last import replaced data that is still kept. */
+  get replacedAt(): string | undefined {
+    return this.root.replaced?.at;
+  }
+
+  /**
+   * Replaces everything but the purchase by what `fill` stages, or nothing where it resolves to false or fails.
+   * The old data is kept, in place of any that was kept before.
+   */
+  replace(fill: (staging: Staging) => Promise<boolean>): Promise<boolean> {
+    return this.whileLocked(() => this.switchToStaged(fill, this.generation));
+  }
+
+  /** Swaps the live data and the replaced data, if `accept` agrees. */
+  returnToReplaced(accept: (replaced: Generation) => Promise<boolean>): Promise<boolean> {
+    return this.whileLocked(async () => {
+      const replaced = await this.openReplaced();
+      if (!replaced) throw new RuleError('notFound');
+      if (!(await accept(replaced))) return false;
+      await replaced.reports.raiseCounters(this.reports.counters);
+      await this.switchTo(replaced.number, this.live);
+      return true;
     });
   }
 
-  /** Everything but the purchase is replaced at `commit`, or nothing is. */
-  async beginReplacement(): Promise<Replacement> {
-    const old = this.live?.number;
-    const number = (old ?? 0) + 1;
-    const staging = new Staging(this.json, generationKeys(number));
-    await this.removeGenerationsBut(old);
-    return {
-      addImages: (reports) => staging.addImages(reports),
-      abandon: () => this.removeGenerationsBut(this.live?.number).catch(() => {}),
-      commit: (contents, onProgress) =>
-        this.queue.runExclusive(async () => {
-          await staging.fill(contents, onProgress);
-          const next = await this.openGeneration(number);
-          await this.pointRootAt(number).catch(async (error: unknown) => {
-            // iOS keeps a failed write in memory and stores it with the next one, so take it back.
-            await this.pointRootAt(old).catch(() => {});
-            throw error;
-          });
-          this.live = next;
-          // What stays behind now is removed before the next replacement.
-          await this.removeGenerationsBut(number).catch(() => {});
-        }),
-    };
+  async openReplaced(): Promise<Generation | undefined> {
+    return this.root.replaced && openGeneration(this.root.replaced.generation, this.json, new StoreQueue());
+  }
+
+  deleteReplaced(): Promise<void> {
+    return this.queue.write(async () => {
+      await this.setRoot({ ...this.root, replaced: undefined });
+      await this.removeUnused();
+    });
   }
 
   /** A damaged entitlement reads as free: Restore purchase mends it. */
@@ -127,54 +125,70 @@ export class Repository {
     return since ? this.json.write(OPEN_PURCHASE_KEY, since) : this.json.discard([OPEN_PURCHASE_KEY]);
   }
 
-  private requireLive(): Generation {
-    if (!this.live) throw new Error('Nothing is set up yet');
-    return this.live;
-  }
-
-  private pointRootAt(generation: number | undefined): Promise<void> {
-    return this.json.write(ROOT_KEY, { version: STORE_VERSION, generation });
-  }
-
-  private async findGeneration(): Promise<number | undefined> {
-    const root = await this.json.read(ROOT_KEY, rootSchema).catch(asDamaged);
-    if (root && root !== 'damaged') {
-      if (root.version > STORE_VERSION) throw new StoreUnavailableError('newer');
-      if (root.generation) return root.generation;
+  private async migrate(onProgress?: OnProgress): Promise<void> {
+    onProgress?.(0);
+    try {
+      await this.switchToStaged((staging) =>
+        migrateGeneration(this.live, staging, this.json, onProgress).then(() => true),
+      );
+    } catch (cause) {
+      throw new StoreUnavailableError('migration', { cause });
     }
-    // Without a root the oldest whole generation is the live one; a later one was still being filled.
-    const whole = (await this.store.keys()).flatMap((key) => generationOfSetupKey(key) ?? []).map(Number);
-    return whole.length > 0 ? Math.min(...whole) : undefined;
   }
 
-  private async openGeneration(number: number): Promise<Generation> {
-    const keys = generationKeys(number);
-    const copies = await Promise.all(
-      keys.setups.map((key) => this.json.readReplaceable(key, storedSetupSchema)),
-    );
-    const latest = maxBy(
-      copies.filter((copy) => typeof copy === 'object'),
-      'edition',
-    );
-    if (!latest) throw new CorruptValueError('setup');
-    const { edition, ...setup } = latest;
-    const pages = new PageStore(this.json, keys);
-    await pages.open(this.store);
-    return {
-      number,
-      setup,
-      edition,
-      setupKeys: keys.setups.filter((_, index) => copies[index] !== 'damaged'),
-      reports: new ReportRepository(pages, this.json, keys, this.queue),
+  private async whileLocked<Result>(work: () => Promise<Result>): Promise<Result> {
+    this.queue.assertUnlocked();
+    this.queue.locked = true;
+    try {
+      return await this.queue.withoutWrites(work);
+    } finally {
+      this.queue.locked = false;
+    }
+  }
+
+  private async switchToStaged(
+    fill: (staging: Staging) => Promise<boolean>,
+    kept?: Generation,
+  ): Promise<boolean> {
+    const number = Math.max(this.root.generation ?? 0, this.root.replaced?.generation ?? 0) + 1;
+    await this.removeUnused();
+    try {
+      const filled = await fill(new Staging(this.json, generationKeys(number)));
+      if (filled) await this.switchTo(number, kept);
+      return filled;
+    } finally {
+      // What stays behind now is removed before the next generation is filled.
+      await this.removeUnused().catch(logError);
+    }
+  }
+
+  private async switchTo(number: number, kept?: Generation): Promise<void> {
+    const next = await openGeneration(number, this.json, this.queue);
+    const replaced = kept && {
+      generation: kept.number,
+      at: new Date().toISOString(),
+      inherited: inheritedKeys(kept),
     };
+    await this.setRoot({ version: CURRENT_FORMAT, generation: number, replaced });
+    this.generation?.reports.derived.close();
+    this.generation = next;
   }
 
-  private async removeGenerationsBut(kept: number | undefined): Promise<void> {
-    const { prefix } = generationKeys(kept ?? 0);
-    const stale = (await this.store.keys()).filter((key) => /^g\d+:/.test(key) && !key.startsWith(prefix));
+  private async setRoot(root: Root): Promise<void> {
+    await writeRoot(this.json, root, this.root);
+    this.root = root;
+  }
+
+  private async removeUnused(): Promise<void> {
+    const { generation, replaced } = this.root;
+    const inUse = [undefined, generation, replaced?.generation];
+    const inherited = new Set([...inheritedKeys(this.generation), ...(replaced?.inherited ?? [])]);
+    const isUnused = (key: string) => !inUse.includes(generationOfKey(key)) && !inherited.has(key);
     // Setups first, so that a half-removed generation never looks whole.
-    for (const batch of [stale.filter(generationOfSetupKey), stale]) {
-      if (batch.length > 0) await this.store.remove(batch);
-    }
+    await this.json.removeWhere((key) => isUnused(key) && isSetupKey(key));
+    await this.json.removeWhere(isUnused);
   }
 }
+
+const inheritedKeys = (generation?: Generation) =>
+  Object.values(generation?.leftBehind ?? {}).map(({ key }) => key);

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+import type { DerivedStore } from './derivedStore';
+import { integersSchema } from './layout';
+
+// Which page a report is on, in 256 parts. It is only a hint: the page itself has the last word.
+
+const partSchema = integersSchema<Record<string, number>>();
+const partName = (id: string) => `ids:${id.slice(-2).toLowerCase()}`;
+
+export async function lookUpPage(derived: DerivedStore, id: string): Promise<number | undefined> {
+  return (await derived.read(partName(id), partSchema))?.[id];
+}
+
+export async function rememberPage(derived: DerivedStore, id: string, page: number): Promise<void> {
+  await derived.write(partName(id), { ...(await derived.read(partName(id), partSchema)), [id]: page });
+}
+
+/** The whole index by name, from each page's ids. */
+export function buildIdIndex(idsByPage: string[][]) {
+  const parts: Record<string, z.infer<typeof partSchema>> = {};
+  idsByPage.forEach((ids, page) => {
+    for (const id of ids) (parts[partName(id)] ??= {})[id] = page;
+  });
+  return Object.entries(parts);
+}
