@@ -1,9 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
 import type { BackupFiles } from './contracts';
+import { downloadFile } from './download.web';
 
 const PIECE_BYTES = 512 * 1024;
-const DOWNLOAD_GRACE_MS = 60_000;
 
 export const backupFiles: BackupFiles = {
   async pick() {
@@ -22,11 +22,7 @@ export const backupFiles: BackupFiles = {
     const parts: Blob[] = [];
     return {
       append: async (text) => void parts.push(new Blob([text])),
-      async share() {
-        const href = URL.createObjectURL(new Blob(parts, { type: 'application/json' }));
-        Object.assign(document.createElement('a'), { href, download: name }).click();
-        setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_GRACE_MS);
-      },
+      share: async () => downloadFile(name, new Blob(parts, { type: 'application/json' })),
     };
   },
 };

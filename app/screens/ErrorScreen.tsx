@@ -2,6 +2,7 @@ import { ScrollView } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { EmptyState } from '@/components/Card';
+import { ErrorLogButton } from '@/components/ErrorLogButton';
 import { bodyPadding } from '@/components/ScreenLayout';
 import { useTranslate } from '@/hooks/useTranslate';
 import { exportBackup } from '@/stores/backupExport';
@@ -33,6 +34,7 @@ export function ErrorScreen({ onRetry }: { onRetry: () => unknown }) {
           onPress={exportBackup}
         />
       )}
+      {failure !== 'otherTab' && <ErrorLogButton />}
     </ScrollView>
   );
 }

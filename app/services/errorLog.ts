@@ -58,9 +58,4 @@ export async function persistErrorLog(store: KeyValueStore | undefined): Promise
   storage = store;
 }
 
-/** The latest first; empty where nothing has failed. */
-export const errorLogText = () =>
-  entries
-    .map(({ at, text }) => `${at} ${text}`)
-    .reverse()
-    .join('\n\n');
+export const loggedErrors = () => entries;

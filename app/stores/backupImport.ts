@@ -6,7 +6,7 @@ import type { Comparison, Counts } from '@/services/backup/compareData';
 import { removeReplaced, restoreBackup, restoreReplaced } from '@/services/backup/restore';
 import { logoStore } from '@/services/logos';
 
-import { runBackupTask, showProgress, useBackupTask } from './backupTask';
+import { runBackupTask, showProgress } from './backupTask';
 import { closeDrafts, flushDrafts } from './draft';
 import { ask, askToDiscard, showToast } from './feedback';
 import { currentTranslator, refreshToday, repository, resetViews, useSession } from './session';
@@ -78,14 +78,13 @@ export const undoImport = () =>
     replaceData(() => restoreReplaced(repository(), confirmReplacing('earlier')), 'undone'),
   );
 
-export async function deleteReplacedData(): Promise<void> {
-  await removeReplaced(repository(), logoStore);
-  showStoredData();
-}
+export const deleteReplacedData = () =>
+  runBackupTask('delete', async () => {
+    await removeReplaced(repository(), logoStore);
+    showStoredData();
+  });
 
 export async function expireReplacedData(): Promise<void> {
   const { replacedAt } = repository();
-  if (!replacedAt || refreshToday() <= keptUntil(replacedAt) || useBackupTask.getState().task) return;
-  // As a task, so that no import can put other data in its place meanwhile.
-  await runBackupTask('undo', deleteReplacedData);
+  if (replacedAt && refreshToday() > keptUntil(replacedAt)) await deleteReplacedData();
 }

@@ -2,7 +2,13 @@ import { create } from 'zustand';
 
 import { runAction } from './runAction';
 
-type Task = 'export' | 'import' | 'undo';
+const FAILURES = {
+  export: 'failure.export',
+  import: 'failure.import',
+  undo: 'failure.import',
+  delete: 'failure.save',
+} as const;
+type Task = keyof typeof FAILURES;
 
 export const useBackupTask = create<{ task?: Task; percent?: number }>(() => ({}));
 
@@ -13,6 +19,6 @@ export const showProgress = (share: number) =>
 export async function runBackupTask(task: Task, work: () => Promise<void>): Promise<void> {
   if (useBackupTask.getState().task) return;
   useBackupTask.setState({ task });
-  await runAction(work, task === 'export' ? 'failure.export' : 'failure.import');
+  await runAction(work, FAILURES[task]);
   useBackupTask.setState({}, true);
 }

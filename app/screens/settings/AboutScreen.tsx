@@ -1,8 +1,10 @@
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { ErrorLogButton } from '@/components/ErrorLogButton';
 import { ScreenLayout, ScrollBody } from '@/components/ScreenLayout';
 import { useTranslate } from '@/hooks/useTranslate';
 import { appVersion } from '@/platform/device';
+import { loggedErrors } from '@/services/errorLog';
 
 import type { RouteProps } from '../routes';
 
@@ -15,6 +17,7 @@ export function AboutScreen({ navigation }: RouteProps<'About'>) {
           <AppText>{t('about.disclaimer')}</AppText>
           <AppText>{t('about.privacy')}</AppText>
         </Card>
+        {loggedErrors().length > 0 && <ErrorLogButton />}
       </ScrollBody>
     </ScreenLayout>
   );
