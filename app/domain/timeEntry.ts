@@ -43,8 +43,12 @@ export function spanOf(entry: TypedTimes): Span | undefined {
   return spans.get(entry);
 }
 
-export const isEmptyEntry = (entry: TypedTimes) =>
-  isBlank(entry.start) && isBlank(entry.end) && parseBreak(entry.breakMin) === 0;
+/** Minutes since midnight, also of a row that has no end yet. */
+export const startOf = (entry: TypedTimes) => spanOf(entry)?.from ?? parseClock(entry.start);
+
+/** It holds nothing, or only the start that the app filled in, and is dropped. */
+export const isEmptyEntry = (entry: TypedTimes & Pick<TimeEntry, 'prefilled'>) =>
+  (!!entry.prefilled || isBlank(entry.start)) && isBlank(entry.end) && parseBreak(entry.breakMin) === 0;
 
 export const isUnfinishedEntry = (entry: TypedTimes) => !isEmptyEntry(entry) && !spanOf(entry);
 
