@@ -5,7 +5,7 @@ import type { Translate } from '@/locales';
 import { clockOf, dayOf, weekdayOf } from './calendar';
 import { formatDay } from './formats';
 import type { MonthSheet } from './month';
-import { isSigned } from './report';
+import { isSigned, shownStatus } from './report';
 import type { Report, Setup } from './schemas';
 
 // Phrases that several screens and PDFs share.
@@ -23,7 +23,7 @@ export const reportTitle = (report: Report, t: Translate) =>
   report.clientName.trim() || t(`reportType.${report.type}`);
 
 export function statusTitle(report: Report, t: Translate): string {
-  if (report.status !== 'exported') return t(`status.${report.status}`);
+  if (report.status !== 'exported') return t(`status.${shownStatus(report)}`);
   return `${t('status.exported')} · ${t(isSigned(report) ? 'status.signed' : 'status.unsigned')}`;
 }
 

@@ -1,7 +1,10 @@
+import uniq from 'lodash/uniq';
+
+import { CLIENT_FIELDS } from './enums';
 import { blankReport, withoutEmptyRows } from './report';
 import type { Report } from './schemas';
 
-interface Occasion {
+interface RepeatOptions {
   date: string;
   now: Date;
   /** Not empty. */
@@ -9,28 +12,40 @@ interface Occasion {
   newId: () => string;
 }
 
-/** A new draft like `source`, without its number, signature or ticks, and without people who have left. */
-export function repeatedReport(source: Report, { date, now, activeIds, newId }: Occasion): Report {
-  const { companyId, type, clientName, siteAddress, notes, language, timeEntries, materials } =
+export interface Repetition {
+  copy: Report;
+  /** Where nobody of the old crew is active any more. */
+  handOver?: { from: string; to: string };
+  /** The inactive people whose hours are not in the copy. */
+  leftOutIds: string[];
+}
+
+/** A new draft with the client, hours and material of `source`, and nothing that belonged to that day alone. */
+export function repeatReport(source: Report, { date, now, activeIds, newId }: RepeatOptions): Repetition {
+  const { companyId, type, clientName, siteAddress, clientEmail, language, timeEntries, materials } =
     withoutEmptyRows(source);
   const remaining = source.technicianIds.filter((id) => activeIds.includes(id));
-  const standIn = remaining.length === 0 ? activeIds[0] : undefined;
-  const entries = timeEntries.flatMap((entry) => {
-    if (remaining.includes(entry.technicianId)) return [entry];
-    return standIn && entry.technicianId === source.technicianIds[0]
-      ? [{ ...entry, technicianId: standIn }]
-      : [];
-  });
+  const from = timeEntries[0]?.technicianId;
+  const [to] = activeIds;
+  const handOver = remaining.length === 0 && from && to ? { from, to } : undefined;
+  const technicianIds = remaining.length > 0 ? remaining : activeIds.slice(0, 1);
+  const entries = timeEntries.map((entry) => ({
+    ...entry,
+    id: newId(),
+    technicianId: entry.technicianId === handOver?.from ? handOver.to : entry.technicianId,
+  }));
   return {
-    ...blankReport(
-      { id: newId(), companyId, type, date, technicianIds: standIn ? [standIn] : remaining },
-      now,
-    ),
-    clientName,
-    siteAddress,
-    notes,
-    language,
-    timeEntries: entries.map((entry) => ({ ...entry, id: newId() })),
-    materials: materials.map((line) => ({ ...line, id: newId() })),
+    copy: {
+      ...blankReport({ id: newId(), companyId, type, date, technicianIds }, now),
+      clientName,
+      siteAddress,
+      clientEmail,
+      language,
+      autoFilled: clientName.trim() ? CLIENT_FIELDS.filter((field) => source[field]) : undefined,
+      timeEntries: entries.filter((entry) => technicianIds.includes(entry.technicianId)),
+      materials: materials.map((line) => ({ ...line, id: newId() })),
+    },
+    handOver,
+    leftOutIds: uniq(entries.map((entry) => entry.technicianId)).filter((id) => !technicianIds.includes(id)),
   };
 }

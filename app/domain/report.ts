@@ -81,6 +81,12 @@ export function findValidationIssue(report: Report): ValidationIssue | undefined
   return recordsWork(report) ? undefined : { kind: 'content' };
 }
 
+/** A complete daily timesheet needs no signature, so it is not called a draft. */
+export function shownStatus(report: Report): Report['status'] | 'recorded' {
+  if (report.type !== 'day' || report.status !== 'draft') return report.status;
+  return report.timeEntries.every(isEmptyEntry) || findValidationIssue(report) ? 'draft' : 'recorded';
+}
+
 /** How lists, dialogs and mail subjects name a report. */
 export const reportCaption = (report: Pick<Report, 'number' | 'numberPrefix' | 'clientName'>) =>
   [reportNumber(report), report.clientName.trim()].filter(Boolean).join(' – ');

@@ -10,6 +10,7 @@ import type { Report, ReportPatch, UnsignedReport } from '@/domain/schemas';
 import { withChanges } from '@/domain/signing';
 import { logError } from '@/services/errorLog';
 
+import { dismissToast } from './feedback';
 import { invalidateStored } from './queryClient';
 import { repository } from './session';
 
@@ -25,6 +26,8 @@ export interface Draft {
   removed?: boolean;
   /** How many screens show it. At 0 it is closed as soon as it is stored. */
   screens?: number;
+  /** The report that Repeat made it from. */
+  repeatedFromId?: string;
   /** Set by Sign or Create PDF; from then on untouched fields show their errors too. */
   validationIssue?: ValidationIssue;
   /** The row that the user is working in. */
@@ -113,13 +116,14 @@ export async function flushDrafts(): Promise<boolean> {
 
 const autosave = debounce(() => void flushDrafts(), 250, { maxWait: 400 });
 
-/** Keeps an open report open until the returned function is called. */
+/** Keeps an open report open until the returned function is called. Toasts about it end then too. */
 export function holdDraft(id: string): () => void {
   const count = (step: number) =>
     updateDraft(id, { screens: Math.max(0, (findDraft(id)?.screens ?? 0) + step) });
   count(1);
   return () => {
     count(-1);
+    if (!findDraft(id)?.screens) dismissToast(id);
     void flushDraft(id);
   };
 }

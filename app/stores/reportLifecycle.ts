@@ -1,9 +1,11 @@
+import mapValues from 'lodash/mapValues';
+
 import { isBlank } from '@/domain/formats';
-import { repeatedReport } from '@/domain/repeat';
+import { repeatReport, type Repetition } from '@/domain/repeat';
 import { blankReport, findValidationIssue, isSigned } from '@/domain/report';
 import { RuleError } from '@/domain/ruleError';
 import type { Report } from '@/domain/schemas';
-import { activeTechnicians } from '@/domain/setup';
+import { activeTechnicians, technicianName } from '@/domain/setup';
 import { contextOf, withoutSignature, withSignature, type Signature } from '@/domain/signing';
 import { newId } from '@/platform/ids';
 
@@ -38,17 +40,31 @@ export async function startReport(preset: Preset = {}): Promise<string> {
   return origin.id;
 }
 
-/** `onOpened` hears the copy's id, also where the copy had to wait for Pro. */
+function describeRepetition({ handOver, leftOutIds }: Repetition): string {
+  const t = currentTranslator();
+  const nameOf = (id: string) => technicianName(currentSetup().technicians, id);
+  return [
+    t('editor.repeated'),
+    handOver && t('editor.handedOver', mapValues(handOver, nameOf)),
+    leftOutIds.length > 0 && t('editor.repeatLeftOut', { names: leftOutIds.map(nameOf).join(', ') }),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** The source need not be open. `onOpened` hears the copy's id, also where the copy had to wait for Pro. */
 export async function repeatForToday(id: string, onOpened: (copyId: string) => void): Promise<void> {
   if (!(await flushDraft(id))) throw new RuleError('notSaved');
-  const occasion = { date: refreshToday(), now: new Date(), activeIds: activeIds(), newId };
-  const copy = repeatedReport(await loadReport(id), occasion);
+  const options = { date: refreshToday(), now: new Date(), activeIds: activeIds(), newId };
+  const repetition = repeatReport(await loadReport(id), options);
+  const { copy } = repetition;
   await withinLimit('materials', copy.materials.length, () =>
     withinLimit('technicians', copy.technicianIds.length, async () => {
       addDraft(copy);
+      updateDraft(copy.id, { repeatedFromId: id });
       onOpened(copy.id);
       if (await flushDraft(copy.id))
-        showToast({ message: currentTranslator()('editor.repeated'), tone: 'success' });
+        showToast({ message: describeRepetition(repetition), tone: 'success', subject: copy.id });
     }),
   );
 }

@@ -3,7 +3,9 @@ import type { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { Report } from '@/domain/schemas';
+import { layoutInEffect } from '@/domain/setup';
 import { getDraft, useDrafts, type Draft } from '@/stores/draft';
+import { setupOf, useSession } from '@/stores/session';
 
 /** The report that this editor's route names. */
 export const ReportIdContext = createContext('');
@@ -17,6 +19,9 @@ export function useDraftSelector<Part>(select: (draft: Draft) => Part) {
 
 export const useReportSelector = <Part>(select: (report: Report) => Part) =>
   useDraftSelector((draft) => select(draft.report));
+
+export const useFieldLayout = () =>
+  useSession((session) => layoutInEffect(setupOf(session).template, session.pro));
 
 /** Scrolls the editor to a view. */
 export const ScrollToContext = createContext<(view: View) => void>(() => {});
