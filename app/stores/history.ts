@@ -2,14 +2,10 @@ import uniq from 'lodash/uniq';
 
 import { monthOf } from '@/domain/calendar';
 import { limitFor } from '@/domain/limits';
-import { buildSuggestions } from '@/domain/suggestions';
 import { surroundingDays } from '@/domain/timeHints';
 import { newestFirst } from '@/domain/reportOrder';
 
 import { isPro, repository } from './session';
-
-/** Suggestions come from this many of the latest reports, so their cost never grows. */
-const REMEMBERED_REPORTS = 150;
 
 /** The reports that the free tier shows; undefined with Pro, which shows all. */
 export async function freeHistory() {
@@ -34,11 +30,6 @@ export async function loadHistory(count: number, cursor?: string) {
         ? reportRepository.count - reports.length - (damage?.reports ?? 0)
         : undefined,
   };
-}
-
-export async function loadSuggestions(openReportId: string) {
-  const recent = await repository().reports.lastCreated(REMEMBERED_REPORTS);
-  return buildSuggestions(recent.filter(({ id }) => id !== openReportId));
 }
 
 /** The other reports whose hours can overlap those of a report on `day`. */
