@@ -1,9 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
-import { control } from './support/app';
+import { onboard, until } from './support/app';
 import { picture } from './support/pictures';
-import { tour } from './support/tour';
+import { LEGS, settle } from './support/tour';
 
 const SMALLEST_TARGET = 48;
 const TARGETS =
@@ -32,9 +32,9 @@ const smallTargets = (page) =>
       SMALLEST_TARGET,
     );
 
-async function faultsOn(page, colorScheme, screen) {
-  await page.waitForTimeout(200);
-  await picture(page, colorScheme, screen);
+async function faultsOn(page, series, screen) {
+  await settle(page);
+  await picture(page, series, screen);
   return [...(await violations(page)), ...(await smallTargets(page))].map((fault) => `${screen}: ${fault}`);
 }
 
@@ -44,13 +44,22 @@ for (const colorScheme of ['light', 'dark']) {
   test.describe(colorScheme, () => {
     test.use({ colorScheme, contextOptions: { reducedMotion: 'reduce' } });
 
-    test('every screen, dialog and sheet passes axe and has large targets', async ({ page, context }) => {
-      const faults = [];
-      await tour(page, 'en', async (screen) => faults.push(...(await faultsOn(page, colorScheme, screen))));
+    for (const { name, walk } of LEGS) {
+      test(`${name} leg passes axe and has large targets`, async ({ page }) => {
+        const faults = [];
+        await walk(page, 'en', async (stop) =>
+          faults.push(...(await faultsOn(page, `${colorScheme}/${name}`, stop))),
+        );
+        expect(faults).toEqual([]);
+      });
+    }
+
+    test('the screen of a failed start passes axe and has large targets', async ({ page, context }) => {
+      await onboard(page);
       const secondTab = await context.newPage();
       await secondTab.goto('/');
-      await expect(control(secondTab, 'trouble')).toBeVisible();
-      expect([...faults, ...(await faultsOn(secondTab, colorScheme, 'trouble'))]).toEqual([]);
+      await until(secondTab, 'trouble');
+      expect(await faultsOn(secondTab, `${colorScheme}/start`, 'trouble')).toEqual([]);
     });
   });
 }

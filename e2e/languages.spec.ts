@@ -1,25 +1,22 @@
 import { expect, test } from '@playwright/test';
 
 import { LANGUAGE_NAMES } from '@/constants/languages';
-import de from '@/locales/de.json';
-import fr from '@/locales/fr.json';
-import it from '@/locales/it.json';
+import { messages } from '@/locales';
 
-import { backupOf } from './support/app';
-import { tour, TYPED } from './support/tour';
+import { pickedBackups } from './support/app';
+import { LEGS, settle } from './support/tour';
+
+/** The fields of a backup that hold what users typed. */
+const USER_FIELDS = /name$|address$|text$|reference$|email$|^notes$|^hourlyLabel$/i;
 
 const wordsIn = (text) => text.toLowerCase().match(/\p{L}{3,}/gu) ?? [];
-const leaves = (value) => (typeof value === 'object' ? Object.values(value).flatMap(leaves) : [value]);
 
-function userData() {
-  const { companies, technicians, template, reports } = JSON.parse(backupOf(1));
-  const [{ clientName, siteAddress, materials }] = reports;
-  const names = [...companies, ...technicians, ...materials].map(({ name, address }) => [
-    name,
-    address ?? '',
-  ]);
-  return [TYPED, LANGUAGE_NAMES, names, clientName, siteAddress, template.footerText];
-}
+const leaves = (value, keys = /./, key = '') =>
+  typeof value === 'object' && value
+    ? Object.entries(value).flatMap(([name, inner]) => leaves(inner, keys, name))
+    : keys.test(key)
+      ? [value]
+      : [];
 
 /** All that is shown or read aloud, in the PDF too. */
 function readPage() {
@@ -32,19 +29,25 @@ function readPage() {
 
 test.setTimeout(120_000);
 
-for (const [language, phrases] of Object.entries({ de, fr, it })) {
-  test(`every word in ${language} is its own or the user's`, async ({ page }) => {
-    const known = new Set(
-      wordsIn(
-        leaves([phrases, userData()])
-          .join(' ')
-          .replace(/%\{\w+\}/g, ''),
-      ),
-    );
-    const foreign = new Set();
-    await tour(page, language, async () => {
-      for (const word of wordsIn(await page.evaluate(readPage))) if (!known.has(word)) foreign.add(word);
+for (const { name, walk } of LEGS) {
+  for (const language of ['de', 'fr', 'it']) {
+    test(`${name} leg, ${language}: every word is the language's or the user's`, async ({ page }) => {
+      const typed = [];
+      await page.exposeFunction('noteTyped', (text) => typed.push(text));
+      await page.addInitScript("addEventListener('input', ({ target }) => noteTyped(target.value), true)");
+      const shown = new Set();
+      await walk(page, language, async () => {
+        await settle(page);
+        for (const word of wordsIn(await page.evaluate(readPage))) shown.add(word);
+      });
+      const restored = (pickedBackups.get(page) ?? []).flatMap((text) =>
+        leaves(JSON.parse(text), USER_FIELDS),
+      );
+      const phrases = leaves(messages[language]).map((phrase) => phrase.replace(/%\{\w+\}/g, ''));
+      const known = new Set(
+        wordsIn([...phrases, ...typed, ...restored, ...leaves(LANGUAGE_NAMES)].join(' ')),
+      );
+      expect([...shown].filter((word) => !known.has(word))).toEqual([]);
     });
-    expect([...foreign]).toEqual([]);
-  });
+  }
 }

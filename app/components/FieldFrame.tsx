@@ -23,8 +23,8 @@ const useFieldStyles = makeStyles((palette) => ({
   // A ring, not a wider border, so that the text inside is not laid out anew while it is typed.
   focused: { borderColor: palette.primary, boxShadow: `0 0 0 1px ${palette.primary}` },
   invalid: { borderColor: palette.error, boxShadow: `0 0 0 1px ${palette.error}` },
-  content: { flex: 1, minWidth: 0 },
-  button: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  content: { flexGrow: 1, flexShrink: 1 },
+  button: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
   label: { paddingTop: 6, paddingLeft: SPACE.gutter, pointerEvents: 'none' },
   value: { paddingLeft: SPACE.gutter, paddingBottom: SPACE.sm, fontVariant: ['proportional-nums'] },
   icon: { paddingLeft: 2, paddingRight: SPACE.sm },

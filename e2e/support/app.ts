@@ -13,6 +13,16 @@ export const type = (page, id, text) => control(page, id).last().fill(text);
 export const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
 export const pdfPages = (page) => page.frameLocator('iframe[data-testid="pdf-pages"]');
 
+export const until = (page, id) => expect(control(page, id).first()).toBeVisible({ timeout: 10_000 });
+
+export async function taps(page, ...ids) {
+  for (const id of ids) await tap(page, id);
+}
+
+export async function fill(page, values) {
+  for (const [id, text] of Object.entries(values)) await type(page, id, text);
+}
+
 export async function onboard(page) {
   await page.goto('/');
   await tap(page, 'language-en');
@@ -88,7 +98,11 @@ export function backupOf(count, month = undefined, language = 'en') {
   return JSON.stringify({ ...head, ...setup, reports });
 }
 
+/** The files that each page was given. */
+export const pickedBackups = new WeakMap();
+
 export async function pickBackup(page, text, button = 'backup-import') {
+  pickedBackups.set(page, [...(pickedBackups.get(page) ?? []), text]);
   const chooser = page.waitForEvent('filechooser');
   await tap(page, button);
   await (

@@ -2,7 +2,7 @@
 export function findLayoutFaults() {
   const SLACK = 1.5;
   const faults = [];
-  const root = document.querySelector('[aria-modal]') ?? document.body;
+  const root = [...document.querySelectorAll('[aria-modal]')].pop() ?? document.body;
   const ancestors = (element) => (element ? [element, ...ancestors(element.parentElement)] : []);
   const scrolls = (element, axis) => /auto|scroll/.test(getComputedStyle(element)[`overflow${axis}`]);
   const isOnShow = (element) => element.checkVisibility() && !element.closest('[aria-hidden=true], option');
@@ -37,7 +37,7 @@ export function findLayoutFaults() {
     if (!isOnShow(element) || element.matches('textarea')) continue;
     // Bars and toasts float over what scrolls, so only text of one layer can collide.
     const layer = ancestors(element).find(
-      (frame) => scrolls(frame, 'Y') || getComputedStyle(frame).position === 'absolute',
+      (frame) => scrolls(frame, 'Y') || /absolute|sticky/.test(getComputedStyle(frame).position),
     );
     for (const { 0: word, index } of node.data.matchAll(/[\p{L}\d][\p{L}\d:.%]*/gu)) {
       const [box, ...rest] = boxesOf(node, index, index + word.length);
