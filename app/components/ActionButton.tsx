@@ -21,10 +21,11 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xs,
     overflow: 'hidden',
   },
-  half: { flexGrow: 1, flexShrink: 1, minWidth: '48%', paddingHorizontal: SPACE.sm },
+  half: { flexGrow: 1, flexShrink: 1, minWidth: '48.6%', paddingHorizontal: SPACE.sm },
   narrow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.md },
   wide: { flexGrow: 3, flexShrink: 1 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  // With the gap a share too, two halves leave nothing over and stay equal at any width.
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.sm, columnGap: '2.5%' },
   text: { paddingHorizontal: SPACE.sm, alignItems: 'center' },
 });
 

@@ -1,7 +1,9 @@
-import { useRef, useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 import { TARGET } from '@/constants/tokens';
+import { LanguageOverride } from '@/hooks/useTranslate';
+import { translator } from '@/locales';
 import { doubleTapGuard } from '@/platform/doubleTap';
 import { runAction } from '@/stores/runAction';
 
@@ -23,18 +25,18 @@ export type AppPressableProps = Omit<PressableProps, 'style' | 'onPress'> & {
 export function AppPressable({ style, onPress, disabled, ...pressable }: AppPressableProps) {
   const running = useRef(false);
   const [waiting, setWaiting] = useState(false);
-  const respond = () =>
-    runAction(async () => {
-      if (running.current) return;
-      const outcome = onPress();
-      if (!(outcome instanceof Promise)) return;
-      running.current = true;
-      setWaiting(true);
-      await outcome.finally(() => {
-        running.current = false;
-        setWaiting(false);
-      });
+  const language = useContext(LanguageOverride);
+  async function respond() {
+    if (running.current) return;
+    const outcome = onPress();
+    if (!(outcome instanceof Promise)) return;
+    running.current = true;
+    setWaiting(true);
+    await outcome.finally(() => {
+      running.current = false;
+      setWaiting(false);
     });
+  }
   return (
     <Pressable
       role="button"
@@ -45,7 +47,8 @@ export function AppPressable({ style, onPress, disabled, ...pressable }: AppPres
         pressable.onPressIn?.(event);
       }}
       onPress={(event) => {
-        if (doubleTapGuard.accept(event, running, pressable.testID)) void respond();
+        if (doubleTapGuard.accept(event, running, pressable.testID))
+          void runAction(respond, undefined, language && translator(language));
       }}
       style={({ pressed }) => [
         styles.target,

@@ -6,7 +6,9 @@ import { makeStyles } from '@/hooks/usePalette';
 
 import { TYPOGRAPHY } from './typography';
 
-const variants = StyleSheet.create(mapValues(TYPOGRAPHY, ({ style }) => ({ ...style, flexShrink: 1 })));
+const variants = StyleSheet.create(
+  mapValues(TYPOGRAPHY, ({ style }) => ({ ...style, flexShrink: 1, minWidth: 0 })),
+);
 const useTones = makeStyles((palette) => mapValues(palette, (color) => ({ color })));
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },

@@ -40,7 +40,7 @@ export function Card({ title, icon, aside, flush, children, style, ...view }: Ca
       {title !== undefined && (
         <HStack wrap={!!aside} style={flush && styles.flushHeading}>
           {icon && <IconCircle name={icon} size={32} />}
-          <FlexItem minWidth={100}>
+          <FlexItem minWidth={aside ? 100 : 0}>
             <AppText role="heading" variant="strong">
               {title}
             </AppText>

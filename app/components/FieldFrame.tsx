@@ -10,7 +10,7 @@ import { Notice } from './Card';
 import { Icon, type IconName } from './Icon';
 
 const useFieldStyles = makeStyles((palette) => ({
-  field: { gap: SPACE.xs },
+  field: { gap: SPACE.xs, maxWidth: '100%' },
   box: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -12,11 +12,12 @@ interface IconProps {
 }
 
 const styles = StyleSheet.create({
+  icon: { flexShrink: 0 },
   circle: { borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
 });
 
 export function Icon({ name, color = 'primary', size = 24 }: IconProps) {
-  return <Ionicons aria-hidden name={name} size={size} color={usePalette()[color]} />;
+  return <Ionicons aria-hidden name={name} size={size} color={usePalette()[color]} style={styles.icon} />;
 }
 
 export function IconCircle({ name, color = 'primary', size = TARGET.min }: IconProps) {

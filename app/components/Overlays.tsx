@@ -84,7 +84,7 @@ export function BottomSheet({ title, cancellable, onClose, children }: BottomShe
   );
 }
 
-function DialogAnswers({ confirm, alternative, destructive, answer }: OpenQuestion) {
+function DialogAnswers({ confirm, cancel, alternative, destructive, answer }: OpenQuestion) {
   const t = useTranslate();
   const half = alternative === undefined;
   const cancelButton = (
@@ -92,7 +92,7 @@ function DialogAnswers({ confirm, alternative, destructive, answer }: OpenQuesti
       half={half}
       kind="tinted"
       testID="dialog-cancel"
-      label={t('common.cancel')}
+      label={cancel ?? t('common.cancel')}
       onPress={() => answer(false)}
     />
   );

@@ -15,7 +15,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   wrap: { flexWrap: 'wrap' },
   column: { gap: SPACE.sm },
-  item: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
+  // Not flexShrink: Yoga ignores the basis of a row's only item that both grows and shrinks, and would never wrap.
+  item: { flexGrow: 1, maxWidth: '100%' },
   fill: { flex: 1, minWidth: 0 },
 });
 

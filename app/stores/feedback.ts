@@ -17,6 +17,8 @@ export interface Question {
   subject?: string;
   message: string;
   confirm: string;
+  /** In place of "Cancel". */
+  cancel?: string;
   destructive?: boolean;
   /** For the dialog's own words, where they are not to be in the app's language. */
   language?: Language;

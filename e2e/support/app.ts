@@ -2,7 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import { expect } from '@playwright/test';
 
-import { BACKUP_FORMAT, BACKUP_VERSION } from '@/services/backup/format';
+import { BACKUP_FORMAT } from '@/services/backup/format';
+import { CURRENT_FORMAT } from '@/services/formats/migrations';
 
 import { monthOfReports, sampleSetup } from '../../tests/pdf/samples';
 
@@ -87,14 +88,14 @@ export async function buyFromPrompt(page) {
 
 export async function exportBackup(page) {
   const download = page.waitForEvent('download');
-  await tap(page, 'backup-export');
+  await taps(page, 'backup-export', 'dialog-confirm');
   return readFile(await (await download).path(), 'utf8');
 }
 
 export function backupOf(count, month = undefined, language = 'en') {
   const setup = sampleSetup(language);
   const reports = monthOfReports(setup, count, month);
-  const head = { format: BACKUP_FORMAT, version: BACKUP_VERSION, exportedAt: new Date().toISOString() };
+  const head = { format: BACKUP_FORMAT, version: CURRENT_FORMAT, exportedAt: new Date().toISOString() };
   return JSON.stringify({ ...head, ...setup, reports });
 }
 

@@ -5,6 +5,8 @@ import { copyStyles, measureContent, measureText } from './yogaNodes';
 
 const TOLERANCE = 3;
 const MAX_REPORTED = 4;
+/** The tab that is not on show. */
+const COVERED = '[aria-hidden=true]:has([role=heading])';
 const BROWSER_ONLY = 'input[type=date], input[type=file], select, iframe, img';
 const REPLACED = 'input, textarea, svg, canvas';
 
@@ -13,7 +15,7 @@ let loading;
 const boxesIn = (element) =>
   [...element.children].flatMap((child) => {
     const { display } = getComputedStyle(child);
-    if (display === 'none' || child.matches(BROWSER_ONLY)) return [];
+    if (display === 'none' || child.matches(`${BROWSER_ONLY}, ${COVERED}`)) return [];
     return display === 'contents' ? boxesIn(child) : [child];
   });
 

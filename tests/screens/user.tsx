@@ -12,7 +12,11 @@ export const byId = (id) => screen.getByTestId(id);
 export const allById = (id) => screen.queryAllByTestId(id);
 export const previewHtml = () => byId('pdf-pages').props.source.html;
 
-export const wait = (ms = 100) => act(() => jest.advanceTimersByTimeAsync(ms));
+/** In several turns, since React renders only at the end of each, and a render may start a query. */
+export async function wait(ms = 100) {
+  const third = Math.floor(ms / 3);
+  for (const turn of [ms - 2 * third, third, third]) await act(() => jest.advanceTimersByTimeAsync(turn));
+}
 
 export async function launch() {
   render(<AppRoot />);
