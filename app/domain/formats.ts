@@ -7,7 +7,11 @@ const withDecimalMark = (figure: string, language: Language) =>
   language === 'fr' ? figure.replace('.', ',') : figure;
 
 export const formatDay = (day: string) => day.split('-').reverse().join('.');
+/** Without the year, such as 26.01. */
+export const formatShortDay = (day: string) => formatDay(day).slice(0, 6);
 export const formatDuration = (minutes: number) => `${Math.floor(minutes / 60)}:${twoDigits(minutes % 60)}`;
+export const formatBalance = (minutes: number) =>
+  (minutes < 0 ? '−' : minutes > 0 ? '+' : '') + formatDuration(Math.abs(minutes));
 export const formatClock = (minutes: number) => formatDuration(minutes).padStart(5, '0');
 export const formatNumber = (number: number) => String(number).padStart(4, '0');
 export const formatRate = (rate: number) => `${rate}%`;

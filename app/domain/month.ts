@@ -1,8 +1,16 @@
+import groupBy from 'lodash/groupBy';
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
+import sumBy from 'lodash/sumBy';
+import union from 'lodash/union';
+import uniq from 'lodash/uniq';
 
-import type { Report } from './schemas';
+import { countAbsences, type AbsenceDay } from './absences';
+import { daysOf, isoWeekOf } from './calendar';
+import type { Absence, Report, Target, Technician } from './schemas';
+import { periodOn, targetOn } from './targets';
 import { isUnfinishedEntry } from './timeEntry';
-import { sumEntries, type Totals } from './totals';
+import { sumEntries, sumMinutes, type Totals } from './totals';
 
 export interface MonthChoice {
   month: string;
@@ -10,41 +18,200 @@ export interface MonthChoice {
   technicianId?: string;
 }
 
-export interface MonthSheet extends MonthChoice {
-  /** By day, holding only the chosen technician's entries. */
+/** Why a total is not the whole. */
+export interface Gaps {
+  hidden: number;
+  unfinished: number;
+  unreadable: number;
+}
+
+export interface SheetDay {
+  day: string;
   reports: Report[];
+  absences: AbsenceDay[];
+  minutes: number;
+  /** How many of its reports the free tier hides. */
+  hidden: number;
+}
+
+export interface SheetWeek {
+  /** By ISO 8601. */
+  number: number;
+  /** Fewer than seven at the month's edges. */
+  days: SheetDay[];
+  minutes: number;
+}
+
+/** The month of one person or of several. */
+export interface Timesheet {
+  /** By day, holding only the entries of the sheet's people. */
+  reports: Report[];
+  absences: AbsenceDay[];
+  weeks: SheetWeek[];
+  companies: { companyId: string; totals: Totals }[];
   totals: Totals;
-  /** Why the totals are not the whole month. */
-  gaps: { hidden: number; unfinished: number; unreadable: number };
+  gaps: Gaps;
+}
+
+/** In minutes, over the days from `from` to `to` on which the person had a target. */
+export interface TimeAccount {
+  from: string;
+  to: string;
+  worked: number;
+  credited: number;
+  target: number;
+  /** Absent where the sheet lacks some of the person's hours. */
+  balance?: number;
+}
+
+export interface PersonSheet extends Timesheet {
+  technicianId: string;
+  account?: TimeAccount;
+}
+
+export interface MonthSheet extends MonthChoice, Timesheet {
+  /** Those with hours, absences or gaps of their own. */
+  people: PersonSheet[];
+  /** The chosen person, or the only one there is, even if their month is empty. */
+  person?: PersonSheet;
 }
 
 interface MonthSource {
   reports: Report[];
   isVisible: (report: Report) => boolean;
   unreadable: number;
+  technicians?: Technician[];
+  absences?: Absence[];
+  /** Without it, the month counts as over. */
+  today?: string;
 }
 
 export const entriesOf = (reports: Report[]) => reports.flatMap((report) => report.timeEntries);
+export const hasGaps = (gaps: Gaps) => gaps.hidden + gaps.unfinished + gaps.unreadable > 0;
+export const hasUnfinishedTime = (report: Report) => report.timeEntries.some(isUnfinishedEntry);
+export const hasHoursOrAbsences = (sheet: Timesheet) => sheet.totals.minutes > 0 || sheet.absences.length > 0;
+export const isEmptyDay = ({ reports, absences, hidden }: SheetDay) =>
+  reports.length + absences.length + hidden === 0;
+export const sheetDays = (sheet: Timesheet) => sheet.weeks.flatMap(({ days }) => days);
+
+/** The chosen company's reports, with only the chosen person's entries. */
+export function narrowReports(
+  reports: Report[],
+  { companyId, technicianId }: Partial<MonthChoice>,
+): Report[] {
+  const ofCompany = reports.filter((report) => !companyId || report.companyId === companyId);
+  if (!technicianId) return ofCompany;
+  return ofCompany.flatMap((report) => {
+    const timeEntries = report.timeEntries.filter((entry) => entry.technicianId === technicianId);
+    return timeEntries.length > 0 || report.technicianIds.includes(technicianId)
+      ? [{ ...report, timeEntries }]
+      : [];
+  });
+}
+
+type CalendarWeek = { number: number; days: string[] };
+
+/** In the calendar's order, so that week 53 can open a January and week 1 close a December. */
+function weeksOf(days: string[]): CalendarWeek[] {
+  const numbers = days.map(isoWeekOf);
+  return uniq(numbers).map((number) => ({
+    number,
+    days: days.filter((_, index) => numbers[index] === number),
+  }));
+}
+
+function buildTimesheet(
+  calendar: CalendarWeek[],
+  chosen: Report[],
+  absences: AbsenceDay[],
+  source: MonthSource,
+): Timesheet {
+  const [reports, hidden] = partition(chosen, source.isVisible);
+  const reportsOn = groupBy(reports, 'date');
+  const hiddenOn = groupBy(hidden, 'date');
+  const absencesOn = groupBy(absences, 'day');
+  const weeks = calendar.map((week) => {
+    const days = week.days.map((day) => ({
+      day,
+      reports: reportsOn[day] ?? [],
+      absences: absencesOn[day] ?? [],
+      minutes: sumMinutes(entriesOf(reportsOn[day] ?? [])),
+      hidden: hiddenOn[day]?.length ?? 0,
+    }));
+    return { number: week.number, days, minutes: sumBy(days, 'minutes') };
+  });
+  const companies = Object.entries(groupBy(reports, 'companyId')).map(([companyId, own]) => ({
+    companyId,
+    totals: sumEntries(entriesOf(own)),
+  }));
+  const entries = entriesOf(reports);
+  const gaps = {
+    hidden: hidden.length,
+    unfinished: entries.filter(isUnfinishedEntry).length,
+    unreadable: source.unreadable,
+  };
+  return { reports, absences, weeks, companies, totals: sumEntries(entries), gaps };
+}
+
+/** The running month counts to yesterday, and today once it has an entry. */
+function accountOf(
+  sheet: Timesheet,
+  targets: Target[] | undefined,
+  today: string | undefined,
+  isWhole: boolean,
+): TimeAccount | undefined {
+  const isDue = ({ day, minutes, absences }: SheetDay) =>
+    !today || day < today || (day === today && minutes + absences.length > 0);
+  const counted = sheetDays(sheet).filter((entry) => isDue(entry) && periodOn(targets, entry.day));
+  const [first, last] = [counted[0], counted.at(-1)];
+  if (!first || !last) return undefined;
+  const worked = sumBy(counted, 'minutes');
+  const credited = sumBy(counted, ({ absences }) => sumBy(absences, 'minutes'));
+  const target = sumBy(counted, ({ day }) => targetOn(targets, day));
+  const balance = isWhole ? worked + credited - target : undefined;
+  return { from: first.day, to: last.day, worked, credited, target, balance };
+}
 
 export function summariseMonth(choice: MonthChoice, source: MonthSource): MonthSheet {
-  const { companyId, technicianId } = choice;
-  const chosen = source.reports
-    .filter((report) => !companyId || report.companyId === companyId)
-    .filter((report) => !technicianId || report.technicianIds.includes(technicianId))
-    .map((report) => ({
-      ...report,
-      timeEntries: report.timeEntries.filter((entry) => !technicianId || entry.technicianId === technicianId),
-    }));
-  const reports = sortBy(chosen.filter(source.isVisible), ['date', 'createdAt']);
-  const entries = entriesOf(reports);
+  const { technicians = [], absences = [] } = source;
+  const days = daysOf(choice.month);
+  const calendar = weeksOf(days);
+  const reports = sortBy(source.reports, ['date', 'createdAt']);
+  const chosen = narrowReports(reports, choice);
+
+  function personSheet(technicianId: string): PersonSheet {
+    const targets = technicians.find(({ id }) => id === technicianId)?.targets;
+    const [here, elsewhere] = partition(
+      narrowReports(reports, { technicianId }),
+      ({ companyId }) => companyId === (choice.companyId ?? companyId),
+    );
+    // Absences belong to no company, so they go where the person works.
+    const isStranger = !choice.technicianId && here.length === 0 && elsewhere.length > 0;
+    const away = isStranger ? [] : countAbsences(absences, { id: technicianId, targets }, days);
+    const sheet = buildTimesheet(calendar, here, away, source);
+    const isWhole = !hasGaps(sheet.gaps) && entriesOf(elsewhere).length === 0;
+    return { ...sheet, technicianId, account: accountOf(sheet, targets, source.today, isWhole) };
+  }
+
+  const everyone = union(
+    technicians.map(({ id }) => id),
+    entriesOf(chosen).map(({ technicianId }) => technicianId),
+  );
+  const sheets = (choice.technicianId ? [choice.technicianId] : everyone).map(personSheet);
+  const people = sheets.filter(
+    (sheet) => hasHoursOrAbsences(sheet) || sheet.gaps.hidden + sheet.gaps.unfinished > 0,
+  );
+  const isActive = (sheet: PersonSheet) =>
+    technicians.some(({ id, active }) => active && id === sheet.technicianId);
+  const present = sheets.filter((sheet) => choice.technicianId || people.includes(sheet) || isActive(sheet));
+  const away = sortBy(
+    people.flatMap((sheet) => sheet.absences),
+    'day',
+  );
   return {
     ...choice,
-    reports,
-    totals: sumEntries(entries),
-    gaps: {
-      hidden: chosen.length - reports.length,
-      unfinished: entries.filter(isUnfinishedEntry).length,
-      unreadable: source.unreadable,
-    },
+    ...buildTimesheet(calendar, chosen, away, source),
+    people,
+    person: present.length === 1 ? present[0] : undefined,
   };
 }

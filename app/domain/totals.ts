@@ -29,8 +29,12 @@ function sumHours(parts: { minutes: number; rate: Rate }[]): Hours {
 }
 
 /** Unfinished rows count nothing. */
+const minutesOf = (entry: TimeEntry) => spanOf(entry)?.minutes ?? 0;
+
 export function sumEntries(entries: TimeEntry[]): Totals {
-  const parts = entries.map((entry) => ({ rate: entry.rate, minutes: spanOf(entry)?.minutes ?? 0 }));
+  const parts = entries.map((entry) => ({ rate: entry.rate, minutes: minutesOf(entry) }));
   const byRate = RATES.map((rate) => ({ rate, ...sumHours(parts.filter((part) => part.rate === rate)) }));
   return { ...sumHours(parts), byRate: byRate.filter((hours) => hours.minutes > 0) };
 }
+
+export const sumMinutes = (entries: TimeEntry[]) => sumBy(entries, minutesOf);

@@ -3,8 +3,9 @@ import { summariseMonth, type MonthChoice, type MonthSheet } from '@/domain/mont
 import { loadLogo } from '@/services/logos';
 import { monthDocument } from '@/services/pdf/monthDocument';
 
+import { loadCollection } from './collections';
 import { freeHistory } from './history';
-import { createViewStore, currentSetup, refreshToday, repository } from './session';
+import { createViewStore, currentSetup, refreshToday, repository, useSession } from './session';
 import { withinLimit } from './upgrade';
 
 /** Without a month, Monthly follows the calendar. */
@@ -23,14 +24,19 @@ export async function loadMonth(choice: MonthChoice): Promise<MonthSheet> {
   const reportRepository = repository().reports;
   const reports = await reportRepository.inMonth(choice.month);
   const visible = await freeHistory();
+  const absences = await loadCollection('absences');
+  const { companies, technicians } = currentSetup();
   // The chosen company may have been deleted since.
-  const companyId = currentSetup().companies.find(({ id }) => id === choice.companyId)?.id;
+  const companyId = companies.find(({ id }) => id === choice.companyId)?.id;
   return summariseMonth(
     { ...choice, companyId },
     {
       reports,
       isVisible: (report) => visible?.some(({ id }) => id === report.id) ?? true,
       unreadable: reportRepository.damage(choice.month)?.reports ?? 0,
+      technicians,
+      absences,
+      today: useSession.getState().today,
     },
   );
 }
