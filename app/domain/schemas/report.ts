@@ -50,8 +50,8 @@ const contentSchema = z.object({
   type: z.enum(['site', 'day']),
   date: daySchema,
   clientName: shortTextSchema,
-  siteAddress: addressSchema.default(''),
-  orderReference: shortTextSchema.default(''),
+  siteAddress: addressSchema,
+  orderReference: shortTextSchema,
   notes: z.string().max(INPUT_LIMITS.notes),
   technicianIds: z.array(idSchema),
   timeEntries: z.array(timeEntrySchema),
@@ -69,7 +69,7 @@ const signatureSchema = z.object({
 });
 
 const versionSchema = contentSchema.extend({
-  revision: z.int().min(1).max(INPUT_LIMITS.reportNumber).default(1),
+  revision: z.int().min(1).max(INPUT_LIMITS.reportNumber),
   language: z.enum(LANGUAGES).optional(),
 });
 const signedVersionSchema = versionSchema.extend(signatureSchema.shape);
@@ -80,14 +80,14 @@ const commonSchema = z.object({
   numberPrefix: numberPrefixSchema.optional(),
   companyId: idSchema,
   ...versionSchema.shape,
-  clientEmail: shortTextSchema.default(''),
+  clientEmail: shortTextSchema,
   /** The fields that the app filled in for this client, and that therefore follow the client. */
   autoFilled: z.array(z.enum(CLIENT_FIELDS)).optional(),
   billedAt: instantSchema.optional(),
   createdAt: instantSchema,
   updatedAt: instantSchema,
   /** What was signed before each Edit, oldest first. */
-  earlierVersions: z.array(signedVersionSchema).default([]),
+  earlierVersions: z.array(signedVersionSchema),
 });
 
 export const CONTENT_FIELDS = contentSchema.keyof().options;
