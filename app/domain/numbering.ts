@@ -7,7 +7,7 @@ import type { Company, Report } from './schemas';
 /** The number of a report that has not been stored yet. */
 export const UNNUMBERED = 0;
 
-/** The next report number by company id. A counter only ever rises, so no number is given twice. */
+/** The next report number by company id. Deleting and importing never lower one, so no number is given twice. */
 export type Counters = Record<string, number>;
 
 export const nextNumber = (counters: Counters, companyId: string) => counters[companyId] ?? 1;
@@ -52,3 +52,9 @@ export function withNumber(
   if (number > INPUT_LIMITS.reportNumber) throw new RuleError('noNumbersLeft');
   return { ...report, number, numberPrefix: company.numberPrefix };
 }
+
+/** Takes back the number given last, unless a sheet may bear it. */
+export const releaseNumberOf = (report: Report, counters: Counters): Counters =>
+  !wasIssued(report) && nextNumber(counters, report.companyId) === report.number + 1
+    ? { ...counters, [report.companyId]: report.number }
+    : counters;

@@ -35,6 +35,7 @@ export const exportBackup = () =>
       title: t('backup.savedTitle'),
       message: [t('backup.savedHint'), ...gaps].join('\n\n'),
       confirm: t('backup.savedYes'),
+      cancel: t('backup.savedNo'),
     });
     if (!saved) return;
     await changeSetup(() => ({

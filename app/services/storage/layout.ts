@@ -10,6 +10,7 @@ export const ROOT_KEY = 'root';
 export const SPARE_ROOT_KEY = 'root-spare';
 export const ENTITLEMENT_KEY = 'entitlement';
 export const OPEN_PURCHASE_KEY = 'open-purchase';
+export const PENDING_PURCHASE_KEY = 'pending-purchase';
 
 const withSpare = (key: string) => [key, `${key}-spare`];
 

@@ -117,6 +117,7 @@ export class PageStore {
     }
     const page: Page = { ...old, counters, reports, edition: old.edition + 1 };
     await this.json.write(this.keys.page(index), page);
+    this.counters = counters;
     this.beforeFailure.delete(index);
     this.cache.set(index, page);
     this.settle(index, page);

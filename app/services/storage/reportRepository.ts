@@ -1,7 +1,13 @@
 import differenceBy from 'lodash/differenceBy';
 
 import { monthOf } from '@/domain/calendar';
-import { countersAfter, highestCounters, withNumber, type Counters } from '@/domain/numbering';
+import {
+  countersAfter,
+  highestCounters,
+  releaseNumberOf,
+  withNumber,
+  type Counters,
+} from '@/domain/numbering';
 import { newestFirst, sortKey } from '@/domain/reportOrder';
 import { RuleError } from '@/domain/ruleError';
 import { pngSchema, reportSchema, type Company, type Report } from '@/domain/schemas';
@@ -80,13 +86,30 @@ export class ReportRepository {
     return this.queue.write(async () => this.store(report, await this.locate(report.id)));
   }
 
-  remove(id: string): Promise<void> {
+  /** For changes that touch neither number nor signature. Writes each page once, and passes over deleted reports. */
+  updateEach(ids: string[], change: (report: Report) => Report): Promise<void> {
+    return this.queue.write(async () => {
+      const waiting = new Set(ids);
+      for (const id of waiting) {
+        const place = await this.search(id);
+        if (!place) continue;
+        const reports = place.page.reports.map((old) =>
+          waiting.delete(old.id) ? reportSchema.parse(change(old)) : old,
+        );
+        await this.pages.commit(place.index, place.page, reports);
+      }
+    });
+  }
+
+  /** `releaseNumber` is for a report that was emptied again before anything else could see its number. */
+  remove(id: string, { releaseNumber = false } = {}): Promise<void> {
     return this.queue.write(async () => {
       const { index, page, report } = await this.locate(id);
       await this.pages.commit(
         index,
         page,
         page.reports.filter((other) => other !== report),
+        releaseNumber ? releaseNumberOf(report, this.counters) : this.counters,
       );
       for (const { revision } of signedVersions(report)) await this.images.discard(id, revision);
     });
@@ -182,7 +205,7 @@ export class ReportRepository {
   }
 
   /** Where the index is damaged or behind, searches the pages and mends it. */
-  private async locate(id: string): Promise<Required<Place>> {
+  private async search(id: string): Promise<Required<Place> | undefined> {
     const indexed = await this.lookUp(id);
     if (indexed) return indexed;
     for (let index = this.pages.count - 1; index >= 0; index--) {
@@ -191,7 +214,13 @@ export class ReportRepository {
       await rememberPage(this.derived, id, index);
       return place;
     }
-    throw new RuleError(this.damage() ? 'unreadable' : 'notFound');
+    return undefined;
+  }
+
+  private async locate(id: string): Promise<Required<Place>> {
+    const place = await this.search(id);
+    if (!place) throw new RuleError(this.damage() ? 'unreadable' : 'notFound');
+    return place;
   }
 
   private async pageWithRoom(): Promise<Place> {

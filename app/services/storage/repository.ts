@@ -14,6 +14,7 @@ import {
   generationOfKey,
   isSetupKey,
   OPEN_PURCHASE_KEY,
+  PENDING_PURCHASE_KEY,
   type Root,
 } from './layout';
 import { migrateGeneration } from './migrateGeneration';
@@ -123,6 +124,15 @@ export class Repository {
 
   markOpenPurchase(since: number | undefined): Promise<void> {
     return since ? this.json.write(OPEN_PURCHASE_KEY, since) : this.json.discard([OPEN_PURCHASE_KEY]);
+  }
+
+  /** iOS never lists a purchase that waits for approval, so only the app can remember it. */
+  async readPendingPurchase(): Promise<boolean> {
+    return (await this.json.read(PENDING_PURCHASE_KEY, z.boolean()).catch(asDamaged)) === true;
+  }
+
+  markPendingPurchase(pending: boolean): Promise<void> {
+    return pending ? this.json.write(PENDING_PURCHASE_KEY, true) : this.json.discard([PENDING_PURCHASE_KEY]);
   }
 
   private async migrate(onProgress?: OnProgress): Promise<void> {
