@@ -4,4 +4,4 @@ export const pagesOf = (html) => html.split('<section class="page">').slice(1);
 
 /** The lines of text in rendered pages, as a reader sees them. */
 export const linesOf = (html) =>
-  [...html.matchAll(/<p class="\w+">([^<]*)<\/p>/g)].map(([, line]) => unescape(line));
+  [...html.matchAll(/<p class="\w+"(?: dir="rtl")?>([^<]*)<\/p>/g)].map(([, line]) => unescape(line));

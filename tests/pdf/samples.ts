@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { crc32, deflateSync } from 'node:zlib';
+import { deflateSync } from 'node:zlib';
 
 import { summariseMonth } from '@/domain/month';
 import { blankReport } from '@/domain/report';
@@ -8,14 +8,9 @@ import { contextOf, withSignature } from '@/domain/signing';
 import { monthDocument } from '@/services/pdf/monthDocument';
 import { reportDocument } from '@/services/pdf/reportDocument';
 
-const NOW = new Date('2027-01-26T15:30:00Z');
+import { pngChunk } from '../support/generate';
 
-function pngChunk(type, data) {
-  const chunk = Buffer.concat([Buffer.alloc(4), Buffer.from(type), data, Buffer.alloc(4)]);
-  chunk.writeUInt32BE(data.length);
-  chunk.writeUInt32BE(crc32(chunk.subarray(4, -4)), chunk.length - 4);
-  return chunk;
-}
+const NOW = new Date('2027-01-26T15:30:00Z');
 
 function drawPng(width, height, isInk) {
   const header = Buffer.from([0, 0, 0, 0, 0, 0, 0, 0, 8, 0, 0, 0, 0]);
@@ -34,6 +29,7 @@ function drawPng(width, height, isInk) {
 
 export const INK = drawPng(600, 200, (x, y) => Math.abs(100 + Math.sin(x / 22) * (90 - x / 8) - y) < 7);
 export const LOGO = drawPng(200, 200, (x, y) => Math.abs(Math.hypot(x - 100, y - 100) - 75) < 22);
+export const pngOfSize = (width, height) => drawPng(width, height, (x, y) => (x + y) % 40 < 20);
 
 export function sampleSetup(language = 'en') {
   const answers = {

@@ -1,32 +1,42 @@
-import { heightOf, type Strip } from './markup';
+import dropWhile from 'lodash/dropWhile';
 
-/** Runs of strips that belong on one page. One that no page could hold falls apart. */
-function unbreakableRuns(strips: Strip[], room: number): Strip[][] {
-  const runs: Strip[][] = [];
-  let start = 0;
-  strips.forEach((strip, index) => {
-    if (strip.keepWithNext && index < strips.length - 1) return;
-    const run = strips.slice(start, index + 1);
-    runs.push(...(heightOf(run) <= room ? [run] : run.map((single) => [single])));
-    start = index + 1;
+import { heightOf, type PageBox } from './markup';
+
+/** A run as it stands at the top of a page: without space above it, and under its table's head. */
+function atTopOfPage(run: PageBox[]): PageBox[] {
+  const boxes = dropWhile(run, 'isGap');
+  const head = boxes[0]?.repeatedHead;
+  return head ? [head, ...boxes] : boxes;
+}
+
+/** Runs of boxes that belong on one page. One that no page could hold sheds boxes from its start until it fits. */
+function unbreakableRuns(boxes: PageBox[], room: number): PageBox[][] {
+  const runs: PageBox[][] = [];
+  let run: PageBox[] = [];
+  boxes.forEach((box, index) => {
+    run.push(box);
+    while (run.length > 1 && heightOf(atTopOfPage(run)) > room) runs.push(run.splice(0, 1));
+    if (box.keepWithNext && index < boxes.length - 1) return;
+    runs.push(run);
+    run = [];
   });
   return runs;
 }
 
 /** Fills pages of height `room`; each but the first opens with `runningHead`. */
-export function paginate(strips: Strip[], room: number, runningHead: Strip): Strip[][] {
-  let page: Strip[] = [];
+export function paginate(boxes: PageBox[], room: number, runningHead: PageBox): PageBox[][] {
+  let page: PageBox[] = [];
   let used = 0;
   const pages = [page];
-  for (const run of unbreakableRuns(strips, room - runningHead.height)) {
+  for (const run of unbreakableRuns(boxes, room - runningHead.height)) {
     if (page.length > 0 && used + heightOf(run) > room) {
-      const reprise = run[0]?.reprise;
-      page = reprise ? [runningHead, reprise] : [runningHead];
+      page = [runningHead, ...atTopOfPage(run)];
       used = heightOf(page);
       pages.push(page);
+    } else {
+      page.push(...run);
+      used += heightOf(run);
     }
-    page.push(...run);
-    used += heightOf(run);
   }
   return pages;
 }

@@ -2,47 +2,50 @@ import escape from 'lodash/escape';
 
 import { translator } from '@/locales';
 
-import { blockStrips } from './blockStrips';
+import { layOutBlocks } from './blockLayout';
 import type { PrintDocument, Sheet } from './document';
-import { PAGE } from './geometry';
-import { htmlOf, keptWithNext, type Strip } from './markup';
-import { letterhead, pageFoot, runningHead } from './headerFooter';
+import { BODY_WIDTH, PAGE, SPACINGS, type Spacing } from './geometry';
+import { firstHead, pageFoot, runningHead } from './headerFooter';
+import { prepareLogos, type LogoCell } from './logos';
+import { htmlOf, type PageBox } from './markup';
 import { paginate } from './paginate';
-import { stylesheet } from './stylesheet';
+import { accentStyle, STYLESHEET } from './stylesheet';
 
-const FOOT_CLEARANCE = 10;
+const FOOT_CLEARANCE = 8;
 
-function bodyStrips({ blocks }: Sheet): Strip[] {
-  const strips: Strip[] = [];
-  for (const block of blocks) {
-    // Neither a signature nor a remark on the total may stand on a page without what it is about.
-    const follows =
-      block.kind === 'signature' || block.kind === 'notice' || (block.kind === 'text' && !block.heading);
-    if (follows) strips.push(...strips.splice(-1).map(keptWithNext));
-    for (const strip of blockStrips(block)) strips.push(strip);
-  }
-  return strips;
+/** The roomiest spacing that keeps a sheet to one page. One that runs on anyway gets the regular spacing. */
+function bestFit(pagesAt: (spacing: Spacing) => PageBox[][]): PageBox[][] {
+  const regular = pagesAt(SPACINGS.regular);
+  if (regular.length > 2) return regular;
+  const other = pagesAt(regular.length === 1 ? SPACINGS.roomy : SPACINGS.tight);
+  return other.length === 1 ? other : regular;
+}
+
+function sheetHtml(sheet: Sheet, printed: PrintDocument, logoCell: LogoCell, watermark: boolean): string {
+  const { language = printed.language, template = printed.template, blocks, compact } = sheet;
+  const t = translator(language);
+  const head = firstHead({ sheet, template, logoCell, t });
+  const furtherHead = runningHead(sheet);
+  const room = PAGE.height - PAGE.top - PAGE.bottom - pageFoot(sheet, template, 1, 1).height - FOOT_CLEARANCE;
+  const pages = bestFit((spacing) =>
+    paginate([...head, ...layOutBlocks(blocks, { width: BODY_WIDTH, spacing, compact })], room, furtherHead),
+  );
+  const mark = watermark ? `<p class="watermark">${escape(t('pdf.watermark'))}</p>` : '';
+  const sections = pages
+    .map((boxes, index) => htmlOf([...boxes, pageFoot(sheet, template, index + 1, pages.length)]))
+    .map((content) => `<section class="page">${content}${mark}</section>`);
+  return `<article lang="${language}" style="${accentStyle(template.accentColor)}">${sections.join('\n')}</article>`;
 }
 
 /** One block for each page, with all that the page needs: WebKit repeats nothing by itself. */
 export function renderHtml(printed: PrintDocument, { watermark }: { watermark: boolean }): string {
-  const { language, template, sheets, fileName } = printed;
-  const t = translator(language);
-  const room = PAGE.height - PAGE.top - PAGE.bottom - pageFoot(template, 1, 1).height - FOOT_CLEARANCE;
-  const pages = sheets.flatMap((sheet) =>
-    paginate([...letterhead(sheet, template, t), ...bodyStrips(sheet)], room, runningHead(sheet)),
-  );
-  const mark = watermark ? `<p class="watermark">${escape(t('pdf.watermark'))}</p>` : '';
-  const body = pages
-    .map((strips, index) => htmlOf([...strips, pageFoot(template, index + 1, pages.length)]))
-    .map((content) => `<section class="page">${content}${mark}</section>`)
-    .join('\n');
-
+  const { language, sheets, fileName } = printed;
+  const { logoRules, logoCell } = prepareLogos(sheets);
   return `<!DOCTYPE html>
 <html lang="${language}"><head><meta charset="utf-8">
 <meta name="viewport" content="width=${PAGE.width}">
 <meta name="format-detection" content="telephone=no, date=no, address=no, email=no">
 <title>${escape(fileName.replace(/\.pdf$/, ''))}</title>
-<style>${stylesheet(template.accentColor)}</style></head>
-<body>${body}</body></html>`;
+<style>${STYLESHEET}${logoRules}</style></head>
+<body>${sheets.map((sheet) => sheetHtml(sheet, printed, logoCell, watermark)).join('\n')}</body></html>`;
 }

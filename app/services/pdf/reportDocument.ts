@@ -1,113 +1,71 @@
 import type { Language } from '@/constants/languages';
-import { isBlank, oneLine, formatDay, formatNumber, formatQuantity } from '@/domain/formats';
-import { parseQuantity } from '@/domain/parsing';
-import { reportCaption, withoutEmptyRows } from '@/domain/report';
+import { formatDay, oneLine } from '@/domain/formats';
+import { reportNumber } from '@/domain/numbering';
+import { isSigned } from '@/domain/report';
 import type { Report, ReportContext } from '@/domain/schemas';
-import { slotLabel, STANDARD_LAYOUT, technicianName } from '@/domain/setup';
-import { groupBySection } from '@/domain/slots';
-import { sumEntries } from '@/domain/totals';
-import type { LayoutBlock } from '@/domain/enums';
-import { dayTitle } from '@/domain/labels';
 import { translator, type Translate } from '@/locales';
 
-import type { Block, Fact, PrintDocument, SignatureBlock } from './document';
-import { pdfName, timeCells, timeColumns, totalsTable } from './sharedBlocks';
+import type { Block, PrintDocument, Sheet, SignatureLine } from './document';
+import { reportBlocks, reportReference } from './reportBlocks';
+import { pdfName } from './sharedBlocks';
 
-interface Source {
-  report: Report;
-  context: ReportContext;
-  language: Language;
-  t: Translate;
+export { reportReference };
+
+export interface ReportPrintOptions {
+  /** An earlier signed version, which a later revision has replaced. */
+  superseded?: boolean;
 }
-
-const filled = (facts: Fact[]) => facts.filter(({ value }) => !isBlank(value));
-
-function factsBlock({ report, context, t }: Source): Block {
-  const crew = context.technicians.map(({ name, label }) => oneLine(label ? `${name} (${label})` : name));
-  return {
-    kind: 'facts',
-    left: filled([
-      { label: t('field.client'), value: oneLine(report.clientName) },
-      { label: t('field.site'), value: report.siteAddress },
-    ]),
-    right: filled([
-      { label: t('field.date'), value: dayTitle(report.date, t) },
-      { label: t(crew.length > 1 ? 'field.technicians' : 'field.technician'), value: crew.join('\n') },
-    ]),
-  };
-}
-
-/** Each gives no block where it has nothing to say. */
-const BODY_BLOCKS: Record<LayoutBlock, (source: Source) => Block[]> = {
-  time({ report, context, language, t }) {
-    const rows = report.timeEntries.flatMap((entry) => {
-      const cells = timeCells(entry);
-      return cells ? [[technicianName(context.technicians, entry.technicianId), ...cells]] : [];
-    });
-    if (rows.length === 0) return [];
-    return [
-      {
-        kind: 'table',
-        heading: t('block.time'),
-        columns: [{ label: t('field.technician'), role: 'title' }, ...timeColumns(t)],
-        rows,
-      },
-      totalsTable(sumEntries(report.timeEntries), language, t('field.total')),
-    ];
-  },
-  materials({ report, language, t }) {
-    if (report.materials.length === 0) return [];
-    return [
-      {
-        kind: 'table',
-        heading: t('block.materials'),
-        columns: [
-          { label: t('field.description'), role: 'title' },
-          { label: t('field.quantity'), width: 130, role: 'figure', align: 'right' },
-          { label: t('field.unit'), width: 110, role: 'figure' },
-        ],
-        rows: report.materials.map(({ name, qty, unit }) => [
-          name,
-          formatQuantity(parseQuantity(qty) ?? 0, language),
-          unit,
-        ]),
-      },
-    ];
-  },
-  tasks({ context, language, t }) {
-    const groups = groupBySection(context.slots).map(({ section, slots }) => ({
-      label: t(section === 'middleBlock' ? 'section.nextSteps' : `section.${section}`),
-      items: slots.map((slot) => slotLabel(slot, language)),
-    }));
-    return groups.length > 0 ? [{ kind: 'tasks', heading: t('block.tasks'), groups }] : [];
-  },
-  notes: ({ report, t }) =>
-    isBlank(report.notes) ? [] : [{ kind: 'text', heading: t('block.notes'), text: report.notes }],
-};
 
 /** All that the customer confirms. */
-export function confirmedBlocks(report: Report, context: ReportContext, language: Language): Block[] {
-  const source = { report: withoutEmptyRows(report), context, language, t: translator(language) };
-  const { order, hidden } = context.template.layout ?? STANDARD_LAYOUT;
-  const shown = order.filter((block) => !hidden.some((name) => name === block));
-  return [factsBlock(source), ...shown.flatMap((block) => BODY_BLOCKS[block](source))];
+export const confirmedBlocks = (report: Report, context: ReportContext, language: Language): Block[] =>
+  reportBlocks(report, context, language).printed;
+
+/** What the report holds but its layout keeps off the PDF. */
+export const hiddenBlocks = (report: Report, context: ReportContext, language: Language): Block[] =>
+  reportBlocks(report, context, language).hidden;
+
+function signatureLines(report: Report, t: Translate): SignatureLine[] {
+  if (!isSigned(report)) return [{ caption: t('pdf.placeAndDate') }, { caption: t('pdf.nameAndSignature') }];
+  const { frozen, signaturePng, signerName } = report;
+  return [
+    {
+      text: t('pdf.signedOn', { day: formatDay(frozen.signedDay), clock: frozen.signedClock }),
+      caption: t('field.date'),
+    },
+    {
+      ...(signaturePng ? { png: signaturePng } : { text: t('pdf.imageUnreadable') }),
+      name: signerName,
+      caption: t('pdf.signature'),
+    },
+  ];
 }
 
-function signatureBlock({ frozen, signaturePng, signerName }: Report, t: Translate): SignatureBlock {
-  const block = { kind: 'signature', sentence: t('sign.sentence') } as const;
-  if (!frozen) return { ...block, name: t('status.unsigned'), caption: t('pdf.signHere') };
-  const caption = t('pdf.signedOn', { day: formatDay(frozen.signedDay), clock: frozen.signedClock });
+/** One report in its own language and template, whatever document it becomes part of. */
+export function reportSheet(
+  report: Report,
+  context: ReportContext,
+  language: Language,
+  logoPng?: string,
+  { superseded }: ReportPrintOptions = {},
+): Sheet {
+  const t = translator(language);
+  const notice: Block[] = superseded ? [{ kind: 'notice', text: t('pdf.supersededNotice') }] : [];
+  const unsigned = isSigned(report) ? undefined : t('status.unsigned');
   return {
-    ...block,
-    png: signaturePng,
-    name: signerName ?? '',
-    caption: signaturePng ? caption : `${caption} · ${t('pdf.imageUnreadable')}`,
+    language,
+    template: context.template,
+    company: context.company,
+    logoPng,
+    title: t(`reportType.${report.type}`),
+    reference: reportReference(report, t),
+    referenceInFacts: true,
+    stamp: superseded ? t('pdf.superseded') : unsigned,
+    blocks: [
+      ...notice,
+      ...confirmedBlocks(report, context, language),
+      { kind: 'signature', sentence: t('sign.sentence'), lines: signatureLines(report, t) },
+    ],
   };
-}
-
-export function reportReference(report: Report, t: Translate): string {
-  const number = t('report.number', { number: formatNumber(report.number) });
-  return report.revision > 1 ? `${number} · ${t('report.revision', { number: report.revision })}` : number;
 }
 
 export function reportDocument(
@@ -115,26 +73,19 @@ export function reportDocument(
   context: ReportContext,
   language: Language,
   logoPng?: string,
+  options: ReportPrintOptions = {},
 ): PrintDocument {
   const t = translator(language);
-  const revision = report.revision > 1 ? `-Rev${report.revision}` : '';
+  const { revision, date, clientName } = report;
+  const name = `${t('report.word')} ${reportNumber(report)}`;
+  const superseded = options.superseded ? t('pdf.superseded') : '';
+  const remarks = [revision > 1 && t('report.revision', { number: revision }), superseded].filter(Boolean);
+  const version = remarks.length > 0 ? `${name} (${remarks.join(', ')})` : name;
   return {
     language,
     template: context.template,
-    sheets: [
-      {
-        company: context.company,
-        logoPng,
-        title: t(`reportType.${report.type}`),
-        reference: reportReference(report, t),
-        blocks: [...confirmedBlocks(report, context, language), signatureBlock(report, t)],
-      },
-    ],
-    fileName: pdfName(
-      `${t('report.word')}-${formatNumber(report.number)}${revision}`,
-      report.date,
-      report.clientName,
-    ),
-    subject: oneLine(`${t('report.word')} ${reportCaption(report)}`),
+    sheets: [reportSheet(report, context, language, logoPng, options)],
+    fileName: pdfName(revision > 1 ? `${name} Rev${revision}` : name, superseded, date, clientName),
+    subject: [version, oneLine(clientName)].filter(Boolean).join(' – '),
   };
 }

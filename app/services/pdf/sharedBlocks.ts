@@ -1,3 +1,5 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+
 import type { Language } from '@/constants/languages';
 import { formatClock, formatDuration, formatDecimalHours, formatRate } from '@/domain/formats';
 import { MINUTES_PER_DAY } from '@/domain/parsing';
@@ -9,60 +11,75 @@ import { translator, type Translate } from '@/locales';
 import type { Column, TableBlock } from './document';
 
 export const timeColumns = (t: Translate): Column[] => [
-  { label: t('field.start'), width: 52, role: 'detail' },
-  { label: t('field.end'), width: 68, role: 'detail' },
-  { label: t('field.break'), width: 54, role: 'detail', align: 'right' },
-  { label: t('field.rate'), width: 58, role: 'detail', align: 'right' },
-  { label: t('field.hours'), width: 68, role: 'figure', align: 'right' },
+  { label: t('field.start'), role: 'detail' },
+  { label: t('field.end'), role: 'detail' },
+  { label: t('field.break'), role: 'detail', align: 'right' },
+  { label: t('field.rate'), role: 'detail', align: 'right' },
+  { label: t('field.hours'), role: 'figure', align: 'right' },
 ];
 
-/** The cells under `timeColumns`; undefined for an unfinished row. */
-export function timeCells(entry: TimeEntry): string[] | undefined {
+const clockOnDay = (minutes: number, days: number) => formatClock(minutes) + (days > 0 ? ` +${days}` : '');
+
+/** The cells under `timeColumns`; undefined for an unfinished row. `dayOffset` is 1 where it continues a night. */
+export function timeCells(entry: TimeEntry, dayOffset = 0): string[] | undefined {
   const span = spanOf(entry);
   if (!span) return undefined;
+  const nights = endsNextDay(entry) ? 1 : 0;
   return [
-    formatClock(span.from),
-    endsNextDay(entry) ? `${formatClock(span.to - MINUTES_PER_DAY)} +1` : formatClock(span.to),
+    clockOnDay(span.from, dayOffset),
+    clockOnDay(span.to - nights * MINUTES_PER_DAY, dayOffset + nights),
     formatDuration(span.breakMin),
     formatRate(entry.rate),
     formatDuration(span.minutes),
   ];
 }
 
+/** h:mm, and raw and weighted hours under labels that say they are decimal. */
+export const hoursColumns = (t: Translate): Column[] => [
+  { label: t('field.hoursMinutes'), role: 'figure', align: 'right' },
+  { label: t('pdf.decimal', { label: t('field.raw') }), role: 'detail', align: 'right' },
+  { label: t('pdf.decimal', { label: t('field.weighted') }), role: 'detail', align: 'right' },
+];
+
+export const hoursCells = (hours: Hours, language: Language) => [
+  formatDuration(hours.minutes),
+  formatDecimalHours(hours.raw, language),
+  formatDecimalHours(hours.weighted, language),
+];
+
+/** A line for each rate and their total. A single rate is named in the total's line, and has none of its own. */
 export function totalsTable(totals: Totals, language: Language, totalLabel: string): TableBlock {
   const t = translator(language);
-  const figures = (hours: Hours) => [
-    formatDuration(hours.minutes),
-    formatDecimalHours(hours.raw, language),
-    formatDecimalHours(hours.weighted, language),
-  ];
+  const only = totals.byRate.length === 1 ? totals.byRate[0] : undefined;
+  const rates = only ? [] : totals.byRate;
   return {
     kind: 'table',
-    columns: [
-      { label: t('field.rate'), role: 'title' },
-      { label: t('field.hoursMinutes'), width: 90, role: 'figure', align: 'right' },
-      { label: t('field.raw'), width: 160, role: 'detail', align: 'right' },
-      { label: t('field.weighted'), width: 190, role: 'detail', align: 'right' },
+    summary: true,
+    columns: [{ label: rates.length > 0 ? t('field.rate') : '', role: 'title' }, ...hoursColumns(t)],
+    rows: rates.map((hours) => [formatRate(hours.rate), ...hoursCells(hours, language)]),
+    total: [
+      only ? t('pdf.totalAt', { total: totalLabel, rate: formatRate(only.rate) }) : totalLabel,
+      ...hoursCells(totals, language),
     ],
-    rows: totals.byRate.map((hours) => [formatRate(hours.rate), ...figures(hours)]),
-    total: [totalLabel, ...figures(totals)],
   };
 }
 
 const MAX_NAME_LENGTH = 40;
+const UNSAFE_IN_NAMES = /[\s\u0000-\u001f\u007f-\u009f\u200e\u200f\u202a-\u202e\u2066-\u2069/\\:*?"<>|%#]+/g;
+
+function shortened(part: string): string {
+  let kept = '';
+  for (const grapheme of splitGraphemes(part)) {
+    if (kept.length + grapheme.length > MAX_NAME_LENGTH) break;
+    kept += grapheme;
+  }
+  return kept;
+}
 
 /** The parts as typed, but for what a file system or a file URL would take for something else. */
 export function pdfName(...parts: string[]): string {
   const safe = parts.map((part) =>
-    [
-      ...part.replace(
-        /[\s\u0000-\u001f\u007f-\u009f\u200e\u200f\u202a-\u202e\u2066-\u2069/\\:*?"<>|%#]+/g,
-        '-',
-      ),
-    ]
-      .slice(0, MAX_NAME_LENGTH)
-      .join('')
-      .replace(/^[-.]+|[-.]+$/g, ''),
+    shortened(part.replace(UNSAFE_IN_NAMES, '-')).replace(/^[-.]+|[-.]+$/g, ''),
   );
   return `${safe.filter(Boolean).join('_')}.pdf`;
 }
