@@ -35,3 +35,16 @@ test('the comparison finds a chip that a phone grows to the height of its whole 
   );
   expect(await faultsOf(page, grid(''))).toEqual([]);
 });
+
+test('the comparison finds a row that a phone does not wrap, since its one flexible item may shrink', async ({
+  page,
+}) => {
+  function row(style) {
+    const text = `<div data-testid="text" style="flex: 1 0 350px; height: 20px; ${style}"></div>`;
+    return `<div style="flex-flow: row wrap">${text}<div style="width: 90px; height: 20px"></div></div>`;
+  }
+  expect(await faultsOf(page, row('flex-shrink: 1'))).toContain(
+    'text "" is 300 × 20 on a phone, not 390 × 20',
+  );
+  expect(await faultsOf(page, row(''))).toEqual([]);
+});

@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions, Platform } from 'react-native';
@@ -7,6 +8,7 @@ import { useSession } from '@/stores/session';
 
 import { setUpPhone } from '../stores/phone';
 
+beforeAll(() => Ionicons.loadFont());
 beforeEach(() => setUpPhone());
 afterEach(() => jest.restoreAllMocks());
 

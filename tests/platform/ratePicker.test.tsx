@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
@@ -13,6 +14,7 @@ jest.mock('@react-native-picker/picker/dist/commonjs/PickerAndroid', () =>
 const onPick = jest.fn();
 const spinner = () => screen.getByTestId('time-rate');
 
+beforeAll(() => Ionicons.loadFont());
 beforeEach(async () => {
   await setUpPhone();
   jest.replaceProperty(Platform, 'OS', 'android');
