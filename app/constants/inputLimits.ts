@@ -17,6 +17,8 @@ export const INPUT_LIMITS = {
 /** Beyond these a file could fill a phone's memory, so the import stops at once. */
 export const BACKUP_LIMITS = {
   fileBytes: 500 * MEGABYTE,
+  /** Logos, collections, and any reports that stand before the file's version and setup. */
+  waitingBytes: 64 * MEGABYTE,
   recordBytes: 32 * MEGABYTE,
   recordTokens: 2_000_000,
   textBytes: 4 * MEGABYTE,

@@ -78,6 +78,7 @@ export function describeFault(fault: BackupFault, t: Translate): string {
     megabytes: BACKUP_LIMITS.fileBytes / MEGABYTE,
     textMegabytes: BACKUP_LIMITS.textBytes / MEGABYTE,
     recordMegabytes: BACKUP_LIMITS.recordBytes / MEGABYTE,
+    listMegabytes: BACKUP_LIMITS.waitingBytes / MEGABYTE,
     depth: BACKUP_LIMITS.depth,
     records: BACKUP_LIMITS.records,
     rows: INPUT_LIMITS.rows,

@@ -21,6 +21,7 @@ export type BackupFault =
         | 'textTooLong'
         | 'recordTooLarge'
         | 'tooManyRecords'
+        | 'listsTooLarge'
         | 'notBackup'
         | 'cutOff'
         | 'garbled'

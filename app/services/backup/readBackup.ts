@@ -43,12 +43,15 @@ async function readRecords(file: IncomingFile, { addImages, onProgress }: ReadOp
   let scanned: Pick<ScannedPiece, 'head' | 'lists'> = { head: {}, lists: new Set() };
   let setup: Setup | undefined;
   let fault: BackupError | undefined;
+  let waitingBytes = 0;
 
   function take([list, raw]: ScannedPiece['records'][number]) {
     const queue = (waiting[list] ??= []);
     const index = queue.length + (list === 'reports' ? reports.length : 0);
     if (index >= BACKUP_LIMITS.records) throw new BackupError({ kind: 'tooManyRecords' });
     const { record, images } = list === 'reports' ? takeImages(raw, index) : { record: raw, images: [] };
+    if (list !== 'reports' || !setup) waitingBytes += JSON.stringify(record).length;
+    if (waitingBytes > BACKUP_LIMITS.waitingBytes) throw new BackupError({ kind: 'listsTooLarge' });
     queue.push(record);
     return images;
   }
