@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { MonthChoice } from '@/domain/month';
 import type { PrintTarget } from '@/stores/printing';
 
 export type Routes = {
@@ -8,6 +9,7 @@ export type Routes = {
   Editor: { reportId: string };
   Signature: { reportId: string };
   Preview: PrintTarget;
+  Client: { choice: MonthChoice; clientKey: string };
   Settings: undefined;
   Companies: undefined;
   Company: { id: string } | undefined;
