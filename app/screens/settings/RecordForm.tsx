@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type RefObject } from 'react';
+import { useRef, useState, type ReactNode, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
@@ -20,6 +20,8 @@ interface RecordFormProps {
   onRename: (name: string) => void;
   /** The field after the name. */
   nextField: RefObject<TextInput | null>;
+  /** Checks the other fields, or asks; false keeps the form open. */
+  canSave?: () => boolean | Promise<boolean>;
   onSave: () => Promise<void>;
   removal?: { check?: () => Promise<void>; run: () => Promise<void> };
   extra?: ReactNode;
@@ -34,6 +36,7 @@ export function RecordForm({
   changed,
   onRename,
   nextField,
+  canSave = () => true,
   onSave,
   removal,
   extra,
@@ -41,10 +44,17 @@ export function RecordForm({
 }: RecordFormProps) {
   const t = useTranslate();
   const [tried, setTried] = useState(false);
+  const nameField = useRef<TextInput>(null);
   const saveAndUnguard = useLeaveGuard(navigation, changed);
   async function leaveAfter(work: () => Promise<void>) {
     await saveAndUnguard(work);
     navigation.goBack();
+  }
+  async function save() {
+    setTried(true);
+    // The focus brings the field and its error into view.
+    if (isBlank(name)) nameField.current?.focus();
+    else if (await canSave()) await leaveAfter(onSave);
   }
   async function remove() {
     await removal?.check?.();
@@ -61,17 +71,12 @@ export function RecordForm({
     <ScreenLayout
       title={t(`field.${kind}`)}
       onBack={navigation.goBack}
-      footer={
-        <ActionButton
-          testID="save"
-          label={t('common.save')}
-          onPress={() => (isBlank(name) ? setTried(true) : leaveAfter(onSave))}
-        />
-      }
+      footer={<ActionButton testID="save" label={t('common.save')} onPress={save} />}
     >
       <ScrollBody>
         <Card>
           <TextField
+            ref={nameField}
             testID={`${kind}-name`}
             label={t('field.name')}
             value={name}
