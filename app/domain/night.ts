@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 
 import { MINUTES_PER_DAY } from './parsing';
 import type { TimeEntry } from './schemas';
-import { spanOf, startOf } from './timeEntry';
+import { isOpenEnded, spanOf, startOf } from './timeEntry';
 
 /**
  * By entry id, how many days after its report's date an entry starts. A row continues the night, and gets 1,
@@ -29,4 +29,26 @@ export function inTimeOrder(entries: TimeEntry[]): TimeEntry[] {
     entries,
     (entry) => (startOf(entry) ?? Infinity) + (offsets.get(entry.id) ?? 0) * MINUTES_PER_DAY,
   );
+}
+
+export interface Interval {
+  from: number;
+  to: number;
+}
+
+/** Touching times are no overlap. */
+export const overlaps = (one: Interval, other: Interval) => one.from < other.to && other.from < one.to;
+
+/**
+ * One report's entries in minutes from the midnight that begins its date, moved by `days`.
+ * A row without an end takes up its first minute, and other unfinished rows are left out.
+ */
+export function placeEntries(entries: TimeEntry[], days = 0): (Interval & { entry: TimeEntry })[] {
+  const offsets = dayOffsets(entries);
+  return entries.flatMap((entry) => {
+    const span = spanOf(entry);
+    if (!span && !isOpenEnded(entry)) return [];
+    const from = (startOf(entry) ?? 0) + (days + (offsets.get(entry.id) ?? 0)) * MINUTES_PER_DAY;
+    return { entry, from, to: from + (span ? span.to - span.from : 1) };
+  });
 }

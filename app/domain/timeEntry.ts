@@ -2,7 +2,12 @@ import { isBlank, formatClock } from './formats';
 import { MINUTES_PER_DAY, parseBreak, parseClock } from './parsing';
 import type { TimeEntry } from './schemas';
 
-export type TimeField = 'start' | 'end' | 'breakMin';
+export const TIME_FIELDS = ['start', 'end', 'breakMin'] as const;
+
+/** Above this a row is more likely a slip than a shift. */
+export const LONG_SPAN = 12 * 60;
+
+export type TimeField = (typeof TIME_FIELDS)[number];
 export type TimeProblem = 'missingStart' | 'missingEnd' | 'badClock' | 'badBreak' | 'sameClock' | 'longBreak';
 type TimeProblems = Partial<Record<TimeField, TimeProblem>>;
 type TypedTimes = Pick<TimeEntry, TimeField>;
@@ -52,8 +57,12 @@ export const isEmptyEntry = (entry: TypedTimes & Pick<TimeEntry, 'prefilled'>) =
 
 export const isUnfinishedEntry = (entry: TypedTimes) => !isEmptyEntry(entry) && !spanOf(entry);
 
+/** It has a start that the user gave, and no end yet. */
+export const isOpenEnded = (entry: TimeEntry) =>
+  isBlank(entry.end) && !isEmptyEntry(entry) && !validateEntry(entry).problems.start;
+
 export const endsNextDay = (entry: TypedTimes) =>
-  (parseClock(entry.end) ?? 0) < (parseClock(entry.start) ?? 0);
+  (parseClock(entry.end) ?? Infinity) < (parseClock(entry.start) ?? 0);
 
 function normalizeClock(text: string): string {
   const minutes = parseClock(text);
@@ -69,7 +78,7 @@ export const normalizeTimes = (entry: TypedTimes): TypedTimes => ({
 
 /** Where a further entry of this technician starts. */
 export function nextStart(entries: TimeEntry[], technicianId: string): string {
-  const last = entries.filter((entry) => entry.technicianId === technicianId).at(-1);
+  const last = entries.filter((entry) => entry.technicianId === technicianId && !isEmptyEntry(entry)).at(-1);
   const end = last && parseClock(last.end);
   return end === undefined ? '' : formatClock(end % MINUTES_PER_DAY);
 }
