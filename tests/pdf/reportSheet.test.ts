@@ -112,6 +112,23 @@ test('an unsigned report says so on every page, and a signed one on none', () =>
   expect(saysSo(signed(setup, { materials: materials(40) }))).toEqual([false, false]);
 });
 
+test('an unsigned report says so on page 1 under the longest letterhead', () => {
+  const setup = sampleSetup();
+  const wide = (length) => 'W'.repeat(length);
+  Object.assign(setup.companies[0], { name: wide(200), address: wide(1000), uid: wide(200) });
+  Object.assign(setup.template, { headerText: wide(500), footerText: wide(500) });
+  expect(linesOf(pagesOf(printed(draft(setup), setup))[0])).toContain('Not signed');
+});
+
+test('a signature on a further page brings along the total and the last row of hours', () => {
+  const setup = sampleSetup();
+  for (let count = 20; count <= 40; count++) {
+    const timeEntries = Array.from({ length: count }, () => shift(setup.technicians[0], '07:00', '08:00'));
+    const last = linesOf(pagesOf(printed(signed(setup, { timeEntries, materials: [] }), setup)).at(-1));
+    expect(last).toEqual(expect.arrayContaining(['Start', '07:00', 'Total at 100%', 'R. Keller']));
+  }
+});
+
 test('file name and subject carry the prefix, and the revision from the second on', () => {
   const setup = sampleSetup();
   const named = (changes) => documentOf(signed(setup, { numberPrefix: 'MM-', ...changes }), setup);

@@ -155,3 +155,8 @@ test('a compact page holds 31 days with two lines a working day, weeks, totals a
 test('a long name in a file name is cut between graphemes', () => {
   expect(pdfName(`${'a'.repeat(39)}மூர்`)).toBe(`${'a'.repeat(39)}.pdf`);
 });
+
+test('two long Tamil names make a file name that a file system accepts', () => {
+  const name = 'கிருஷ்ணமூர்த்தி'.repeat(5);
+  expect(Buffer.byteLength(pdfName('Monatsrapport', '2027-01', name, name))).toBeLessThanOrEqual(255);
+});

@@ -64,20 +64,15 @@ function factList(facts: Fact[], frame: Frame): PageBox[] {
 }
 
 function factsBoxes({ left, right }: FactsBlock, frame: Frame): PageBox[] {
+  if (right.length === 0) return addressBlock(left, frame.width);
   const values = right.flatMap(({ value }) => value.split('\n'));
   const labels = right.map(({ label }) => label);
   const unbroken = widthFor(labels, 'body') + widthFor(values, 'strong') + 3 * INSET;
   const listWidth = clamp(unbroken, FACT_LIST_WIDTH, Math.max(FACT_LIST_WIDTH, frame.width / 2));
-  const list = factList(right, { ...frame, width: listWidth });
-  if (left.length === 0) return list;
-  if (right.length === 0) return addressBlock(left, frame.width);
-
+  const list = { lines: factList(right, { ...frame, width: listWidth }), width: listWidth };
   const width = frame.width - listWidth - GUTTER;
-  const beside = row([
-    { lines: addressBlock(left, width), width },
-    spacer(GUTTER),
-    { lines: list, width: listWidth },
-  ]);
+  const address = left.length > 0 ? [{ lines: addressBlock(left, width), width }, spacer(GUTTER)] : [];
+  const beside = row([...address, list]);
   return isTooTall(beside) ? [...factList(right, frame), ...addressBlock(left, frame.width)] : [beside];
 }
 

@@ -63,6 +63,11 @@ export const SPACINGS = {
     row: { regular: 'body', bold: 'strong', padding: 3 },
     denseRow: { regular: 'dense10', bold: 'dense10Bold', padding: 2 },
   },
+  snug: {
+    blockGap: 14,
+    row: { regular: 'body', bold: 'strong', padding: 1 },
+    denseRow: { regular: 'dense10', bold: 'dense10Bold', padding: 1 },
+  },
   tight: {
     blockGap: 10,
     row: { regular: 'dense11', bold: 'dense11Bold', padding: 2 },

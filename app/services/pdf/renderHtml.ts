@@ -17,8 +17,11 @@ const FOOT_CLEARANCE = 8;
 function bestFit(pagesAt: (spacing: Spacing) => PageBox[][]): PageBox[][] {
   const regular = pagesAt(SPACINGS.regular);
   if (regular.length > 2) return regular;
-  const other = pagesAt(regular.length === 1 ? SPACINGS.roomy : SPACINGS.tight);
-  return other.length === 1 ? other : regular;
+  for (const spacing of regular.length === 1 ? [SPACINGS.roomy] : [SPACINGS.snug, SPACINGS.tight]) {
+    const pages = pagesAt(spacing);
+    if (pages.length === 1) return pages;
+  }
+  return regular;
 }
 
 function sheetHtml(sheet: Sheet, printed: PrintDocument, logoCell: LogoCell, watermark: boolean): string {

@@ -65,21 +65,26 @@ export function totalsTable(totals: Totals, language: Language, totalLabel: stri
 }
 
 const MAX_NAME_LENGTH = 40;
+/** File systems allow 255 bytes, and a file's name can hold two names that the user typed. */
+const MAX_NAME_BYTES = 80;
 const UNSAFE_IN_NAMES = /[\s\u0000-\u001f\u007f-\u009f\u200e\u200f\u202a-\u202e\u2066-\u2069/\\:*?"<>|%#]+/g;
 
 function shortened(part: string): string {
   let kept = '';
   for (const grapheme of splitGraphemes(part)) {
-    if (kept.length + grapheme.length > MAX_NAME_LENGTH) break;
-    kept += grapheme;
+    const longer = kept + grapheme;
+    if (longer.length > MAX_NAME_LENGTH || new TextEncoder().encode(longer).length > MAX_NAME_BYTES) break;
+    kept = longer;
   }
   return kept;
 }
 
 /** The parts as typed, but for what a file system or a file URL would take for something else. */
-export function pdfName(...parts: string[]): string {
+export function fileStem(...parts: string[]): string {
   const safe = parts.map((part) =>
     shortened(part.replace(UNSAFE_IN_NAMES, '-')).replace(/^[-.]+|[-.]+$/g, ''),
   );
-  return `${safe.filter(Boolean).join('_')}.pdf`;
+  return safe.filter(Boolean).join('_');
 }
+
+export const pdfName = (...parts: string[]) => `${fileStem(...parts)}.pdf`;
