@@ -134,3 +134,12 @@ test('one unreadable report comes along as it is, and hides no other', async () 
   expect(JSON.parse(store.disk.get('g2:page:0')).unreadable).toEqual([page.reports[4]]);
   expect(store.disk.has(`g2:signature:${page.reports[4].id}:1`)).toBe(true);
 });
+
+test('a break and a quantity left as typed keep the reading that they had', async () => {
+  const history = generator(1).history(2);
+  Object.assign(history.reports[1].timeEntries[0], { breakMin: '0100' });
+  Object.assign(history.reports[1].materials[0], { qty: '2,000' });
+  const [, { timeEntries, materials }] = (await contentsOf(new FaultyStore('ios', format1Store(history))))
+    .reports;
+  expect([timeEntries[0].breakMin, materials[0].qty]).toEqual([100, 2]);
+});

@@ -13,10 +13,22 @@ export function setupToFormat2(record: unknown) {
   return { ...setup, slots };
 }
 
+/** Format 1 read the break "0100" as 100 minutes and the quantity "1,000" as 1, so they stay that. */
+const asWholeNumber = (typed: string | number, pattern: RegExp) =>
+  pattern.test(String(typed)) ? parseInt(String(typed), 10) : typed;
+const PADDED_MINUTES = /^\s*0\d{3}\s*$/;
+const ZERO_DECIMALS = /^\s*[1-9]\d{0,2}[.,]000\s*$/;
+
 /** What a shared or signed report did not record is fixed as it stands now, so that it stops changing. */
 export function reportToFormat2(record: unknown, setup: Setup) {
+  const old = format1.reportSchema.parse(record);
   const report = {
-    ...format1.reportSchema.parse(record),
+    ...old,
+    timeEntries: old.timeEntries.map((entry) => ({
+      ...entry,
+      breakMin: asWholeNumber(entry.breakMin, PADDED_MINUTES),
+    })),
+    materials: old.materials.map((line) => ({ ...line, qty: asWholeNumber(line.qty, ZERO_DECIMALS) })),
     orderReference: '',
     clientEmail: '',
     earlierVersions: [],
