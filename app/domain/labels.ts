@@ -6,7 +6,7 @@ import { clockOf, dayOf, weekdayOf } from './calendar';
 import { formatDay } from './formats';
 import type { MonthSheet } from './month';
 import { isSigned, shownStatus } from './report';
-import type { Report, Setup } from './schemas';
+import type { Report, Setup, SignedVersion } from './schemas';
 
 // Phrases that several screens and PDFs share.
 
@@ -26,6 +26,9 @@ export function statusTitle(report: Report, t: Translate): string {
   if (report.status !== 'exported') return t(`status.${shownStatus(report)}`);
   return `${t('status.exported')} · ${t(isSigned(report) ? 'status.signed' : 'status.unsigned')}`;
 }
+
+export const signedByTitle = ({ signerName, frozen }: SignedVersion, t: Translate) =>
+  t('editor.signedBy', { name: signerName, day: formatDay(frozen.signedDay), clock: frozen.signedClock });
 
 export const momentTitle = (instant: string) =>
   `${formatDay(dayOf(new Date(instant)))}, ${clockOf(new Date(instant))}`;

@@ -1,5 +1,7 @@
+import difference from 'lodash/difference';
 import pick from 'lodash/pick';
 
+import { LAYOUT_BLOCKS, type LayoutBlock } from './enums';
 import { isBlank } from './formats';
 import { isEmptyMaterial, isUnfinishedMaterial, normalizeQuantity } from './material';
 import { reportNumber, UNNUMBERED } from './numbering';
@@ -54,31 +56,37 @@ export const contentOf = (report: Report) => ({
   checks: tickedSlotIds(report.checks).sort(),
 });
 
-const recordsWork = (report: Report) =>
-  !report.timeEntries.every(isEmptyEntry) ||
-  !report.materials.every(isEmptyMaterial) ||
-  tickedSlotIds(report.checks).length > 0 ||
-  !isBlank(report.notes);
+const IS_FILLED: Record<LayoutBlock, (report: Report) => boolean> = {
+  time: (report) => !report.timeEntries.every(isEmptyEntry),
+  materials: (report) => !report.materials.every(isEmptyMaterial),
+  tasks: (report) => tickedSlotIds(report.checks).length > 0,
+  notes: (report) => !isBlank(report.notes),
+};
 
-/** Until this holds, a new report is not stored and takes no number. */
+const filledBlocks = (report: Report) => LAYOUT_BLOCKS.filter((block) => IS_FILLED[block](report));
+
+/** Without any, a report is not kept and takes no number. */
 export const hasContent = (report: Report) =>
-  recordsWork(report) || !isBlank(report.clientName) || !isBlank(report.siteAddress);
+  filledBlocks(report).length > 0 ||
+  ![report.clientName, report.siteAddress, report.orderReference, report.clientEmail].every(isBlank);
 
 export const lacksClient = (report: Report) => report.type === 'site' && isBlank(report.clientName);
 
 export interface ValidationIssue {
-  kind: 'client' | 'time' | 'material' | 'content';
+  kind: 'client' | 'time' | 'material' | 'content' | 'hiddenContent';
   rowId?: string;
 }
 
-/** The first thing, from the top, that keeps a report from being signed or printed. */
-export function findValidationIssue(report: Report): ValidationIssue | undefined {
+/** The first thing, from the top, that keeps a report from being signed or printed. Only what prints is content. */
+export function findValidationIssue(report: Report, hidden: LayoutBlock[] = []): ValidationIssue | undefined {
   if (lacksClient(report)) return { kind: 'client' };
   const entry = report.timeEntries.find(isUnfinishedEntry);
   if (entry) return { kind: 'time', rowId: entry.id };
   const line = report.materials.find(isUnfinishedMaterial);
   if (line) return { kind: 'material', rowId: line.id };
-  return recordsWork(report) ? undefined : { kind: 'content' };
+  const filled = filledBlocks(report);
+  if (filled.length === 0) return { kind: 'content' };
+  return difference(filled, hidden).length > 0 ? undefined : { kind: 'hiddenContent' };
 }
 
 /** A complete daily timesheet needs no signature, so it is not called a draft. */

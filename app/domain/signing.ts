@@ -35,6 +35,10 @@ export function contextOf(report: Report, setup: Setup, pro: boolean): ReportCon
   };
 }
 
+/** Today's technicians or slots, but for those that sharing has fixed. */
+export const withSharedLabels = <Item extends { id: string }>(items: Item[], shared: Item[] = []) =>
+  items.map((item) => shared.find(({ id }) => id === item.id) ?? item);
+
 export interface Signature {
   signerName: string;
   signaturePng: string;

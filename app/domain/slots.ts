@@ -17,6 +17,11 @@ export const usableSlots = (slots: Slot[], pro: boolean) =>
 export const tickedSlotIds = (checks: Report['checks']) =>
   checks.filter((check) => check.checked).map((check) => check.slotId);
 
+export const withTicks = (checks: Report['checks'], slotIds: string[], checked: boolean) => [
+  ...checks.filter((check) => !slotIds.includes(check.slotId)),
+  ...(checked ? slotIds.map((slotId) => ({ slotId, checked })) : []),
+];
+
 /** The heading that prints. A customer would not understand "Middle Block". */
 export const sectionHeading = (section: Section, layout: FieldLayout | undefined, t: Translate) =>
   layout?.headings?.[section] ?? t(section === 'middleBlock' ? 'section.nextSteps' : `section.${section}`);

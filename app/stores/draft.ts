@@ -3,15 +3,18 @@ import debounce from 'lodash/debounce';
 import omitBy from 'lodash/omitBy';
 import { create } from 'zustand';
 
-import { UNNUMBERED } from '@/domain/numbering';
+import type { ClientDetails } from '@/domain/clientDetails';
+import { UNNUMBERED, wasIssued } from '@/domain/numbering';
 import { hasContent, isSigned, withoutEmptyRows, type ValidationIssue } from '@/domain/report';
 import { RuleError } from '@/domain/ruleError';
 import type { Report, ReportPatch, UnsignedReport } from '@/domain/schemas';
 import { withChanges } from '@/domain/signing';
 import { logError } from '@/services/errorLog';
 
+import { askToChangeBilled, changesBilledContent } from './billedChange';
 import { dismissToast } from './feedback';
 import { invalidateStored } from './queryClient';
+import { runAction } from './runAction';
 import { repository } from './session';
 
 // The open reports and their autosave. One that could not be saved outlives its editor, so leaving loses nothing.
@@ -26,8 +29,18 @@ export interface Draft {
   removed?: boolean;
   /** How many screens show it. At 0 it is closed as soon as it is stored. */
   screens?: number;
+  /** Begun in this visit, so nothing outside the app knows its number. */
+  isNew?: boolean;
+  /** The billed mark in spite of which the user has agreed to changes. */
+  acceptedMark?: string;
+  /** The answer that changes to a billed report are waiting for. */
+  billedAnswer?: Promise<boolean>;
+  /** By client key, what had been filled in when the name was changed. */
+  filledFor?: ReadonlyMap<string, ClientDetails>;
+  /** Ticks taken off in this visit. Their boxes stay, also beyond the free limit. */
+  untickedIds?: string[];
   /** The report that Repeat made it from. */
-  repeatedFromId?: string;
+  repeatedFrom?: Report;
   /** Set by Sign or Create PDF; from then on untouched fields show their errors too. */
   validationIssue?: ValidationIssue;
   /** The row that the user is working in. */
@@ -55,7 +68,8 @@ export function updateDraft(id: string, patch: Partial<Draft>): void {
 }
 
 export function addDraft(report: Report): void {
-  useDrafts.setState({ [report.id]: { report, dirty: report.number === UNNUMBERED } });
+  const isNew = report.number === UNNUMBERED;
+  useDrafts.setState({ [report.id]: { report, isNew, dirty: isNew } });
 }
 
 /** Each write reads the report when its turn comes, so a late autosave cannot undo what went before it. */
@@ -78,11 +92,23 @@ async function store(report: Report): Promise<Report> {
   return stored;
 }
 
-async function saveIfDirty(id: string): Promise<void> {
-  const { report, dirty, removed } = findDraft(id) ?? {};
-  if (!report || !dirty || removed) return;
-  const { number, numberPrefix } =
-    report.number !== UNNUMBERED || hasContent(report) ? await store(report) : report;
+const isWorthKeeping = (report: Report) => hasContent(report) || wasIssued(report);
+
+/** Takes an emptied report out of storage again. */
+async function unstore(report: Report, releaseNumber: boolean): Promise<Report> {
+  if (report.number === UNNUMBERED) return report;
+  await repository().reports.remove(report.id, { releaseNumber });
+  invalidateStored();
+  return { ...report, number: UNNUMBERED, numberPrefix: undefined };
+}
+
+async function saveDraft(id: string): Promise<void> {
+  const { report, dirty, removed, isNew = false, screens } = findDraft(id) ?? {};
+  if (!report || removed) return;
+  // An older draft keeps its number while it is open, since it may be empty only for a moment.
+  const discard = (isNew || screens === 0) && !isWorthKeeping(report);
+  if (!dirty && !discard) return;
+  const { number, numberPrefix } = await (discard ? unstore(report, isNew) : store(report));
   const current = findDraft(id)?.report ?? report;
   const isRenumbered = current.number !== number || current.numberPrefix !== numberPrefix;
   updateDraft(id, {
@@ -99,7 +125,7 @@ const closeLeftDrafts = () =>
 export const flushDraft = (id: string): Promise<boolean> =>
   turns.runExclusive(async () => {
     try {
-      await saveIfDirty(id);
+      await saveDraft(id);
       closeLeftDrafts();
       return true;
     } catch (error) {
@@ -134,14 +160,46 @@ export function closeDrafts(): void {
   useDrafts.setState({}, true);
 }
 
-/** The one way to change an open report's content, and so the place of the signature lock. */
-export function editReport(id: string, change: (report: UnsignedReport) => ReportPatch): void {
+export const acceptBilledChanges = ({ id, billedAt }: Report) => updateDraft(id, { acceptedMark: billedAt });
+
+const needsConsent = (before: Report, after: Report) =>
+  findDraft(before.id)?.acceptedMark !== before.billedAt && changesBilledContent(before, after);
+
+/** Keystrokes that land before the dialog is up wait for the same answer. */
+function askForConsent(report: Report): Promise<boolean> {
+  const billedAnswer =
+    findDraft(report.id)?.billedAnswer ??
+    askToChangeBilled(report).then((confirmed) => {
+      updateDraft(report.id, { billedAnswer: undefined });
+      if (confirmed) acceptBilledChanges(report);
+      return confirmed;
+    });
+  updateDraft(report.id, { billedAnswer });
+  return billedAnswer;
+}
+
+/**
+ * The one way to change an open report's content, and so the place of the signature lock.
+ * A billed report changes only once the user has agreed, so what follows from the change goes in `onApplied`.
+ */
+export function editReport(
+  id: string,
+  change: (report: UnsignedReport) => ReportPatch,
+  onApplied?: () => void,
+): void {
   const { report, committing, removed } = getDraft(id);
   if (isSigned(report) || committing) throw new RuleError('signed');
   repository().queue.assertUnlocked();
   if (removed) return;
-  updateDraft(id, { report: withChanges(report, change(report), new Date()), dirty: true });
+  const changed = withChanges(report, change(report), new Date());
+  if (changed.companyId !== report.companyId && wasIssued(report)) throw new RuleError('cannotMove');
+  if (needsConsent(report, changed)) {
+    void runAction(async () => (await askForConsent(report)) && editReport(id, change, onApplied));
+    return;
+  }
+  updateDraft(id, { report: changed, dirty: true });
   autosave();
+  onApplied?.();
 }
 
 /** A step that shows only once it is stored, such as signing. The report need not be open. */
@@ -149,7 +207,10 @@ export const commitReport = (id: string, step: (report: Report) => Report): Prom
   turns.runExclusive(async () => {
     updateDraft(id, { committing: true });
     try {
-      updateDraft(id, { report: await store(step(await latest(id))), dirty: false, saveFailed: false });
+      const report = await latest(id);
+      const changed = step(report);
+      if (needsConsent(report, changed) && !(await askForConsent(report))) return;
+      updateDraft(id, { report: await store(changed), dirty: false, saveFailed: false });
     } finally {
       updateDraft(id, { committing: false });
     }

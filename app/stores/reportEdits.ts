@@ -1,35 +1,54 @@
+import difference from 'lodash/difference';
+import intersection from 'lodash/intersection';
 import isMatch from 'lodash/isMatch';
+import pick from 'lodash/pick';
+import union from 'lodash/union';
 
 import { INPUT_LIMITS } from '@/constants/inputLimits';
-import { isBlank } from '@/domain/formats';
+import { fillClientDetails, rememberedDetails } from '@/domain/clientDetails';
+import { clientKey } from '@/domain/clientKey';
+import { formatDay, isBlank } from '@/domain/formats';
+import { customerLanguage } from '@/domain/report';
 import { RuleError } from '@/domain/ruleError';
 import type { Report } from '@/domain/schemas';
-import { enabledSlots, tickedSlotIds } from '@/domain/slots';
+import { enabledSlots, tickedSlotIds, usableSlots, withTicks } from '@/domain/slots';
 import { findClient, type Suggestions } from '@/domain/suggestions';
 
-import { getReport, editReport } from './draft';
-import { askToDiscard } from './feedback';
-import { currentSetup, currentTranslator } from './session';
+import { editReport, getDraft, getReport, updateDraft } from './draft';
+import { showToast } from './feedback';
+import { currentSetup, currentTranslator, isPro } from './session';
 import { withinLimit } from './upgrade';
 
 type Details = Pick<
   Report,
-  'type' | 'date' | 'companyId' | 'clientName' | 'siteAddress' | 'notes' | 'language'
+  'type' | 'date' | 'clientName' | 'siteAddress' | 'orderReference' | 'clientEmail' | 'notes' | 'language'
 >;
 
+/** Sets what the user typed or picked, which from then on no longer follows the client. */
 export function setDetails(reportId: string, details: Partial<Details>): void {
-  if (!isMatch(getReport(reportId), details)) editReport(reportId, () => details);
-}
-
-/** Brings the client's last site and language along, but never replaces a typed address. */
-export function chooseClient(reportId: string, suggestions: Suggestions, clientName: string): void {
-  const client = findClient(suggestions, clientName);
-  editReport(reportId, ({ siteAddress, language }) => ({
-    clientName,
-    siteAddress: isBlank(siteAddress) ? (client?.sites[0]?.name ?? '') : siteAddress,
-    language: language ?? client?.language,
+  const report = getReport(reportId);
+  if (isMatch({ ...report, language: customerLanguage(report, currentSetup()) }, details)) return;
+  editReport(reportId, ({ autoFilled }) => ({
+    ...details,
+    autoFilled: autoFilled?.filter((field) => !(field in details)),
   }));
 }
+
+/** For a chip and for each keystroke alike: site, e-mail and language follow the name. */
+export function setClient(reportId: string, suggestions: Suggestions, clientName: string): void {
+  const { report, filledFor = new Map() } = getDraft(reportId);
+  const [oldKey, newKey] = [clientKey(report.clientName), clientKey(clientName)];
+  if (oldKey === newKey) return setDetails(reportId, { clientName });
+
+  // A slip of the finger that is deleted again must not cost the one site of many that was chosen.
+  updateDraft(reportId, { filledFor: new Map(filledFor).set(oldKey, pick(report, report.autoFilled ?? [])) });
+  const details = { ...rememberedDetails(findClient(suggestions, clientName)), ...filledFor.get(newKey) };
+  editReport(reportId, (current) => ({ clientName, ...fillClientDetails(current, details) }));
+}
+
+/** One of the client's own sites, so it follows the client like one that the app filled in. */
+export const chooseSite = (reportId: string, siteAddress: string) =>
+  editReport(reportId, ({ autoFilled }) => ({ siteAddress, autoFilled: union(autoFilled, ['siteAddress']) }));
 
 export function appendToNotes(reportId: string, text: string): void {
   editReport(reportId, ({ notes }) => {
@@ -40,31 +59,47 @@ export function appendToNotes(reportId: string, text: string): void {
 }
 
 export function toggleTask(reportId: string, slotId: string): void {
-  const others = (report: Report) => report.checks.filter((check) => check.slotId !== slotId);
-  if (tickedSlotIds(getReport(reportId).checks).includes(slotId)) {
-    return editReport(reportId, (report) => ({ checks: others(report) }));
+  const { report, untickedIds = [] } = getDraft(reportId);
+  const setTick = (checked: boolean) =>
+    editReport(reportId, ({ checks }) => ({ checks: withTicks(checks, [slotId], checked) }));
+  if (tickedSlotIds(report.checks).includes(slotId)) {
+    updateDraft(reportId, { untickedIds: union(untickedIds, [slotId]) });
+    return setTick(false);
   }
+  // Putting a tick back is not adding one.
+  if (untickedIds.includes(slotId)) return setTick(true);
   const position = enabledSlots(currentSetup().slots).findIndex(({ id }) => id === slotId) + 1;
-  if (position === 0) return;
-  withinLimit('tasks', position, () =>
-    editReport(reportId, (report) => ({ checks: [...others(report), { slotId, checked: true }] })),
-  );
+  if (position > 0) withinLimit('tasks', position, () => setTick(true));
 }
 
-/** Adds a person, or takes one off along with their hours. The last one stays. */
-export async function toggleTechnician(reportId: string, id: string): Promise<void> {
-  const { technicianIds, timeEntries } = getReport(reportId);
-  if (!technicianIds.includes(id)) {
-    return withinLimit('technicians', technicianIds.length + 1, () =>
-      editReport(reportId, (report) => ({ technicianIds: [...report.technicianIds, id] })),
-    );
-  }
-  if (technicianIds.length === 1) return;
+/** The notes and ticks of `last` that `report` lacks, and how many of those ticks cannot be given today. */
+export function missingFromLastTime(report: Report, last: Report) {
+  const wanted = difference(tickedSlotIds(last.checks), tickedSlotIds(report.checks));
+  const usableIds = usableSlots(currentSetup().slots, isPro()).map(({ id }) => id);
+  const slotIds = intersection(wanted, usableIds);
+  const notes = report.notes.includes(last.notes.trim()) ? '' : last.notes.trimEnd();
+  return { notes, slotIds, leftOut: wanted.length - slotIds.length };
+}
+
+/** Adds to what is there, and Undo takes back only what was added. */
+export function fillAsLastTime(reportId: string, last: Report): void {
+  const report = getReport(reportId);
+  const { notes, slotIds, leftOut } = missingFromLastTime(report, last);
+  if (!notes && slotIds.length === 0) return;
+  const added = notes && !isBlank(report.notes) && !report.notes.endsWith('\n') ? `\n${notes}` : notes;
+  if (report.notes.length + added.length > INPUT_LIMITS.notes) throw new RuleError('notesTooLong');
+
   const t = currentTranslator();
-  const hasHours = timeEntries.some((entry) => entry.technicianId === id);
-  if (hasHours && !(await askToDiscard(t, 'discard.hours'))) return;
-  editReport(reportId, (report) => ({
-    technicianIds: report.technicianIds.filter((other) => other !== id),
-    timeEntries: report.timeEntries.filter((entry) => entry.technicianId !== id),
-  }));
+  const sentences = [t('editor.lastTimeAdded', { day: formatDay(last.date) })];
+  if (leftOut > 0) sentences.push(t('editor.ticksLeftOut', { count: leftOut }));
+  const undo = () =>
+    editReport(reportId, (current) => ({
+      notes: current.notes.replace(added, ''),
+      checks: withTicks(current.checks, slotIds, false),
+    }));
+  editReport(
+    reportId,
+    (current) => ({ notes: current.notes + added, checks: withTicks(current.checks, slotIds, true) }),
+    () => showToast({ message: sentences.join(' '), tone: 'secondary', subject: reportId, undo }),
+  );
 }

@@ -1,16 +1,17 @@
+import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 
 import { isBlank } from '@/domain/formats';
 import { repeatReport, type Repetition } from '@/domain/repeat';
-import { blankReport, findValidationIssue, isSigned } from '@/domain/report';
+import { blankReport, findValidationIssue, isSigned, type ValidationIssue } from '@/domain/report';
 import { RuleError } from '@/domain/ruleError';
 import type { Report } from '@/domain/schemas';
-import { activeTechnicians, technicianName } from '@/domain/setup';
+import { activeTechnicians, layoutInEffect, technicianName } from '@/domain/setup';
 import { contextOf, withoutSignature, withSignature, type Signature } from '@/domain/signing';
 import { newId } from '@/platform/ids';
 
-import { addDraft, commitReport, flushDraft, getReport, loadReport, updateDraft } from './draft';
-import { showToast } from './feedback';
+import { addDraft, commitReport, flushDraft, getReport, loadReport, updateDraft, useDrafts } from './draft';
+import { showToast, useFeedback, type Toast } from './feedback';
 import { currentSetup, currentTranslator, isPro, refreshToday, repository } from './session';
 import { withinLimit } from './upgrade';
 
@@ -40,52 +41,82 @@ export async function startReport(preset: Preset = {}): Promise<string> {
   return origin.id;
 }
 
-function describeRepetition({ handOver, leftOutIds }: Repetition): string {
+function repetitionToast({ copy, handOver, leftOutIds }: Repetition): Toast {
   const t = currentTranslator();
   const nameOf = (id: string) => technicianName(currentSetup().technicians, id);
-  return [
-    t('editor.repeated'),
+  const remarks = [
     handOver && t('editor.handedOver', mapValues(handOver, nameOf)),
     leftOutIds.length > 0 && t('editor.repeatLeftOut', { names: leftOutIds.map(nameOf).join(', ') }),
-  ]
-    .filter(Boolean)
-    .join(' ');
+  ].filter(Boolean);
+  return {
+    message: [t('editor.repeated'), ...remarks].join(' '),
+    tone: remarks.length > 0 ? 'secondary' : 'success',
+    subject: copy.id,
+  };
 }
 
 /** The source need not be open. `onOpened` hears the copy's id, also where the copy had to wait for Pro. */
 export async function repeatForToday(id: string, onOpened: (copyId: string) => void): Promise<void> {
   if (!(await flushDraft(id))) throw new RuleError('notSaved');
   const options = { date: refreshToday(), now: new Date(), activeIds: activeIds(), newId };
-  const repetition = repeatReport(await loadReport(id), options);
+  const source = await loadReport(id);
+  const repetition = repeatReport(source, options);
   const { copy } = repetition;
   await withinLimit('materials', copy.materials.length, () =>
     withinLimit('technicians', copy.technicianIds.length, async () => {
       addDraft(copy);
-      updateDraft(copy.id, { repeatedFromId: id });
+      updateDraft(copy.id, { repeatedFrom: source });
       onOpened(copy.id);
-      if (await flushDraft(copy.id))
-        showToast({ message: describeRepetition(repetition), tone: 'success', subject: copy.id });
+      if (await flushDraft(copy.id)) showToast(repetitionToast(repetition));
     }),
   );
 }
 
-/** Whether the report is complete and stored, as signing and printing need. If not, the editor shows why. */
-export async function readyToIssue(id: string): Promise<boolean> {
-  const report = getReport(id);
-  const validationIssue = isSigned(report) ? undefined : findValidationIssue(report);
+const issueOf = (report: Report) =>
+  isSigned(report)
+    ? undefined
+    : findValidationIssue(report, layoutInEffect(currentSetup().template, isPro()).hidden);
+
+/** The editor scrolls to the issue. Its toast ends once it is put right or the report is left. */
+function showIssue(id: string, validationIssue: ValidationIssue): void {
+  const toast: Toast = {
+    message: currentTranslator()(`validation.${validationIssue.kind}`),
+    tone: 'error',
+    subject: id,
+  };
   updateDraft(id, { validationIssue });
-  if (validationIssue) {
-    showToast({ message: currentTranslator()(`validation.${validationIssue.kind}`), tone: 'error' });
+  showToast(toast);
+  const unsubscribe = useDrafts.subscribe(({ [id]: draft }) => {
+    if (useFeedback.getState().toast !== toast) unsubscribe();
+    else if (!draft || !isEqual(issueOf(draft.report), validationIssue)) showToast(undefined);
+  });
+}
+
+async function saveUnless(id: string, issue: ValidationIssue | undefined): Promise<boolean> {
+  if (issue) {
+    showIssue(id, issue);
     return false;
   }
+  updateDraft(id, { validationIssue: undefined });
   if (!(await flushDraft(id))) throw new RuleError('notSaved');
   return true;
+}
+
+/** Whether the report is complete and stored, as signing and printing need. If not, the editor shows why. */
+export const readyToIssue = (id: string) => saveUnless(id, issueOf(getReport(id)));
+
+/** Done on a daily timesheet stops at a faulty row, but not at an empty form or a job that is still running. */
+export function readyToClose(id: string): Promise<boolean> {
+  const report = getReport(id);
+  const issue = issueOf(report);
+  const isRunning = report.timeEntries.some((entry) => entry.id === issue?.rowId && isBlank(entry.end));
+  return saveUnless(id, issue?.rowId && !isRunning ? issue : undefined);
 }
 
 export const signReport = (id: string, signature: Signature) =>
   commitReport(id, (report) => {
     if (isSigned(report)) throw new RuleError('signed');
-    if (findValidationIssue(report) || isBlank(signature.signerName)) throw new RuleError('incomplete');
+    if (issueOf(report) || isBlank(signature.signerName)) throw new RuleError('incomplete');
     return withSignature(report, signature, contextOf(report, currentSetup(), isPro()), new Date());
   });
 

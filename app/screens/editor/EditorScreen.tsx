@@ -1,135 +1,118 @@
-import { useCallback, useRef } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { ActionButton } from '@/components/ActionButton';
-import { HStack, longColumn } from '@/components/Stack';
+import { AppText } from '@/components/AppText';
 import { QueryState } from '@/components/QueryState';
-import { SaveFailure } from '@/components/SaveFailure';
 import { ScreenLayout, ScrollBody } from '@/components/ScreenLayout';
+import { longColumn } from '@/components/Stack';
 import { StatusTag } from '@/components/StatusTag';
+import { SPACE } from '@/constants/tokens';
 import { UNNUMBERED } from '@/domain/numbering';
-import { isSigned, reportCaption } from '@/domain/report';
+import { isSigned } from '@/domain/report';
 import { useOpenReport } from '@/hooks/useOpenReport';
-import { useSuggestions } from '@/hooks/useSuggestions';
+import { makeStyles } from '@/hooks/usePalette';
 import { useTranslate } from '@/hooks/useTranslate';
 import { reportReference } from '@/services/pdf/reportDocument';
-import { deleteReport, getDraft, getReport } from '@/stores/draft';
-import { ask, showToast } from '@/stores/feedback';
-import { readyToIssue, reopenSigned, repeatForToday } from '@/stores/reportLifecycle';
+import { showToast } from '@/stores/feedback';
+import { readyToClose, readyToIssue } from '@/stores/reportLifecycle';
+import { getDraft } from '@/stores/draft';
 
 import type { RouteProps } from '../routes';
-import { ReportIdContext, ScrollToContext, useReportSelector } from './editorState';
-import { HeadCard } from './HeadCard';
-import { MaterialCard } from './MaterialCard';
-import { NotesCard } from './NotesCard';
+import { DraftForm } from './DraftForm';
+import { EarlierVersions } from './EarlierVersions';
+import { EditorFooter } from './EditorFooter';
+import { ReportIdContext, ScrollToContext, useDraftSelector, useReportSelector } from './editorState';
+import { ReportMenu } from './ReportMenu';
 import { SignedReport } from './SignedReport';
-import { TaskCard } from './TaskCard';
-import { TimeCard } from './TimeCard';
 
-function DraftForm({ id }: { id: string }) {
-  const suggestions = useSuggestions(id);
+/** What stays in view above a row that is scrolled to. */
+const SCROLL_MARGIN = 80;
+
+const useStyles = makeStyles(() => ({ cards: { ...longColumn, gap: SPACE.gutter } }));
+
+function StatusLine() {
+  const t = useTranslate();
+  const { report, saveFailed } = useDraftSelector((draft) => ({
+    report: draft.report,
+    saveFailed: draft.saveFailed,
+  }));
+  const isStoredDraft = report.status === 'draft' && report.number !== UNNUMBERED;
+  const remarks = [
+    report.billedAt && t('billed.yes'),
+    saveFailed ? t('editor.notSaved') : isStoredDraft && t('editor.saved'),
+  ];
   return (
-    <>
-      <HeadCard suggestions={suggestions} />
-      <TimeCard suggestions={suggestions} />
-      <MaterialCard suggestions={suggestions} />
-      <TaskCard />
-      <NotesCard />
-    </>
+    <AppText testID="report-state" variant="small" tone="secondary">
+      <StatusTag testID="report-status" report={report} />
+      {remarks.map((remark) => (remark ? ` · ${remark}` : '')).join('')}
+    </AppText>
   );
 }
 
-const OpenStatus = () => <StatusTag testID="report-status" report={useReportSelector((report) => report)} />;
-
 function OpenReport({ navigation }: RouteProps<'Editor'>) {
   const t = useTranslate();
-  const { id, signed, stored, title } = useReportSelector((report) => ({
+  const styles = useStyles();
+  const { id, signed, isDay, title } = useReportSelector((report) => ({
     id: report.id,
     signed: isSigned(report),
-    stored: report.number !== UNNUMBERED,
+    isDay: report.type === 'day',
     title: report.number === UNNUMBERED ? t('home.newReport') : reportReference(report, t),
   }));
+  const [expanded, setExpanded] = useState(false);
+  const expand = useCallback(() => setExpanded(true), []);
+  const short = isDay && !expanded;
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   const content = useRef<View>(null);
   const scrollToView = useCallback((view: View) => {
     if (content.current)
-      view.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y: y - 80 }));
+      view.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y: y - SCROLL_MARGIN }));
   }, []);
 
+  function showToCustomer(route: 'Signature' | 'Preview', earlierRevision?: number) {
+    // An Undo must not be on offer there.
+    showToast(undefined);
+    if (route === 'Signature') navigation.navigate(route, { reportId: id });
+    else navigation.navigate(route, { kind: 'report', reportId: id, earlierRevision });
+  }
   async function issue(route: 'Signature' | 'Preview') {
     Keyboard.dismiss();
-    if (await readyToIssue(id)) {
-      // An Undo must not be on offer to the customer.
-      showToast(undefined);
-      if (route === 'Signature') navigation.navigate(route, { reportId: id });
-      else navigation.navigate(route, { kind: 'report', reportId: id });
-    } else if (getDraft(id).validationIssue?.kind === 'client') scroller.current?.scrollTo({ y: 0 });
+    if (await readyToIssue(id)) showToCustomer(route);
+    else if (getDraft(id).validationIssue?.kind === 'client') scroller.current?.scrollTo({ y: 0 });
   }
-  const confirm = (title: string, message: string, label: string) =>
-    ask({ title, message, confirm: label, subject: reportCaption(getReport(id)), destructive: true });
-  const edit = async () =>
-    (await confirm(t('editor.editTitle'), t('editor.editWarning'), t('editor.edit'))) && reopenSigned(id);
-  async function remove() {
-    if (
-      !(await confirm(
-        t('editor.deleteReport'),
-        t(signed ? 'editor.deleteSigned' : 'editor.deleteDraft'),
-        t('common.delete'),
-      ))
-    )
-      return;
-    await deleteReport(id);
-    navigation.goBack();
+  async function finish() {
+    Keyboard.dismiss();
+    if (await readyToClose(id)) navigation.goBack();
   }
 
-  const footer = (
-    <>
-      <SaveFailure />
-      <HStack wrap>
-        {signed && (
-          <ActionButton half kind="tinted" testID="edit-signed" label={t('editor.edit')} onPress={edit} />
-        )}
-        <ActionButton
-          half
-          kind={signed ? 'filled' : 'tinted'}
-          testID="create-pdf"
-          label={t('editor.createPdf')}
-          onPress={() => issue('Preview')}
-        />
-        {!signed && (
-          <ActionButton half testID="sign" label={t('editor.sign')} onPress={() => issue('Signature')} />
-        )}
-      </HStack>
-    </>
-  );
   return (
-    <ScreenLayout title={title} onBack={navigation.goBack} footer={footer} subtitle={<OpenStatus />}>
-      <ScrollBody key={`${id}:${signed}`} ref={scroller}>
-        <View ref={content} collapsable={false} style={[longColumn, { gap: 12 }]}>
+    <ScreenLayout
+      title={title}
+      subtitle={<StatusLine />}
+      onBack={navigation.goBack}
+      action={
+        <ReportMenu
+          title={title}
+          onRepeated={(reportId) => navigation.setParams({ reportId })}
+          onDeleted={navigation.goBack}
+        />
+      }
+      footer={
+        <EditorFooter
+          short={short}
+          onCreatePdf={() => issue('Preview')}
+          onSign={() => issue('Signature')}
+          onDone={finish}
+        />
+      }
+    >
+      <ScrollBody key={String(signed)} ref={scroller}>
+        <View ref={content} testID="report-body" collapsable={false} style={styles.cards}>
           <ScrollToContext value={scrollToView}>
-            {signed ? <SignedReport /> : <DraftForm id={id} />}
+            {signed ? <SignedReport /> : <DraftForm short={short} onExpand={expand} />}
           </ScrollToContext>
+          <EarlierVersions onOpen={(revision) => showToCustomer('Preview', revision)} />
         </View>
-        {stored && (
-          <ActionButton
-            kind="tinted"
-            testID="repeat-report"
-            icon="copy-outline"
-            label={t('editor.repeat')}
-            onPress={() => repeatForToday(id, (reportId) => navigation.setParams({ reportId }))}
-          />
-        )}
-        {stored && (
-          <ActionButton
-            kind="tinted"
-            tone="error"
-            testID="delete-report"
-            icon="trash-outline"
-            label={t('editor.deleteReport')}
-            onPress={remove}
-          />
-        )}
       </ScrollBody>
     </ScreenLayout>
   );

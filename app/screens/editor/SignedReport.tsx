@@ -3,33 +3,27 @@ import { BlockCards } from '@/components/BlockCards';
 import { Card } from '@/components/Card';
 import { PaperImage } from '@/components/PaperImage';
 import { TotalFigures } from '@/components/TotalFigures';
-import { formatDay } from '@/domain/formats';
+import { signedByTitle } from '@/domain/labels';
 import { isSigned } from '@/domain/report';
-import { STANDARD_LAYOUT } from '@/domain/setup';
 import { sumEntries } from '@/domain/totals';
 import { useAppLanguage, useTranslate } from '@/hooks/useTranslate';
-import { confirmedBlocks } from '@/services/pdf/reportDocument';
+import { confirmedBlocks, hiddenBlocks } from '@/services/pdf/reportDocument';
 
+import { CompanyLine } from './CompanyLine';
 import { useDraftSelector } from './editorState';
 
-/** The whole report, also the blocks that its layout keeps off the PDF. */
+/** What was signed, and set apart below it what the field layout kept off the PDF. */
 export function SignedReport() {
   const t = useTranslate();
   const language = useAppLanguage();
   const report = useDraftSelector((draft) => draft.report);
   if (!isSigned(report)) return null;
-  const { frozen, signaturePng, signerName } = report;
-  const context = { ...frozen, template: { ...frozen.template, layout: STANDARD_LAYOUT } };
+  const { frozen, signaturePng } = report;
+  const hidden = hiddenBlocks(report, frozen, language);
   return (
     <>
-      <Card
-        icon="lock-closed"
-        title={t('editor.signedBy', {
-          name: signerName,
-          day: formatDay(frozen.signedDay),
-          clock: frozen.signedClock,
-        })}
-      >
+      <Card icon="lock-closed" title={signedByTitle(report, t)}>
+        <CompanyLine />
         {signaturePng ? (
           <PaperImage label={t('sign.title')} png={signaturePng} />
         ) : (
@@ -37,7 +31,13 @@ export function SignedReport() {
         )}
         <TotalFigures totals={sumEntries(report.timeEntries)} />
       </Card>
-      <BlockCards blocks={confirmedBlocks(report, context, language)} />
+      <BlockCards blocks={confirmedBlocks(report, frozen, language)} />
+      {hidden.length > 0 && (
+        <AppText testID="not-on-pdf" variant="label" tone="warning">
+          {t('editor.notSignedFor')}
+        </AppText>
+      )}
+      <BlockCards blocks={hidden} />
     </>
   );
 }

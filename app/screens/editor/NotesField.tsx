@@ -1,5 +1,5 @@
 import { IconButton } from '@/components/ActionButton';
-import { Card, Notice } from '@/components/Card';
+import { Notice } from '@/components/Card';
 import { TextField } from '@/components/TextField';
 import { INPUT_LIMITS } from '@/constants/inputLimits';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/constants/languages';
@@ -8,13 +8,14 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { setDetails } from '@/stores/reportEdits';
 
 import { useReportId, useReportSelector } from './editorState';
+import { HiddenBlockTag } from './HiddenBlockTag';
 
 function spokenLanguage(locale: string): string {
   const known = LANGUAGES.find((language) => locale.startsWith(language));
   return known ? LANGUAGE_NAMES[known] : locale;
 }
 
-export function NotesCard() {
+export function NotesField() {
   const t = useTranslate();
   const reportId = useReportId();
   const notes = useReportSelector((report) => report.notes);
@@ -29,7 +30,17 @@ export function NotesCard() {
     />
   );
   return (
-    <Card icon="create-outline" title={t('block.notes')} aside={microphone}>
+    <>
+      <HiddenBlockTag block="notes" />
+      <TextField
+        multiline
+        testID="notes"
+        maxLength={INPUT_LIMITS.notes}
+        label={t('block.notes')}
+        value={notes}
+        trailing={microphone}
+        onChangeText={(text) => setDetails(reportId, { notes: text })}
+      />
       {run && (
         <Notice
           testID="listening"
@@ -37,16 +48,6 @@ export function NotesCard() {
           text={`${t('dictation.listening', { language: spokenLanguage(run.locale) })} ${partial}`}
         />
       )}
-      <TextField
-        multiline
-        hideLabel
-        testID="notes"
-        style={{ minHeight: 96 }}
-        maxLength={INPUT_LIMITS.notes}
-        label={t('block.notes')}
-        value={notes}
-        onChangeText={(text) => setDetails(reportId, { notes: text })}
-      />
-    </Card>
+    </>
   );
 }

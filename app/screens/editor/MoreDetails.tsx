@@ -1,0 +1,76 @@
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+
+import { Notice } from '@/components/Card';
+import { AddRow } from '@/components/Rows';
+import { TextField } from '@/components/TextField';
+import { SPACE } from '@/constants/tokens';
+import { isDoubtfulEmail } from '@/domain/clientDetails';
+import { isBlank } from '@/domain/formats';
+import { useOnceTrue } from '@/hooks/useOnceTrue';
+import { makeStyles } from '@/hooks/usePalette';
+import { useTranslate } from '@/hooks/useTranslate';
+import { setDetails } from '@/stores/reportEdits';
+
+import { useReportId, useReportSelector } from './editorState';
+
+// The row's own height is spacing enough.
+const useStyles = makeStyles(() => ({ opener: { marginTop: -SPACE.xs, marginBottom: -SPACE.sm } }));
+
+function DetailFields() {
+  const t = useTranslate();
+  const reportId = useReportId();
+  const orderReference = useReportSelector((report) => report.orderReference);
+  const clientEmail = useReportSelector((report) => report.clientEmail);
+  const emailInput = useRef<TextInput>(null);
+  const [typingEmail, setTypingEmail] = useState(false);
+  return (
+    <>
+      <TextField
+        testID="order-reference"
+        autoCorrect={false}
+        label={t('pdf.orderReference')}
+        value={orderReference}
+        onChangeText={(text) => setDetails(reportId, { orderReference: text })}
+        onNext={() => emailInput.current?.focus()}
+      />
+      <TextField
+        ref={emailInput}
+        testID="client-email"
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        label={t('editor.clientEmail')}
+        value={clientEmail}
+        onChangeText={(text) => setDetails(reportId, { clientEmail: text })}
+        onFocus={() => setTypingEmail(true)}
+        onBlur={() => setTypingEmail(false)}
+      />
+      {!typingEmail && isDoubtfulEmail(clientEmail) && (
+        <Notice testID="email-hint" text={t('editor.badEmail')} />
+      )}
+    </>
+  );
+}
+
+/** Opens by itself when a field is filled. The `short` form does not offer it. */
+export function MoreDetails({ short }: { short: boolean }) {
+  const t = useTranslate();
+  const styles = useStyles();
+  const [opened, setOpened] = useState(false);
+  const filled = useOnceTrue(
+    useReportSelector((report) => !isBlank(report.orderReference + report.clientEmail)),
+  );
+  if (opened || filled) return <DetailFields />;
+  if (short) return null;
+  return (
+    <AddRow
+      testID="more-details"
+      divided={false}
+      label={t('editor.moreDetails')}
+      style={styles.opener}
+      onPress={() => setOpened(true)}
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { memo } from 'react';
+
+import { Card } from '@/components/Card';
+import { Chip } from '@/components/Chips';
+import { clientKey } from '@/domain/clientKey';
+import { tickedSlotIds } from '@/domain/slots';
+import { findClient } from '@/domain/suggestions';
+import { useOnceTrue } from '@/hooks/useOnceTrue';
+import { useSuggestions } from '@/hooks/useSuggestions';
+import { useTranslate } from '@/hooks/useTranslate';
+import { loadReport } from '@/stores/draft';
+import { fillAsLastTime, missingFromLastTime } from '@/stores/reportEdits';
+
+import { useDraftSelector, useReportId, useReportSelector } from './editorState';
+import { NotesField } from './NotesField';
+import { TaskList } from './TaskList';
+
+/** The report that this one repeats while its client is the same, or else the client's last one. */
+function useLastVisit() {
+  const suggestions = useSuggestions(useReportId());
+  const { repeated, lastId } = useDraftSelector(({ report, repeatedFrom }) =>
+    repeatedFrom && clientKey(repeatedFrom.clientName) === clientKey(report.clientName)
+      ? { repeated: repeatedFrom }
+      : { lastId: findClient(suggestions, report.clientName)?.lastReportId },
+  );
+  const { data } = useQuery({
+    queryKey: ['lastVisit', lastId],
+    queryFn: lastId ? () => loadReport(lastId) : skipToken,
+    gcTime: 0,
+  });
+  return repeated ?? data;
+}
+
+function AsLastTimeChip() {
+  const t = useTranslate();
+  const reportId = useReportId();
+  const last = useLastVisit();
+  const addsSomething = useReportSelector((report) => {
+    const missing = last && missingFromLastTime(report, last);
+    return !!missing && (missing.notes !== '' || missing.slotIds.length > 0);
+  });
+  if (!last || !addsSomething) return null;
+  return (
+    <Chip
+      testID="as-last-time"
+      label={t('editor.asLastTime')}
+      onPress={() => fillAsLastTime(reportId, last)}
+    />
+  );
+}
+
+/** The `short` form leaves out the checkboxes until one is ticked. */
+export const WorkCard = memo(function WorkCard({ short }: { short: boolean }) {
+  const t = useTranslate();
+  const hasTicks = useOnceTrue(useReportSelector((report) => tickedSlotIds(report.checks).length > 0));
+  return (
+    <Card icon="checkmark-done" title={t('block.tasks')} aside={<AsLastTimeChip />}>
+      <NotesField />
+      {(!short || hasTicks) && <TaskList />}
+    </Card>
+  );
+});
