@@ -1,0 +1,45 @@
+import sortBy from 'lodash/sortBy';
+
+import { monthOf } from '@/domain/calendar';
+import { clientKey } from '@/domain/clientKey';
+import type { MissingReports } from '@/domain/clientSums';
+import { isAllowed } from '@/domain/limits';
+import { narrowReports, type MonthChoice } from '@/domain/month';
+import { usualSpelling } from '@/domain/namedGroups';
+import { sortKey } from '@/domain/reportOrder';
+import { RuleError } from '@/domain/ruleError';
+import type { Report } from '@/domain/schemas';
+
+import { freeHistory } from './history';
+import { isPro, refreshToday, repository } from './session';
+
+export interface ClientChoice {
+  choice: MonthChoice;
+  clientKey: string;
+}
+
+export interface ClientMonth {
+  name: string;
+  /** By day. A bill covers whole reports, so they keep the hours of those whom the choice leaves out. */
+  reports: Report[];
+  missing: MissingReports;
+}
+
+export async function loadClientMonth({ choice, clientKey: key }: ClientChoice): Promise<ClientMonth> {
+  if (choice.month !== monthOf(refreshToday()) && !isAllowed('otherMonths', isPro()))
+    throw new RuleError('monthLocked');
+  const stored = repository().reports;
+  const all = (await stored.inMonth(choice.month)).filter(
+    (report) => clientKey(report.clientName) === key && narrowReports([report], choice).length > 0,
+  );
+  const visible = await freeHistory();
+  const reports = sortBy(
+    all.filter((report) => visible?.some(({ id }) => id === report.id) ?? true),
+    sortKey,
+  );
+  return {
+    name: usualSpelling(reports.map((report) => report.clientName)),
+    reports,
+    missing: { hidden: all.length - reports.length, unreadable: stored.damage(choice.month)?.reports ?? 0 },
+  };
+}
