@@ -1,7 +1,7 @@
 import sum from 'lodash/sum';
 
 const WEIGHTS = [5, 4, 3, 2, 7, 6, 5, 4];
-const UID = /^(?:CHE)?(\d{9})(?:MWST|TVA|IVA|VAT|HR|RC|\/)*$/;
+const UID = /^(?:CHE)?(\d{9})(?:MWST|TVA|IVA|TPV|VAT|HR|RC|\/)*$/;
 
 /** Whether the text is a Swiss UID with the right check digit, however it is punctuated. */
 export function isValidUid(text: string): boolean {

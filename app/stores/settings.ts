@@ -25,14 +25,23 @@ export const whenCompanyFits = <Result>(action: () => Result) =>
 export const whenTechnicianFits = <Result>(action: () => Result) =>
   withinLimit('technicians', activeTechnicians(currentSetup()).length + 1, action);
 
-/** The old logo's file stays, since signed reports may print it. */
+/**
+ * A technician who was named after the company follows its renaming.
+ * The old logo's file stays, since signed reports may print it.
+ */
 export async function saveCompany(
   company: Omit<Company, 'logoUri'>,
   logoPng: string | undefined,
 ): Promise<void> {
   const save = async () => {
     const logoUri = logoPng && (await saveLogo(logoPng));
-    await changeSetup(({ companies }) => ({ companies: upsert(companies, { ...company, logoUri }) }));
+    await changeSetup(({ companies, technicians }) => {
+      const oldName = companies.find(({ id }) => id === company.id)?.name;
+      return {
+        companies: upsert(companies, { ...company, logoUri }),
+        technicians: technicians.map((old) => (old.name === oldName ? { ...old, name: company.name } : old)),
+      };
+    });
   };
   await (currentSetup().companies.some(({ id }) => id === company.id) ? save() : whenCompanyFits(save));
 }

@@ -1,24 +1,21 @@
-import { useQuery } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
-import { ActionButton } from '@/components/ActionButton';
-import { Card, Notice } from '@/components/Card';
-import { PaperImage } from '@/components/PaperImage';
+import { Notice } from '@/components/Card';
 import { TextField } from '@/components/TextField';
 import { INPUT_LIMITS } from '@/constants/inputLimits';
 import type { Company } from '@/domain/schemas';
 import { isValidUid } from '@/domain/uid';
 import { useTranslate } from '@/hooks/useTranslate';
 import { newId } from '@/platform/ids';
-import { pickLogo } from '@/platform/images';
-import { loadLogo } from '@/services/logos';
-import { runAction } from '@/stores/runAction';
+import { showToast } from '@/stores/feedback';
 import { currentSetup } from '@/stores/session';
 import { checkCompanyIsUnused, deleteCompany, saveCompany } from '@/stores/settings';
 
 import type { RouteProps } from '../routes';
 import { RecordForm } from './RecordForm';
+import { useCompanyLogo } from './useCompanyLogo';
+import { useCompanyNumbering } from './useCompanyNumbering';
 
 export function CompanyForm({ navigation, route }: RouteProps<'Company'>) {
   const t = useTranslate();
@@ -32,45 +29,39 @@ export function CompanyForm({ navigation, route }: RouteProps<'Company'>) {
       },
   );
   const [company, setCompany] = useState(original);
-  const [newLogo, setNewLogo] = useState<{ png?: string }>();
   const [typingUid, setTypingUid] = useState(false);
   const addressField = useRef<TextInput>(null);
-  const storedLogo = useQuery({
-    queryKey: ['logo', original.logoUri],
-    queryFn: async () => (await loadLogo(original.logoUri)) ?? null,
-  }).data;
-  const logo = newLogo ? newLogo.png : storedLogo;
+  const logo = useCompanyLogo(original);
+  const numbering = useCompanyNumbering(original);
+  const name = company.name.trim();
   const uid = company.uid?.trim() || undefined;
-  const choose = () =>
-    runAction(() => pickLogo().then((png) => png && setNewLogo({ png })), 'company.logoFailed');
-  const save = async () =>
-    saveCompany(
-      { ...company, name: company.name.trim(), uid },
-      newLogo ? newLogo.png : await loadLogo(original.logoUri),
-    );
-  const logoCard = (
-    <Card icon="image-outline" title={t('company.logo')}>
-      {logo && <PaperImage label={t('company.logo')} png={logo} />}
-      <ActionButton kind="tinted" testID="choose-logo" label={t('company.chooseLogo')} onPress={choose} />
-      {logo && (
-        <ActionButton
-          kind="tinted"
-          tone="error"
-          label={t('company.removeLogo')}
-          onPress={() => setNewLogo({})}
-        />
-      )}
-    </Card>
-  );
+  const isOddUid = !!uid && !isValidUid(uid);
+  const renamesTechnician =
+    name !== original.name && currentSetup().technicians.some((person) => person.name === original.name);
+
+  async function save() {
+    await saveCompany({ ...company, name, uid, numberPrefix: numbering.numberPrefix }, await logo.finalPng());
+    await numbering.saveNumber();
+    // Save can close the form before the hint under the field has shown.
+    if (isOddUid && uid !== original.uid)
+      showToast({ message: t('company.savedOddUid', { uid }), tone: 'secondary' });
+  }
+
   return (
     <RecordForm
       navigation={navigation}
       kind="company"
       name={company.name}
-      changed={company !== original || !!newLogo}
-      extra={logoCard}
-      onRename={(name) => setCompany({ ...company, name })}
+      changed={company !== original || logo.changed || numbering.changed}
+      extra={
+        <>
+          {logo.card}
+          {numbering.card}
+        </>
+      }
+      onRename={(text) => setCompany({ ...company, name: text })}
       nextField={addressField}
+      canSave={numbering.canSave}
       onSave={save}
       removal={
         route.params && {
@@ -79,6 +70,9 @@ export function CompanyForm({ navigation, route }: RouteProps<'Company'>) {
         }
       }
     >
+      {renamesTechnician && (
+        <Notice tone="secondary" text={t('company.renamesTechnician', { name: original.name })} />
+      )}
       <TextField
         multiline
         ref={addressField}
@@ -97,7 +91,7 @@ export function CompanyForm({ navigation, route }: RouteProps<'Company'>) {
         onBlur={() => setTypingUid(false)}
         onChangeText={(text) => setCompany({ ...company, uid: text })}
       />
-      {uid && !typingUid && !isValidUid(uid) && <Notice testID="uid-hint" text={t('company.uidHint')} />}
+      {isOddUid && !typingUid && <Notice testID="uid-hint" text={t('company.uidHint')} />}
     </RecordForm>
   );
 }
