@@ -1,5 +1,5 @@
-import { statusTitle } from '@/domain/labels';
-import { shownStatus } from '@/domain/report';
+import { statusText } from '@/domain/labels';
+import { shownStatus, statusOf, type StatusView } from '@/domain/report';
 import type { Report } from '@/domain/schemas';
 import { useTranslate } from '@/hooks/useTranslate';
 
@@ -14,10 +14,14 @@ export const STATUS_TONES = {
 
 export const statusTone = (report: Report) => STATUS_TONES[shownStatus(report)];
 
-export function StatusTag({ report, testID }: { report: Report; testID?: string }) {
+export function StatusLabel({ testID, ...view }: StatusView & { testID?: string }) {
   return (
-    <AppText testID={testID} variant="tag" tone={statusTone(report)}>
-      {statusTitle(report, useTranslate())}
+    <AppText testID={testID} variant="tag" tone={STATUS_TONES[view.status]}>
+      {statusText(view, useTranslate())}
     </AppText>
   );
 }
+
+export const StatusTag = ({ report, testID }: { report: Report; testID?: string }) => (
+  <StatusLabel {...statusOf(report)} testID={testID} />
+);

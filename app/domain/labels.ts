@@ -5,7 +5,7 @@ import type { Translate } from '@/locales';
 import { clockOf, dayOf, weekdayOf } from './calendar';
 import { formatDay } from './formats';
 import type { MonthSheet } from './month';
-import { isSigned, shownStatus } from './report';
+import { statusOf, type StatusView } from './report';
 import type { Report, Setup, SignedVersion } from './schemas';
 
 // Phrases that several screens and PDFs share.
@@ -22,10 +22,12 @@ export const dayTitle = (day: string, t: Translate) =>
 export const reportTitle = (report: Report, t: Translate) =>
   report.clientName.trim() || t(`reportType.${report.type}`);
 
-export function statusTitle(report: Report, t: Translate): string {
-  if (report.status !== 'exported') return t(`status.${shownStatus(report)}`);
-  return `${t('status.exported')} · ${t(isSigned(report) ? 'status.signed' : 'status.unsigned')}`;
+export function statusText({ status, signed }: StatusView, t: Translate): string {
+  if (status !== 'exported') return t(`status.${status}`);
+  return `${t('status.exported')} · ${t(signed ? 'status.signed' : 'status.unsigned')}`;
 }
+
+export const statusTitle = (report: Report, t: Translate) => statusText(statusOf(report), t);
 
 export const signedByTitle = ({ signerName, frozen }: SignedVersion, t: Translate) =>
   t('editor.signedBy', { name: signerName, day: formatDay(frozen.signedDay), clock: frozen.signedClock });

@@ -95,6 +95,10 @@ export function shownStatus(report: Report): Report['status'] | 'recorded' {
   return report.timeEntries.every(isEmptyEntry) || findValidationIssue(report) ? 'draft' : 'recorded';
 }
 
+/** All that it takes to word a report's status. */
+export const statusOf = (report: Report) => ({ status: shownStatus(report), signed: isSigned(report) });
+export type StatusView = ReturnType<typeof statusOf>;
+
 /** How lists, dialogs and mail subjects name a report. */
 export const reportCaption = (report: Pick<Report, 'number' | 'numberPrefix' | 'clientName'>) =>
   [reportNumber(report), report.clientName.trim()].filter(Boolean).join(' – ');

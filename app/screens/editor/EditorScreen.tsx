@@ -6,10 +6,10 @@ import { AppText } from '@/components/AppText';
 import { QueryState } from '@/components/QueryState';
 import { ScreenLayout, ScrollBody } from '@/components/ScreenLayout';
 import { longColumn } from '@/components/Stack';
-import { StatusTag } from '@/components/StatusTag';
+import { StatusLabel } from '@/components/StatusTag';
 import { SPACE } from '@/constants/tokens';
 import { UNNUMBERED } from '@/domain/numbering';
-import { isSigned } from '@/domain/report';
+import { isSigned, statusOf } from '@/domain/report';
 import { useOpenReport } from '@/hooks/useOpenReport';
 import { makeStyles } from '@/hooks/usePalette';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -33,18 +33,16 @@ const useStyles = makeStyles(() => ({ cards: { ...longColumn, gap: SPACE.gutter 
 
 function StatusLine() {
   const t = useTranslate();
-  const { report, saveFailed } = useDraftSelector((draft) => ({
-    report: draft.report,
-    saveFailed: draft.saveFailed,
-  }));
-  const isStoredDraft = report.status === 'draft' && report.number !== UNNUMBERED;
-  const remarks = [
+  const status = useReportSelector(statusOf);
+  const remarks = useDraftSelector(({ report, saveFailed }) => [
     report.billedAt && t('billed.yes'),
-    saveFailed ? t('editor.notSaved') : isStoredDraft && t('editor.saved'),
-  ];
+    saveFailed
+      ? t('editor.notSaved')
+      : report.status === 'draft' && report.number !== UNNUMBERED && t('editor.saved'),
+  ]);
   return (
     <AppText testID="report-state" variant="small" tone="secondary">
-      <StatusTag testID="report-status" report={report} />
+      <StatusLabel testID="report-status" {...status} />
       {remarks.map((remark) => (remark ? ` · ${remark}` : '')).join('')}
     </AppText>
   );
