@@ -1,59 +1,53 @@
-import { Fragment } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/tokens';
-import type { Block, TableBlock } from '@/services/pdf/document';
+import type { Block, Column, TableBlock } from '@/services/pdf/document';
 
 import { AppText } from './AppText';
-import { FlexItem, HStack } from './Stack';
-import { Card } from './Card';
+import { Card, CardSection, Notice } from './Card';
 import { Icon } from './Icon';
+import { ListRow } from './ListRow';
+import { HStack, VStack } from './Stack';
+import { Tag } from './Tag';
 
-function TableLine({
-  table: { columns },
-  cells,
-  bold,
-}: {
-  table: TableBlock;
-  cells: string[];
-  bold?: boolean;
-}) {
-  const having = (role: string) =>
-    columns.flatMap((column, index) => (column.role === role ? [{ ...column, text: cells[index] }] : []));
-  const joined = (role: string) =>
-    having(role)
-      .map(({ text }) => text)
-      .join(' ');
-  const details = having('detail')
-    .map(({ label, text }) => `${label}\u00a0${text}`)
-    .join(' · ');
-  return (
-    <View>
-      <HStack wrap style={{ rowGap: 0 }}>
-        <FlexItem minWidth={110}>
-          <AppText variant={bold ? 'strong' : 'body'}>{joined('title')}</AppText>
-        </FlexItem>
-        <AppText variant="strong">{joined('figure')}</AppText>
-      </HStack>
-      {details !== '' && (
-        <AppText variant="small" tone="secondary">
-          {details}
-        </AppText>
-      )}
-    </View>
-  );
+const styles = StyleSheet.create({
+  facts: { columnGap: SPACE.lg, alignItems: 'flex-start' },
+  fact: { maxWidth: '100%' },
+  group: { gap: SPACE.xs },
+});
+
+function tableRows({ columns, rows, total, heading }: TableBlock) {
+  return [...rows, ...(total ? [total] : [])].map((cells, index) => {
+    const having = (role: Column['role']) =>
+      columns.flatMap(({ role: own, label }, at) => (own === role && cells[at] ? [{ label, text: cells[at] }] : []));
+    const joined = (role: Column['role']) =>
+      having(role)
+        .map(({ text }) => text)
+        .join(' ');
+    // The labels of sums are long, so each gets a line.
+    const detail = having('detail')
+      .map(({ label, text }) => `${label}\u00a0${text}`)
+      .join(total ? '\n' : ' · ');
+    return (
+      <ListRow
+        key={index}
+        divided={index > 0 || heading !== undefined}
+        strong={cells === total}
+        title={joined('title')}
+        detail={detail}
+        figure={joined('figure')}
+      />
+    );
+  });
 }
-
-/** The total of a single row would only repeat it. */
-const linesOf = ({ rows, total }: TableBlock) => (total ? [...(rows.length > 1 ? rows : []), total] : rows);
 
 function blockBody(block: Block) {
   switch (block.kind) {
     case 'facts':
       return (
-        <HStack wrap style={{ columnGap: SPACE.lg, alignItems: 'flex-start' }}>
+        <HStack wrap style={styles.facts}>
           {[...block.left, ...block.right].map(({ label, value }) => (
-            <View key={label} style={{ maxWidth: '100%' }}>
+            <View key={label} style={styles.fact}>
               <AppText variant="small" tone="secondary">
                 {label}
               </AppText>
@@ -63,34 +57,38 @@ function blockBody(block: Block) {
         </HStack>
       );
     case 'table':
-      return linesOf(block).map((cells, index) => (
-        <TableLine key={index} table={block} cells={cells} bold={cells === block.total} />
-      ));
+      return tableRows(block);
     case 'tasks':
-      return block.groups.map(({ label, items }) => (
-        <Fragment key={label}>
+      return block.groups.map(({ label, items }, position) => (
+        <VStack key={position} style={styles.group}>
           <AppText variant="tag" tone="secondary">
             {label}
           </AppText>
           {items.map((item, index) => (
             <HStack key={index}>
-              <Icon name="checkbox" color="success" />
+              <Icon name="checkmark" color="success" size={20} />
               <AppText>{item}</AppText>
             </HStack>
           ))}
-        </Fragment>
+        </VStack>
       ));
+    case 'notice':
+      return <Notice text={block.text} />;
+    case 'text':
+      return <AppText>{block.text}</AppText>;
     case 'signature':
       return null;
-    default:
-      return <AppText>{block.text}</AppText>;
   }
 }
 
-/** The PDF's blocks, laid out for a phone's screen. */
-export const BlockCards = ({ blocks }: { blocks: Block[] }) =>
-  blocks.map((block, index) => (
-    <Card key={index} style={{ gap: 8 }} title={'heading' in block ? block.heading : undefined}>
-      {blockBody(block)}
-    </Card>
-  ));
+/** The PDF's blocks, laid out for a phone's screen. `tag` marks each heading. */
+export const BlockCards = ({ blocks, tag }: { blocks: Block[]; tag?: string }) =>
+  blocks.map((block, index) => {
+    const title = 'heading' in block ? block.heading : undefined;
+    const isTable = block.kind === 'table';
+    return (
+      <Card key={index} flush={isTable || !!title} title={title} aside={!!tag && <Tag label={tag} />}>
+        {title && !isTable ? <CardSection>{blockBody(block)}</CardSection> : blockBody(block)}
+      </Card>
+    );
+  });

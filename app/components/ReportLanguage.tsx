@@ -1,32 +1,39 @@
 import { useState } from 'react';
 
 import { LANGUAGE_NAMES, type Language } from '@/constants/languages';
-import { translator } from '@/locales';
+import { useTranslate } from '@/hooks/useTranslate';
 import { setDetails } from '@/stores/reportEdits';
+import { runAction } from '@/stores/runAction';
 
-import { Chip, LanguageChips } from './Chips';
-import { BottomSheet } from './Overlays';
+import { Chip } from './Chips';
+import { LANGUAGE_OPTIONS } from './languageOptions';
+import { OptionSheet } from './Menus';
+
+interface ReportLanguageProps {
+  reportId: string;
+  language: Language;
+  disabled?: boolean;
+}
 
 /** Switches the language of this report's signing screen and PDF. */
-export function ReportLanguage({ reportId, language }: { reportId: string; language: Language }) {
+export function ReportLanguage({ reportId, language, disabled }: ReportLanguageProps) {
+  const t = useTranslate();
   const [open, setOpen] = useState(false);
-  const title = translator(language)('field.language');
-  function pick(picked: Language) {
-    setOpen(false);
-    if (picked !== language) setDetails(reportId, { language: picked });
-  }
+  const title = t('sign.language');
+  const pick = (picked: Language) =>
+    picked !== language && runAction(() => setDetails(reportId, { language: picked }), 'failure.save', t);
   return (
     <>
       <Chip
         testID="report-language"
         aria-label={`${title}: ${LANGUAGE_NAMES[language]}`}
-        label={`${language.toUpperCase()} ▾`}
+        label={language.toUpperCase()}
+        trailingIcon="chevron-down"
+        disabled={disabled}
         onPress={() => setOpen(true)}
       />
       {open && (
-        <BottomSheet title={title} onClose={() => setOpen(false)}>
-          <LanguageChips value={language} onPick={pick} />
-        </BottomSheet>
+        <OptionSheet title={title} options={LANGUAGE_OPTIONS} value={language} onPick={pick} onClose={() => setOpen(false)} />
       )}
     </>
   );

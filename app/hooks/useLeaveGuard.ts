@@ -1,9 +1,10 @@
 import { usePreventRemove, type NavigationProp, type ParamListBase } from '@react-navigation/native';
 import { useRef } from 'react';
 
-import type { MessageKey } from '@/locales';
+import { translator, type MessageKey } from '@/locales';
 import { askToDiscard } from '@/stores/feedback';
-import { currentTranslator } from '@/stores/session';
+
+import { useDisplayLanguage } from './useTranslate';
 
 /** Asks before unsaved input is left behind. Returns a function that saves and then lifts the guard. */
 export function useLeaveGuard(
@@ -11,11 +12,12 @@ export function useLeaveGuard(
   unsaved: boolean,
   message?: MessageKey,
 ) {
+  const language = useDisplayLanguage();
   const phase = useRef<'editing' | 'saving' | 'saved'>('editing');
   usePreventRemove(unsaved, async ({ data }) => {
     // The question would outlive the screen, and offer to discard what is already stored.
     if (phase.current === 'saving') return;
-    if (phase.current === 'saved' || (await askToDiscard(currentTranslator(), message)))
+    if (phase.current === 'saved' || (await askToDiscard(translator(language), message, language)))
       navigation.dispatch(data.action);
   });
   return async (save: () => Promise<void>) => {

@@ -1,126 +1,177 @@
-import { useRef, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { ActionButton } from '@/components/ActionButton';
+import { ActionButton, ButtonRow } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
-import { HStack } from '@/components/Stack';
-import { BlockCards } from '@/components/BlockCards';
-import { NameChips } from '@/components/Chips';
-import { ReportLanguage } from '@/components/ReportLanguage';
 import { ScreenLayout } from '@/components/ScreenLayout';
-import { TextField } from '@/components/TextField';
+import { contentWidth, Fill, VStack } from '@/components/Stack';
+import { SPACE } from '@/constants/tokens';
 import { isBlank } from '@/domain/formats';
 import { customerLanguage } from '@/domain/report';
+import type { Report } from '@/domain/schemas';
 import { contextOf } from '@/domain/signing';
-import { findClient, filterByQuery } from '@/domain/suggestions';
+import { useBottomBarHeight } from '@/hooks/useBottomBar';
+import { useKeyboardOverlap } from '@/hooks/useKeyboardOverlap';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { useSuggestions } from '@/hooks/useSuggestions';
-import { useTextScale } from '@/hooks/useTextScale';
-import { translator } from '@/locales';
+import { LanguageOverride, useDisplayLanguage, useTranslate } from '@/hooks/useTranslate';
+import type { MessageKey } from '@/locales';
 import { haptics } from '@/platform/haptics';
 import { confirmedBlocks } from '@/services/pdf/reportDocument';
-import { runAction } from '@/stores/runAction';
-import { getReport, useDrafts } from '@/stores/draft';
+import { useDrafts } from '@/stores/draft';
+import { showToast } from '@/stores/feedback';
 import { signReport } from '@/stores/reportLifecycle';
-import { isPro, setupOf, useSession } from '@/stores/session';
+import { runAction } from '@/stores/runAction';
+import { setupOf, useSession } from '@/stores/session';
 
 import type { RouteProps } from '../routes';
-import { createDrawing } from './drawing';
+import { createDrawing, type Drawing } from './drawing';
+import { ReportSummary } from './ReportSummary';
 import { SignaturePad, type PadHandle } from './SignaturePad';
+import { SignerName } from './SignerName';
+import { SigningHeader } from './SigningHeader';
 import { SummaryScroller } from './SummaryScroller';
+import { useMeasured } from './useMeasured';
+import { WholeReport } from './WholeReport';
 
-const PAD_SHARE_OF_SCREEN = 0.26;
-/** Below this height at the standard text size, a fixed name field would leave no room for the summary. */
-const ROOMY_HEIGHT = 720;
+/** The summary gets briefer to leave the pad its `ample` height, and scrolls before the pad gets less than `least`. */
+const PAD_HEIGHT = { least: 128, ample: 168 };
+/** Around and between the header, the summary and the name. */
+const SPACING = 4 * SPACE.sm;
 
-export function SignatureScreen({ navigation, route }: RouteProps<'Signature'>) {
-  const { reportId } = route.params;
-  const report = useDrafts(() => getReport(reportId));
+const styles = StyleSheet.create({
+  padArea: { flexGrow: 1, flexShrink: 0, paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
+});
+
+const inkOf = ({ hasSignature, bounds }: Drawing) => (hasSignature ? 'signature' : bounds ? 'dots' : 'none');
+
+/** What is still missing for Confirm. */
+function padCaption(ink: ReturnType<typeof inkOf>, hasName: boolean): MessageKey {
+  if (ink === 'none') return hasName ? 'sign.pad' : 'sign.nameAndPad';
+  if (ink === 'dots') return 'sign.tooShort';
+  return hasName ? 'sign.title' : 'sign.nameMissing';
+}
+
+const hideToast = () => showToast(undefined);
+
+type Navigation = RouteProps<'Signature'>['navigation'];
+
+function SignatureForm({ report, navigation }: { report: Report; navigation: Navigation }) {
+  const t = useTranslate();
+  const language = useDisplayLanguage();
   const setup = useSession(setupOf);
-  const language = customerLanguage(report, setup);
-  const t = translator(language);
-  const [drawing] = useState(createDrawing);
-  const hasRealInk = useStore(drawing, (ink) => ink.hasRealInk);
-  const [signerName, setSignerName] = useState('');
-  const [typingName, setTypingName] = useState(false);
+  const pro = useSession((session) => session.pro);
+  const context = useMemo(() => contextOf(report, setup, pro), [report, setup, pro]);
+  const blocks = useMemo(() => confirmedBlocks(report, context, language), [report, context, language]);
+
   const pad = useRef<PadHandle>(null);
-  const { height } = useWindowDimensions();
-  const padHeight = height * PAD_SHARE_OF_SCREEN;
-  const cramped = height < ROOMY_HEIGHT * useTextScale();
-  const nameMissing = hasRealInk && isBlank(signerName);
-  const saveAndUnguard = useLeaveGuard(navigation, hasRealInk, 'sign.leave');
-  const suggestions = useSuggestions(report.id);
-  const signers = findClient(suggestions, report.clientName)?.signers ?? [];
+  const [drawing] = useState(createDrawing);
+  const ink = useStore(drawing, inkOf);
+  const [signerName, setSignerName] = useState('');
+  const [typing, setTyping] = useState(false);
+  const [reading, setReading] = useState(false);
+  const [saving, setSaving] = useState(false);
+  const hasName = !isBlank(signerName);
+  const nameMissing = ink === 'signature' && !hasName;
+  const saveAndUnguard = useLeaveGuard(navigation, ink === 'signature', 'sign.leave');
 
-  const confirm = () =>
-    runAction(async () => {
-      await saveAndUnguard(async () =>
-        signReport(reportId, { signerName, signaturePng: (await pad.current?.snapshot()) ?? '' }),
-      );
-      haptics.success();
-      navigation.replace('Preview', { kind: 'report', reportId });
-    }, 'sign.failed');
+  const [body, measureBody] = useMeasured();
+  const [header, measureHeader] = useMeasured();
+  const [signer, measureSigner] = useMeasured();
+  const summaryRoom =
+    body && header && signer ? body.height - header.height - signer.height - SPACING - PAD_HEIGHT.ample : 0;
+  // The keyboard may cover the pad, but never the name above it.
+  const padHeight = Math.max(PAD_HEIGHT.least, useKeyboardOverlap() - useBottomBarHeight());
 
-  const signer = (
-    <>
-      <AppText variant="label">{t('sign.sentence')}</AppText>
-      <TextField
-        testID="signer-name"
-        autoCapitalize="words"
-        autoCorrect={false}
-        label={t('sign.name')}
-        value={signerName}
-        error={nameMissing && t('common.required')}
-        onFocus={() => setTypingName(true)}
-        onBlur={() => setTypingName(false)}
-        onChangeText={setSignerName}
-      />
-      <NameChips
-        testID="signer-suggestion"
-        items={filterByQuery(signers, signerName)}
-        onPick={({ name }) => setSignerName(name)}
-      />
-    </>
-  );
-  // The pad lies outside the scrolling summary, which would take its strokes.
+  // The editor's messages are not for the customer, nor these for the next screen.
+  useEffect(() => {
+    hideToast();
+    return hideToast;
+  }, []);
+
+  async function confirm() {
+    hideToast();
+    setSaving(true);
+    drawing.getState().endTouches();
+    const save = async () => {
+      if (!pad.current) throw new Error('The pad is not shown');
+      await signReport(report.id, { signerName, signaturePng: await pad.current.snapshot() });
+    };
+    if (!(await runAction(() => saveAndUnguard(save), 'sign.failed', t))) return setSaving(false);
+    haptics.success();
+    navigation.replace('Preview', { kind: 'report', reportId: report.id });
+  }
+
+  const isPalm = () => drawing.getState().isWriting();
   const footer = (
-    <>
-      {!cramped && signer}
-      <SignaturePad ref={pad} drawing={drawing} label={t('sign.pad')} maxHeight={padHeight} />
-      <HStack wrap>
-        <ActionButton
-          half
-          kind="tinted"
-          testID="signature-clear"
-          label={t('sign.clear')}
-          onPress={drawing.getState().clear}
-        />
-        <ActionButton
-          half
-          testID="signature-confirm"
-          disabled={!hasRealInk || isBlank(signerName)}
-          label={t('sign.confirm')}
-          onPress={confirm}
-        />
-      </HStack>
-    </>
+    <ButtonRow>
+      <ActionButton
+        narrow
+        kind="tinted"
+        testID="signature-clear"
+        disabled={saving}
+        label={t('sign.clear')}
+        onPress={() => isPalm() || drawing.getState().clear()}
+      />
+      <ActionButton
+        wide
+        testID="signature-confirm"
+        disabled={ink !== 'signature' || !hasName}
+        busy={saving}
+        label={t('sign.confirm')}
+        onPress={() => isPalm() || confirm()}
+      />
+    </ButtonRow>
   );
   return (
-    // The keyboard may cover the pad, but never the name above it.
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-padHeight} style={{ flex: 1 }}>
-      <ScreenLayout
-        title={t('sign.title')}
-        onBack={navigation.goBack}
-        footer={footer}
-        action={<ReportLanguage reportId={reportId} language={language} />}
-      >
-        <SummaryScroller moreLabel={t('sign.more')} showEnd={cramped && (nameMissing || typingName)}>
-          <BlockCards blocks={confirmedBlocks(report, contextOf(report, setup, isPro()), language)} />
-          {cramped && signer}
+    <ScreenLayout footer={footer}>
+      <Fill style={contentWidth} onLayout={measureBody}>
+        <SummaryScroller showEnd={nameMissing || typing}>
+          <SigningHeader
+            report={report}
+            company={context.company}
+            disabled={saving}
+            onBack={navigation.goBack}
+            onLayout={measureHeader}
+          />
+          <ReportSummary report={report} blocks={blocks} room={summaryRoom} onReadAll={() => setReading(!saving)} />
+          <VStack onLayout={measureSigner}>
+            <AppText variant="detail">{t('sign.sentence')}</AppText>
+            <SignerName
+              report={report}
+              name={signerName}
+              isMissing={nameMissing}
+              disabled={saving}
+              onChange={setSignerName}
+              onFocus={() => setTyping(true)}
+              onBlur={() => setTyping(false)}
+            />
+          </VStack>
         </SummaryScroller>
-      </ScreenLayout>
-    </KeyboardAvoidingView>
+        {/* Outside the scrolling part, which would take the strokes. */}
+        <View testID="signature-area" style={[styles.padArea, { flexBasis: padHeight }]}>
+          <SignaturePad
+            ref={pad}
+            drawing={drawing}
+            caption={t(padCaption(ink, hasName))}
+            isError={nameMissing || ink === 'dots'}
+            disabled={saving}
+          />
+        </View>
+      </Fill>
+      {reading && <WholeReport report={report} context={context} blocks={blocks} onClose={() => setReading(false)} />}
+    </ScreenLayout>
+  );
+}
+
+/** The customer's screen, all of it in the report's language. */
+export function SignatureScreen({ navigation, route }: RouteProps<'Signature'>) {
+  const report = useDrafts((drafts) => drafts[route.params.reportId]?.report);
+  const setup = useSession(setupOf);
+  if (!report) return null;
+  return (
+    <LanguageOverride value={customerLanguage(report, setup)}>
+      <SignatureForm report={report} navigation={navigation} />
+    </LanguageOverride>
   );
 }

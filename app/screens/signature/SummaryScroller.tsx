@@ -1,17 +1,18 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { IconButton } from '@/components/ActionButton';
-import { Fill } from '@/components/Stack';
-import { bodyPadding } from '@/components/ScreenLayout';
 import { LIFTED_SHADOW, RADIUS, SPACE } from '@/constants/tokens';
 import { makeStyles } from '@/hooks/usePalette';
+import { useTranslate } from '@/hooks/useTranslate';
 
 const useStyles = makeStyles((palette) => ({
+  frame: { flexGrow: 0, flexShrink: 1 },
+  content: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, gap: SPACE.sm },
   more: {
     position: 'absolute',
-    bottom: SPACE.sm,
-    alignSelf: 'center',
+    bottom: SPACE.gutter,
+    right: SPACE.md + SPACE.xs,
     backgroundColor: palette.card,
     borderRadius: RADIUS.pill,
     boxShadow: LIFTED_SHADOW,
@@ -19,51 +20,50 @@ const useStyles = makeStyles((palette) => ({
 }));
 
 interface SummaryScrollerProps {
-  moreLabel: string;
   /** Keeps the end in view while the room or the content changes. */
   showEnd: boolean;
   children: ReactNode;
 }
 
-/** Shows an arrow while the customer has not seen all that they confirm. */
-export function SummaryScroller({ moreLabel, showEnd, children }: SummaryScrollerProps) {
+/** As tall as its content. On the smallest screens and in large text it scrolls, and an arrow says so. */
+export function SummaryScroller({ showEnd, children }: SummaryScrollerProps) {
+  const t = useTranslate();
   const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
   const extent = useRef({ offset: 0, frame: 0, length: 0 });
   const [hasMore, setHasMore] = useState(false);
-  function note(change: Partial<typeof extent.current>) {
+  function track(change: Partial<typeof extent.current>) {
     const { offset, frame, length } = Object.assign(extent.current, change);
-    setHasMore(frame > 0 && length - offset - frame > SPACE.lg);
+    setHasMore(frame > 0 && length - offset - frame > SPACE.md);
+    if (showEnd && change.offset === undefined) scroller.current?.scrollToEnd();
   }
-  const followEnd = () => showEnd && scroller.current?.scrollToEnd();
+  useEffect(() => {
+    if (showEnd) scroller.current?.scrollToEnd();
+  }, [showEnd]);
   const pageDown = () =>
     scroller.current?.scrollTo({ y: extent.current.offset + extent.current.frame - SPACE.xxl });
   return (
-    <Fill>
+    <View style={styles.frame}>
       <ScrollView
         ref={scroller}
         tabIndex={0}
         persistentScrollbar
+        alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={bodyPadding}
+        style={styles.frame}
+        contentContainerStyle={styles.content}
         scrollEventThrottle={50}
-        onScroll={({ nativeEvent }) => note({ offset: nativeEvent.contentOffset.y })}
-        onLayout={({ nativeEvent }) => {
-          note({ frame: nativeEvent.layout.height });
-          followEnd();
-        }}
-        onContentSizeChange={(_width, length) => {
-          note({ length });
-          followEnd();
-        }}
+        onScroll={({ nativeEvent }) => track({ offset: nativeEvent.contentOffset.y })}
+        onLayout={({ nativeEvent }) => track({ frame: nativeEvent.layout.height })}
+        onContentSizeChange={(_width, length) => track({ length })}
       >
         {children}
       </ScrollView>
       {hasMore && (
         <View style={styles.more}>
-          <IconButton testID="summary-more" icon="arrow-down" label={moreLabel} onPress={pageDown} />
+          <IconButton testID="summary-more" icon="arrow-down" label={t('sign.more')} onPress={pageDown} />
         </View>
       )}
-    </Fill>
+    </View>
   );
 }
