@@ -19,7 +19,9 @@ const styles = StyleSheet.create({
 function tableRows({ columns, rows, total, heading }: TableBlock) {
   return [...rows, ...(total ? [total] : [])].map((cells, index) => {
     const having = (role: Column['role']) =>
-      columns.flatMap(({ role: own, label }, at) => (own === role && cells[at] ? [{ label, text: cells[at] }] : []));
+      columns.flatMap(({ role: own, label }, at) =>
+        own === role && cells[at] ? [{ label, text: cells[at] }] : [],
+      );
     const joined = (role: Column['role']) =>
       having(role)
         .map(({ text }) => text)

@@ -33,7 +33,13 @@ export function ReportLanguage({ reportId, language, disabled }: ReportLanguageP
         onPress={() => setOpen(true)}
       />
       {open && (
-        <OptionSheet title={title} options={LANGUAGE_OPTIONS} value={language} onPick={pick} onClose={() => setOpen(false)} />
+        <OptionSheet
+          title={title}
+          options={LANGUAGE_OPTIONS}
+          value={language}
+          onPick={pick}
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );

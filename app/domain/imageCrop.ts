@@ -8,5 +8,8 @@ export function planCrop(source: Size, area: Box, limit: Size) {
   const height = Math.min(source.height - originY, Math.ceil(area.height * source.height));
   const scale = Math.min(1, limit.width / width, limit.height / height);
   const scaled = (length: number) => Math.max(1, Math.round(length * scale));
-  return { crop: { originX, originY, width, height }, size: { width: scaled(width), height: scaled(height) } };
+  return {
+    crop: { originX, originY, width, height },
+    size: { width: scaled(width), height: scaled(height) },
+  };
 }

@@ -14,6 +14,16 @@ export async function cropToPng(uri: string, area: Box, limit: Size): Promise<st
   const context = canvas.getContext('2d');
   if (!context) throw new Error('The browser gave no canvas');
   context.imageSmoothingQuality = 'high';
-  context.drawImage(source, crop.originX, crop.originY, crop.width, crop.height, 0, 0, size.width, size.height);
+  context.drawImage(
+    source,
+    crop.originX,
+    crop.originY,
+    crop.width,
+    crop.height,
+    0,
+    0,
+    size.width,
+    size.height,
+  );
   return canvas.toDataURL('image/png').split(',')[1];
 }

@@ -9,7 +9,7 @@ import { pngSchema } from '@/domain/schemas';
 import { cropToPng } from './cropToPng';
 
 // At their printed size a logo has 300 dpi, and a signature about 150, which keeps it under 15 KB.
-const LOGO_SIZE: Size = { width: 828, height: 276 };
+const LOGO_SIZE: Size = { width: 840, height: 280 };
 const SIGNATURE_SIZE: Size = { width: 440, height: 136 };
 const WHOLE_IMAGE: Box = { x: 0, y: 0, width: 1, height: 1 };
 const SNAPSHOT_TIMEOUT = { milliseconds: 5000 };

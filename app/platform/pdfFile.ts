@@ -1,12 +1,11 @@
 import { Mutex } from 'async-mutex';
 import { File } from 'expo-file-system';
-import { openURL } from 'expo-linking';
 import { composeAsync, isAvailableAsync as canComposeMail } from 'expo-mail-composer';
 import { printToFileAsync } from 'expo-print';
 import pTimeout from 'p-timeout';
 
-import type { MakePdf } from './contracts';
 import { outboxFile, shareFile } from './outbox';
+import type { MakePdf } from './pdfFile.types';
 
 const PRINT_TIMEOUT_MS = 30_000;
 // The defaults are US Letter and, on Android, the system's font size.
@@ -21,15 +20,19 @@ export const makePdf: MakePdf = async (html, fileName) => {
   );
   const file = outboxFile(fileName);
   await new File(printed.uri).move(file);
-  const share = () =>
-    shareFile(file, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: fileName });
 
+  async function share() {
+    await shareFile(file, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: fileName });
+    return true;
+  }
   return {
     share,
-    async mail(subject) {
-      if (await canComposeMail()) return void (await composeAsync({ subject, attachments: [file.uri] }));
-      // A mailto: link takes no attachment, so the share sheet carries the file, mail app or not.
-      await Promise.all([share(), openURL(`mailto:?subject=${encodeURIComponent(subject)}`).catch(() => {})]);
+    async mail(draft) {
+      // iOS needs an account in Apple Mail, Android a mail app. A mailto: link would leave without its PDF.
+      if (!(await canComposeMail())) return share();
+      const { status } = await composeAsync({ ...draft, attachments: [file.uri] });
+      // Only iOS ever says so.
+      return status !== 'cancelled';
     },
   };
 };

@@ -1,5 +1,6 @@
 import union from 'lodash/union';
 import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
@@ -16,10 +17,12 @@ import { resolvePrompt, useUpgrade } from '@/stores/upgrade';
 
 import type { RouteProps } from './routes';
 
+const styles = StyleSheet.create({ hero: { alignItems: 'center' } });
+
 export function UpgradeScreen({ navigation }: RouteProps<'Upgrade'>) {
   const t = useTranslate();
   const pro = useSession((session) => session.pro);
-  const { price, busy, failure } = usePurchase();
+  const { price, busy, failure, awaitsApproval } = usePurchase();
   const [limit] = useState(() => useUpgrade.getState().prompt?.limit);
 
   useEffect(() => {
@@ -32,13 +35,8 @@ export function UpgradeScreen({ navigation }: RouteProps<'Upgrade'>) {
 
   const footer = !pro && (
     <>
-      {failure && (
-        <Notice
-          testID="upgrade-message"
-          tone={failure === 'pending' ? 'warning' : 'error'}
-          text={t(`billing.${failure}`)}
-        />
-      )}
+      {awaitsApproval && <Notice testID="upgrade-message" text={t('billing.pending')} />}
+      {failure && <Notice testID="upgrade-message" tone="error" text={t(`billing.${failure}`)} />}
       {billing.isTestStore && <Notice tone="secondary" text={t('upgrade.testStore')} />}
       <ActionButton
         kind="gradient"
@@ -66,7 +64,7 @@ export function UpgradeScreen({ navigation }: RouteProps<'Upgrade'>) {
       footer={footer}
     >
       <ScrollBody>
-        <VStack style={{ alignItems: 'center' }}>
+        <VStack style={styles.hero}>
           <IconCircle name="star" color="pro" size={72} />
           <AppText role="heading" variant="title" centered>
             {t(pro ? 'upgrade.active' : limit ? `limitMet.${limit}` : 'upgrade.general')}

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { ActionButton, IconButton } from '@/components/ActionButton';
-import { HStack } from '@/components/Stack';
+import { ActionButton, ButtonRow, IconButton } from '@/components/ActionButton';
+import { AppText } from '@/components/AppText';
 import { Chip } from '@/components/Chips';
 import { PdfPages } from '@/components/PdfPages';
 import { QueryState } from '@/components/QueryState';
@@ -46,7 +46,7 @@ export function PreviewScreen({ navigation, route }: RouteProps<'Preview'>) {
           onPress={() => promptUpgrade('cleanPdfs')}
         />
       )}
-      <HStack wrap>
+      <ButtonRow>
         <ActionButton
           half
           kind="tinted"
@@ -62,7 +62,7 @@ export function PreviewScreen({ navigation, route }: RouteProps<'Preview'>) {
           label={t('preview.share')}
           onPress={() => sharePdf(target)}
         />
-      </HStack>
+      </ButtonRow>
     </>
   );
   const actions = reportId && (
@@ -76,8 +76,19 @@ export function PreviewScreen({ navigation, route }: RouteProps<'Preview'>) {
       />
     </>
   );
+  const subtitle = target.kind === 'report' && !reportId && (
+    <AppText testID="preview-superseded" variant="tag" tone="warning">
+      {t('preview.earlierVersion')}
+    </AppText>
+  );
   return (
-    <ScreenLayout title={t('preview.title')} onBack={navigation.goBack} action={actions} footer={footer}>
+    <ScreenLayout
+      title={t('preview.title')}
+      subtitle={subtitle}
+      onBack={navigation.goBack}
+      action={actions}
+      footer={footer}
+    >
       <QueryState query={pages} />
       {pages.data && <PdfPages html={pages.data.html} title={t('preview.title')} />}
     </ScreenLayout>

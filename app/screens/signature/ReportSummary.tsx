@@ -9,13 +9,13 @@ import { FONTS, SPACE, TARGET, TYPE_SCALE } from '@/constants/tokens';
 import { formatDay, formatShortHours, oneLine } from '@/domain/formats';
 import type { Report } from '@/domain/schemas';
 import { sumEntries } from '@/domain/totals';
+import { useMeasured } from '@/hooks/useMeasured';
 import { makeStyles } from '@/hooks/usePalette';
 import { useTextScale } from '@/hooks/useTextScale';
 import { useDisplayLanguage, useTranslate } from '@/hooks/useTranslate';
 import type { Block } from '@/services/pdf/document';
 
 import { briefItems, fitBriefs, shorten, type Brief, type BriefKind } from './briefs';
-import { useMeasured } from './useMeasured';
 
 const ICONS: Record<BriefKind, IconName> = {
   tasks: 'checkmark-done',

@@ -14,6 +14,7 @@ import { contextOf } from '@/domain/signing';
 import { useBottomBarHeight } from '@/hooks/useBottomBar';
 import { useKeyboardOverlap } from '@/hooks/useKeyboardOverlap';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useMeasured } from '@/hooks/useMeasured';
 import { LanguageOverride, useDisplayLanguage, useTranslate } from '@/hooks/useTranslate';
 import type { MessageKey } from '@/locales';
 import { haptics } from '@/platform/haptics';
@@ -31,7 +32,6 @@ import { SignaturePad, type PadHandle } from './SignaturePad';
 import { SignerName } from './SignerName';
 import { SigningHeader } from './SigningHeader';
 import { SummaryScroller } from './SummaryScroller';
-import { useMeasured } from './useMeasured';
 import { WholeReport } from './WholeReport';
 
 /** The summary gets briefer to leave the pad its `ample` height, and scrolls before the pad gets less than `least`. */
@@ -134,7 +134,12 @@ function SignatureForm({ report, navigation }: { report: Report; navigation: Nav
             onBack={navigation.goBack}
             onLayout={measureHeader}
           />
-          <ReportSummary report={report} blocks={blocks} room={summaryRoom} onReadAll={() => setReading(!saving)} />
+          <ReportSummary
+            report={report}
+            blocks={blocks}
+            room={summaryRoom}
+            onReadAll={() => setReading(!saving)}
+          />
           <VStack onLayout={measureSigner}>
             <AppText variant="detail">{t('sign.sentence')}</AppText>
             <SignerName
@@ -159,7 +164,9 @@ function SignatureForm({ report, navigation }: { report: Report; navigation: Nav
           />
         </View>
       </Fill>
-      {reading && <WholeReport report={report} context={context} blocks={blocks} onClose={() => setReading(false)} />}
+      {reading && (
+        <WholeReport report={report} context={context} blocks={blocks} onClose={() => setReading(false)} />
+      )}
     </ScreenLayout>
   );
 }

@@ -1,7 +1,7 @@
 import { Keyboard, StyleSheet, View, type TextInputProps } from 'react-native';
 
-import { NameChips } from '@/components/Chips';
 import { Fill, HStack } from '@/components/Stack';
+import { SuggestionChips } from '@/components/SuggestionChips';
 import { TextField } from '@/components/TextField';
 import type { Report } from '@/domain/schemas';
 import { filterByQuery, signersFor } from '@/domain/suggestions';
@@ -48,7 +48,7 @@ export function SignerName({ report, name, isMissing, disabled, onChange, ...foc
       </Fill>
       {offered.length > 0 && (
         <View style={styles.suggestions}>
-          <NameChips testID="signer-suggestion" items={offered} onPick={pick} />
+          <SuggestionChips kind="signer" testID="signer-suggestion" items={offered} onPick={pick} />
         </View>
       )}
     </HStack>

@@ -48,7 +48,13 @@ export function SigningHeader({ report, company, disabled, onBack, onLayout }: S
   return (
     <VStack style={styles.header} onLayout={onLayout}>
       <HStack style={styles.row}>
-        <IconButton testID="back" icon="chevron-back" label={t('common.back')} disabled={disabled} onPress={onBack} />
+        <IconButton
+          testID="back"
+          icon="chevron-back"
+          label={t('common.back')}
+          disabled={disabled}
+          onPress={onBack}
+        />
         <Fill>{!stacked && titles}</Fill>
         <ReportLanguage reportId={report.id} language={language} disabled={disabled} />
       </HStack>

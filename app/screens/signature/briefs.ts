@@ -56,7 +56,8 @@ export function briefItems(blocks: Block[], t: Translate): BriefItems {
 
 function briefOf(kind: BriefKind, items: string[], maxLines: number, lineLength: number): Brief {
   const perLine = lineLength - BREAK_LOSS;
-  const roomFor = (count: number) => maxLines * perLine + BREAK_LOSS - (count < items.length ? MORE_LENGTH : 0);
+  const roomFor = (count: number) =>
+    maxLines * perLine + BREAK_LOSS - (count < items.length ? MORE_LENGTH : 0);
   const listOf = (count: number) => items.slice(0, count).join(', ');
   let count = Math.min(items.length, maxLines * perLine);
   while (count > 1 && listOf(count).length > roomFor(count)) count--;
@@ -66,7 +67,10 @@ function briefOf(kind: BriefKind, items: string[], maxLines: number, lineLength:
 }
 
 /** As much as fits the room. With next to none, the note counts as one more item of the work. */
-export function fitBriefs(items: BriefItems, { height, lineHeight, rowPadding, lineLength }: BriefRoom): Brief[] {
+export function fitBriefs(
+  items: BriefItems,
+  { height, lineHeight, rowPadding, lineLength }: BriefRoom,
+): Brief[] {
   const briefsOf = (lists: BriefItems, plan?: Record<BriefKind, number>) =>
     KINDS.filter((kind) => lists[kind].length > 0).map((kind) =>
       briefOf(kind, lists[kind], plan?.[kind] ?? 1, lineLength),
