@@ -17,7 +17,7 @@ import { resolvePrompt, useUpgrade } from '@/stores/upgrade';
 
 import type { RouteProps } from './routes';
 
-const styles = StyleSheet.create({ hero: { alignItems: 'center' } });
+const styles = StyleSheet.create({ hero: { alignItems: 'center', paddingBottom: SPACE.xs } });
 
 export function UpgradeScreen({ navigation }: RouteProps<'Upgrade'>) {
   const t = useTranslate();

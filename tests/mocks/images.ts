@@ -10,6 +10,9 @@ export const LOGO_PNG =
 
 export const SaveFormat = { PNG: 'png' };
 
+/** The size of the image that is opened, and the `crop` and `size` that it was last given. */
+export const lastImage = { source: { width: 900, height: 540 } };
+
 /** Hands a data URI's image back as it came. */
 export const ImageManipulator = {
   manipulate: jest.fn((uri) => {
@@ -20,9 +23,18 @@ export const ImageManipulator = {
       return { base64, uri: file.uri };
     }
     const context = {
-      crop: jest.fn(() => context),
-      resize: jest.fn(() => context),
-      renderAsync: async () => ({ width: 900, height: 540, saveAsync, release() {} }),
+      crop(crop) {
+        const { width, height } = lastImage.source;
+        const fits = crop.originX + crop.width <= width && crop.originY + crop.height <= height;
+        if (!fits || crop.originX < 0 || crop.originY < 0) throw new Error('Invalid crop options');
+        lastImage.crop = crop;
+        return context;
+      },
+      resize(size) {
+        lastImage.size = size;
+        return context;
+      },
+      renderAsync: async () => ({ ...lastImage.source, saveAsync, release() {} }),
       release() {},
     };
     return context;

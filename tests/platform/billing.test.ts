@@ -9,7 +9,10 @@ import { deliver, finishTransaction, initConnection, requestPurchase, store } fr
 import { setUpPhone } from '../stores/phone';
 
 const settled = () => new Promise((resolve) => setImmediate(resolve));
-const outcome = () => ({ pro: isPro(), failure: usePurchase.getState().failure });
+function outcome() {
+  const { failure, awaitsApproval } = usePurchase.getState();
+  return { pro: isPro(), failure, ...(awaitsApproval && { waiting: true }) };
+}
 
 async function relaunch() {
   await startApp();
@@ -49,7 +52,7 @@ describe.each(['ios', 'android'])('buying on %s', (system) => {
   test('a pending purchase unlocks when it is approved', async () => {
     store.outcome = 'pending';
     await buyPro();
-    expect(outcome()).toEqual({ pro: false, failure: 'pending' });
+    expect(outcome()).toEqual({ pro: false, waiting: true });
     deliver();
     await settled();
     expect(outcome()).toEqual({ pro: true, failure: undefined });

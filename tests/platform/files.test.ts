@@ -1,18 +1,23 @@
+import { launchImageLibraryAsync } from 'expo-image-picker';
 import { openURL } from 'expo-linking';
-import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
+import { composeAsync } from 'expo-mail-composer';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { pickLogo, snapshotSignature } from '@/platform/images';
 import { makePdf } from '@/platform/pdfFile';
+import { LOGO } from '@/services/pdf/geometry';
 
 import { disk, File } from '../mocks/fileSystem';
-import { SIGNATURE_PNG } from '../mocks/images';
+import { lastImage, SIGNATURE_PNG } from '../mocks/images';
+import { mailApp, resetMailApp } from '../mocks/mailComposer';
 import { printToFileAsync } from '../mocks/print';
 
 const pdf = () => makePdf('<p>Report</p>', 'Report 1.pdf');
 
 beforeEach(() => {
   jest.clearAllMocks();
+  resetMailApp();
   jest.useFakeTimers();
 });
 afterEach(() => jest.useRealTimers());
@@ -56,24 +61,33 @@ describe('a PDF', () => {
     expect(new File(shareAsync.mock.lastCall[0]).exists).toBe(false);
   });
 
-  test('is attached to a mail', async () => {
-    await (await pdf()).mail('Report 1');
-    expect(composeAsync).toHaveBeenCalledWith({
-      subject: 'Report 1',
-      attachments: [expect.stringMatching(/\.pdf$/)],
-    });
-  });
+  describe.each(['ios', 'android'])('on %s', (system) => {
+    const MAIL = { subject: 'Report 1 – A & B', recipients: ['r@keller.example'] };
+    beforeEach(() => jest.replaceProperty(Platform, 'OS', system));
 
-  test('goes through the share sheet without a mail account', async () => {
-    isAvailableAsync.mockResolvedValueOnce(false);
-    await (await pdf()).mail('A & B');
-    expect(shareAsync).toHaveBeenCalledTimes(1);
-    expect(openURL).toHaveBeenCalledWith('mailto:?subject=A%20%26%20B');
+    test('is attached to an addressed mail', async () => {
+      expect(await (await pdf()).mail(MAIL)).toBe(true);
+      expect(composeAsync).toHaveBeenCalledWith({ ...MAIL, attachments: [expect.stringMatching(/\.pdf$/)] });
+      expect(shareAsync).not.toHaveBeenCalled();
+    });
+
+    test('goes through the share sheet alone without a mail account', async () => {
+      mailApp.isSetUp = false;
+      expect(await (await pdf()).mail(MAIL)).toBe(true);
+      expect(shareAsync).toHaveBeenCalledTimes(1);
+      expect(openURL).not.toHaveBeenCalled();
+    });
+
+    test('counts as handed over unless the system says that the mail was discarded', async () => {
+      mailApp.outcome = 'cancelled';
+      expect(await (await pdf()).mail(MAIL)).toBe(system === 'android');
+    });
   });
 });
 
 describe('the snapshot of a signature', () => {
-  const snapshot = (toDataURL) => snapshotSignature({ toDataURL }, { x: 0, y: 0, width: 1, height: 1 });
+  const snapshot = (toDataURL) =>
+    snapshotSignature({ toDataURL }, { width: 300, height: 150 }, { x: 0, y: 0, width: 1, height: 1 });
 
   test('takes base64 with line breaks', async () => {
     expect(await snapshot((done) => done(SIGNATURE_PNG.replace(/.{64}/g, '$&\r\n')))).toBe(SIGNATURE_PNG);
@@ -97,4 +111,16 @@ describe('the snapshot of a signature', () => {
 
 test('a cancelled photo picker gives no logo', async () => {
   expect(await pickLogo()).toBeUndefined();
+});
+
+test.each([
+  ['square', 3000, 3000],
+  ['wide', 3000, 600],
+])('a %s logo keeps its shape, and 300 dpi at its printed size', async (_, width, height) => {
+  lastImage.source = { width, height };
+  launchImageLibraryAsync.mockResolvedValueOnce({ assets: [{ uri: 'file:///photos/logo.heic' }] });
+  await pickLogo();
+  const printedInches = Math.min(LOGO.height, (LOGO.width * height) / width) / 96;
+  expect(lastImage.size.width / lastImage.size.height).toBe(width / height);
+  expect(lastImage.size.height / printedInches).toBeGreaterThanOrEqual(300);
 });

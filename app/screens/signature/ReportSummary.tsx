@@ -32,7 +32,7 @@ const MAX_NAME_LENGTH = 60;
 const SHORT_NAME_LENGTH = 22;
 
 const useStyles = makeStyles((palette) => ({
-  head: { paddingVertical: SPACE.sm },
+  head: { paddingTop: SPACE.gutter, paddingBottom: SPACE.sm },
   headLine: { alignItems: 'flex-end', justifyContent: 'space-between', rowGap: 0 },
   row: { paddingVertical: ROW_PADDING, borderTopWidth: 1, borderColor: palette.hairline },
   words: { fontVariant: ['proportional-nums'] },

@@ -34,8 +34,9 @@ import { SigningHeader } from './SigningHeader';
 import { SummaryScroller } from './SummaryScroller';
 import { WholeReport } from './WholeReport';
 
-/** The summary gets briefer to leave the pad its `ample` height, and scrolls before the pad gets less than `least`. */
-const PAD_HEIGHT = { least: 128, ample: 168 };
+/** The summary gets briefer to leave the pad this share of the room, and scrolls to leave it its least height. */
+const PAD_SHARE = 0.27;
+const MIN_PAD_HEIGHT = 128;
 /** Around and between the header, the summary and the name. */
 const SPACING = 4 * SPACE.sm;
 
@@ -79,9 +80,9 @@ function SignatureForm({ report, navigation }: { report: Report; navigation: Nav
   const [header, measureHeader] = useMeasured();
   const [signer, measureSigner] = useMeasured();
   const summaryRoom =
-    body && header && signer ? body.height - header.height - signer.height - SPACING - PAD_HEIGHT.ample : 0;
+    body && header && signer ? body.height * (1 - PAD_SHARE) - header.height - signer.height - SPACING : 0;
   // The keyboard may cover the pad, but never the name above it.
-  const padHeight = Math.max(PAD_HEIGHT.least, useKeyboardOverlap() - useBottomBarHeight());
+  const padHeight = Math.max(MIN_PAD_HEIGHT, useKeyboardOverlap() - useBottomBarHeight());
 
   // The editor's messages are not for the customer, nor these for the next screen.
   useEffect(() => {

@@ -40,7 +40,11 @@ const PLANS: Record<BriefKind, number>[] = [
   { tasks: 1, notes: 1, materials: 1 },
 ];
 
-export const shorten = (text: string, length: number) => truncate(text, { length, omission: '…' });
+/** Ends after a whole word, unless that would lose half of the room. */
+export function shorten(text: string, length: number): string {
+  const atWord = truncate(text, { length, omission: '…', separator: /[,.;:]? / });
+  return atWord.length > length / 2 ? atWord : truncate(text, { length, omission: '…' });
+}
 
 /** Read from the blocks that print, so that the summary can say nothing that the PDF does not. */
 export function briefItems(blocks: Block[], t: Translate): BriefItems {
@@ -49,7 +53,9 @@ export function briefItems(blocks: Block[], t: Translate): BriefItems {
     if (block.kind === 'tasks') items.tasks = block.groups.flatMap((group) => group.items);
     if (block.kind === 'text') items.notes = [oneLine(block.text)];
     if (block.kind === 'table' && block.heading === t('block.materials'))
-      items.materials = block.rows.map(([name, ...amount]) => oneLine([...amount, name].join(' ')));
+      items.materials = block.rows.map(
+        ([name, ...amount]) => `${amount.filter(Boolean).join('\u00a0')} ${name}`,
+      );
   }
   return items;
 }
