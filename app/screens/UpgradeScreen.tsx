@@ -8,6 +8,7 @@ import { Fill, HStack, VStack } from '@/components/Stack';
 import { Card, Notice } from '@/components/Card';
 import { Icon, IconCircle } from '@/components/Icon';
 import { ScreenLayout, ScrollBody } from '@/components/ScreenLayout';
+import { SPACE } from '@/constants/tokens';
 import { LIMITS } from '@/domain/limits';
 import { useTranslate } from '@/hooks/useTranslate';
 import { billing } from '@/platform/billing';

@@ -13,6 +13,7 @@ import type { PrintDocument } from '@/services/pdf/document';
 import { renderHtml } from '@/services/pdf/renderHtml';
 import { reportDocument } from '@/services/pdf/reportDocument';
 
+import { loadClientPrintable, type ClientTarget } from './clientPrinting';
 import { commitReport, loadReport, useDrafts } from './draft';
 import { loadMonthDocument } from './month';
 import { currentSetup, isPro } from './session';
@@ -24,7 +25,7 @@ interface ReportTarget {
   earlierRevision?: number;
 }
 
-export type PrintTarget = ReportTarget | { kind: 'month'; choice: MonthChoice };
+export type PrintTarget = ReportTarget | ClientTarget | { kind: 'month'; choice: MonthChoice };
 
 export interface Printable {
   document: PrintDocument;
@@ -64,7 +65,7 @@ async function loadReportPrintable({ reportId, earlierRevision }: ReportTarget):
 
 async function loadPrintable(target: PrintTarget): Promise<Printable> {
   if (target.kind === 'month') return { document: await loadMonthDocument(target.choice) };
-  return loadReportPrintable(target);
+  return target.kind === 'client' ? loadClientPrintable(target) : loadReportPrintable(target);
 }
 
 export async function buildPages(target: PrintTarget) {
