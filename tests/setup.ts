@@ -17,10 +17,7 @@ jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
 jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [{ languageCode: 'en', languageTag: 'en-GB' }]),
 }));
-jest.mock('expo-mail-composer', () => ({
-  isAvailableAsync: jest.fn(async () => true),
-  composeAsync: jest.fn(async () => ({ status: 'sent' })),
-}));
+jest.mock('expo-mail-composer', () => require('./mocks/mailComposer'));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 
 // A full build, with the native halves that Expo Go lacks.

@@ -32,13 +32,6 @@ export interface BackupFiles {
   create(name: string): Promise<OutgoingFile>;
 }
 
-export interface PdfHandle {
-  share(): Promise<void>;
-  mail(subject: string): Promise<void>;
-}
-
-export type MakePdf = (html: string, fileName: string) => Promise<PdfHandle>;
-
 export type DictationFailure = 'denied' | 'unavailable' | 'needsFullBuild' | 'failed';
 
 export interface DictationListener {
