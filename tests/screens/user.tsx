@@ -1,10 +1,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { AppRoot } from '@/navigation/AppRoot';
 
 import { writeReport } from '../stores/phone';
+
+export { draw, resizePad, scribble } from './pen';
 
 export const WATERMARK = 'Free version';
 
@@ -59,18 +60,3 @@ export async function moveApp(state) {
   act(() => AppState.addEventListener.mock.calls.findLast(([event]) => event === 'change')[1](state));
   await wait(0);
 }
-
-export const resizePad = (width) =>
-  fireEvent(byId('signature-pad'), 'layout', { nativeEvent: { layout: { width, height: width * 0.6 } } });
-
-export async function draw(...points) {
-  act(() =>
-    fireGestureHandler(
-      getByGestureTestId('signature-stroke'),
-      points.map(([x, y]) => ({ x, y })),
-    ),
-  );
-  await wait(0);
-}
-
-export const scribble = () => draw([20, 80], [40, 30], [90, 90], [150, 40], [220, 70], [260, 50]);
