@@ -1,5 +1,7 @@
+import round from 'lodash/round';
+
 import { isBlank } from './formats';
-import { parseQuantity } from './parsing';
+import { parseQuantity, quantityReadings } from './parsing';
 import type { MaterialLine } from './schemas';
 
 export const STARTING_QUANTITY = 1;
@@ -17,6 +19,6 @@ export const isUnfinishedMaterial = (line: MaterialLine) =>
 
 export const normalizeQuantity = (qty: MaterialLine['qty']) => parseQuantity(qty) ?? qty;
 
-/** One more or one less, or undefined where that would be no quantity. */
+/** One more or one less, or undefined where that would be no quantity or a guess. */
 export const stepQuantity = (qty: MaterialLine['qty'], step: 1 | -1) =>
-  parseQuantity(((parseQuantity(qty) ?? 0) + step).toFixed(3));
+  quantityReadings(qty).length > 1 ? undefined : parseQuantity(round((parseQuantity(qty) ?? 0) + step, 3));

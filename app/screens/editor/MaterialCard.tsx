@@ -1,46 +1,66 @@
-import { ActionButton } from '@/components/ActionButton';
-import { longColumn } from '@/components/Stack';
 import { Card } from '@/components/Card';
-import { Chip, ChipStrip } from '@/components/Chips';
-import { isEmptyMaterial } from '@/domain/material';
-import { filterByQuery, type Suggestions } from '@/domain/suggestions';
+import { AddRow } from '@/components/Rows';
+import { longColumn } from '@/components/Stack';
+import { SuggestionChips } from '@/components/SuggestionChips';
+import { isBlank } from '@/domain/formats';
+import { isUnfinishedMaterial } from '@/domain/material';
+import type { Suggestions } from '@/domain/suggestions';
 import { useTranslate } from '@/hooks/useTranslate';
 import { addMaterial } from '@/stores/rowEdits';
 
+import { HiddenBlockTag } from './HiddenBlockTag';
+import { MaterialForm } from './MaterialForm';
 import { MaterialRow } from './MaterialRow';
-import { useReportId, useReportSelector } from './editorState';
+import { RowList } from './RowList';
+import { useDraftSelector, useReportId } from './editorState';
+
+const MAX_OFFERED = 8;
 
 export function MaterialCard({ suggestions }: { suggestions: Suggestions }) {
   const t = useTranslate();
   const reportId = useReportId();
-  const lines = useReportSelector((report) => report.materials);
-  const used = new Set(lines.map(({ name }) => name));
-  const offered = filterByQuery(
-    suggestions.materials.filter(({ name }) => !used.has(name)),
-    '',
-  );
+  const { lines, openId } = useDraftSelector(({ report, activeRowId }) => ({
+    lines: report.materials,
+    openId: activeRowId,
+  }));
+  const used = new Set(lines.map(({ name }) => name.trim().toLowerCase()));
+  const offered = suggestions.materials
+    .slice(0, used.size + MAX_OFFERED)
+    .filter(({ name }) => !used.has(name.toLowerCase()))
+    .slice(0, MAX_OFFERED);
   const lock = { limit: 'materials', count: lines.length + 1 } as const;
-  const fillsEmptyRow = lines.slice(-1).some(isEmptyMaterial);
+  const fillsOpenLine = lines.some(({ id, name }) => id === openId && isBlank(name));
   return (
-    <Card style={longColumn} icon="cube-outline" title={t('block.materials')}>
-      {lines.map((line) => (
-        <MaterialRow key={line.id} line={line} known={suggestions.materials} />
-      ))}
-      <ChipStrip>
-        {offered.map(({ name, unit }) => (
-          <Chip
-            key={name}
-            testID="material-suggestion"
-            label={name}
-            lock={fillsEmptyRow ? undefined : lock}
-            onPress={() => addMaterial(reportId, { name, unit })}
-          />
-        ))}
-      </ChipStrip>
-      <ActionButton
-        kind="tinted"
+    <Card
+      flush
+      style={longColumn}
+      testID="material-card"
+      icon="cube-outline"
+      title={t('block.materials')}
+      aside={<HiddenBlockTag block="materials" />}
+    >
+      <RowList
+        kind="material"
+        rows={lines}
+        isUnfinished={isUnfinishedMaterial}
+        renderRow={(line, open) =>
+          open ? (
+            <MaterialForm key={line.id} line={line} known={suggestions.materials} />
+          ) : (
+            <MaterialRow key={line.id} line={line} />
+          )
+        }
+      />
+      <SuggestionChips
+        spaced
+        kind="material"
+        testID="material-suggestion"
+        items={offered}
+        lock={fillsOpenLine ? undefined : lock}
+        onPick={(known) => addMaterial(reportId, known)}
+      />
+      <AddRow
         testID="add-material"
-        icon="add"
         label={t('editor.addMaterial')}
         lock={lock}
         onPress={() => addMaterial(reportId)}

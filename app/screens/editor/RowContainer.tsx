@@ -1,24 +1,25 @@
 import { useContext, useEffect, useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import type { View } from 'react-native';
 
-import { useCardStyles } from '@/components/Card';
-import { SPACE } from '@/constants/tokens';
+import { CardSection } from '@/components/Card';
 
 import { ScrollToContext, useDraftSelector } from './editorState';
 
-/** A row that comes into view when it is what blocks Sign or Create PDF. */
+/** The last refusal to sign or print, if this row caused it. The array keeps a repeat from comparing equal. */
+export const useRowIssue = (id: string) =>
+  useDraftSelector(({ validationIssue }) => [validationIssue?.rowId === id ? validationIssue : undefined])[0];
+
+/** The open row. It comes into view each time it blocks Sign or Create PDF. */
 export function RowContainer({ id, children }: { id: string; children: ReactNode }) {
   const view = useRef<View>(null);
   const scrollToView = useContext(ScrollToContext);
-  const validationIssue = useDraftSelector((draft) =>
-    draft.validationIssue?.rowId === id ? draft.validationIssue : undefined,
-  );
+  const issue = useRowIssue(id);
   useEffect(() => {
-    if (validationIssue && view.current) scrollToView(view.current);
-  }, [validationIssue, scrollToView]);
+    if (issue && view.current) scrollToView(view.current);
+  }, [issue, scrollToView]);
   return (
-    <View ref={view} collapsable={false} style={[useCardStyles().divided, { gap: SPACE.sm }]}>
+    <CardSection ref={view} collapsable={false}>
       {children}
-    </View>
+    </CardSection>
   );
 }

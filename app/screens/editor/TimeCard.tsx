@@ -1,93 +1,106 @@
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
-import { View } from 'react-native';
+import { useEffect, useMemo } from 'react';
 
-import { ActionButton } from '@/components/ActionButton';
+import { Card, CardSection, Notice } from '@/components/Card';
+import { AddRow } from '@/components/Rows';
 import { longColumn } from '@/components/Stack';
-import { Card, useCardStyles } from '@/components/Card';
-import { Chip, ChipStrip } from '@/components/Chips';
-import { TotalFigures } from '@/components/TotalFigures';
-import { formatRate } from '@/domain/formats';
+import { TotalLine } from '@/components/TotalFigures';
+import { missingCrewEntries, peopleWithoutHours } from '@/domain/crewTimes';
 import type { Suggestions } from '@/domain/suggestions';
-import { isEmptyEntry } from '@/domain/timeEntry';
+import { isUnfinishedEntry } from '@/domain/timeEntry';
 import { findTimeHints } from '@/domain/timeHints';
 import { sumEntries } from '@/domain/totals';
 import { useTranslate } from '@/hooks/useTranslate';
 import { loadNeighbours } from '@/stores/history';
-import { addTimeEntry, copyTimesToCrew, missingCrewEntries } from '@/stores/rowEdits';
+import { addTimeEntry, copyTimesToCrew } from '@/stores/rowEdits';
 import { setupOf, useSession } from '@/stores/session';
 
+import { RowList } from './RowList';
+import { TimeForm } from './TimeForm';
 import { TimeRow } from './TimeRow';
-import { useReportId, useReportSelector } from './editorState';
+import { TimeSuggestions } from './TimeSuggestions';
+import { useDraftSelector, useReportId } from './editorState';
+import { useTypingPause } from './useTypingPause';
 
 export function TimeCard({ suggestions }: { suggestions: Suggestions }) {
   const t = useTranslate();
   const reportId = useReportId();
-  const { divided } = useCardStyles();
   const { technicians } = useSession(setupOf);
-  const { id, date, entries, crewIds, crewWaits } = useReportSelector((report) => ({
-    id: report.id,
+  const { date, entries, technicianIds, openId } = useDraftSelector(({ report, activeRowId }) => ({
     date: report.date,
     entries: report.timeEntries,
-    crewIds: report.technicianIds,
-    crewWaits: missingCrewEntries(report).length > 0,
+    technicianIds: report.technicianIds,
+    openId: activeRowId,
   }));
-  const crew = useMemo(
-    () => technicians.filter((person) => crewIds.includes(person.id)),
-    [technicians, crewIds],
-  );
-  const neighbours = useQuery({
-    queryKey: ['neighbours', id, date],
-    queryFn: () => loadNeighbours(id, date),
+  const { data: neighbours } = useQuery({
+    queryKey: ['neighbours', reportId, date],
+    queryFn: () => loadNeighbours(reportId, date),
     gcTime: 0,
-  }).data;
-  const hints = findTimeHints(date, entries, neighbours ?? []);
-  const offered = suggestions.spans.filter((span) =>
-    entries.every((entry) => isEmptyEntry(entry) || entry.start !== span.start),
+  });
+
+  const [settled, typing] = useTypingPause(entries);
+  const { finish } = typing;
+  // A field that goes with its row reports no blur.
+  useEffect(() => finish, [finish, openId, entries.length]);
+
+  const hints = useMemo(
+    () => findTimeHints({ date, timeEntries: settled }, neighbours ?? [], new Date()),
+    [date, settled, neighbours],
   );
+  const crew = technicians.filter(({ id }) => technicianIds.includes(id));
+  const nameOf = (technicianId: string) => crew.find(({ id }) => id === technicianId)?.name;
+  const openPersonId = entries.find(({ id }) => id === openId)?.technicianId;
+  const { idle, canCopy } = useMemo(() => {
+    const hours = { technicianIds, timeEntries: settled };
+    return { idle: peopleWithoutHours(hours), canCopy: missingCrewEntries(hours, openPersonId).length > 0 };
+  }, [technicianIds, settled, openPersonId]);
+
   return (
-    <Card style={longColumn} icon="time-outline" title={t('block.time')}>
-      {entries.map((entry) => (
-        <TimeRow key={entry.id} entry={entry} crew={crew} {...hints.get(entry.id)} />
-      ))}
-      <ChipStrip>
-        {offered.map((span) => {
-          const label = [
-            `${span.start}–${span.end}`,
-            span.breakMin && `${t('field.break')} ${span.breakMin}`,
-            span.rate !== 100 && formatRate(span.rate),
-          ]
-            .filter(Boolean)
-            .join(' · ');
-          return (
-            <Chip
-              key={label}
-              testID="span-suggestion"
-              label={label}
-              onPress={() => addTimeEntry(reportId, span)}
+    <Card flush style={longColumn} testID="time-card" icon="time-outline" title={t('block.time')}>
+      <RowList
+        kind="time"
+        rows={entries}
+        isUnfinished={isUnfinishedEntry}
+        renderRow={(entry, open) =>
+          open ? (
+            <TimeForm
+              key={entry.id}
+              entry={entry}
+              hints={hints.get(entry.id)}
+              settledEntries={settled}
+              typing={typing}
+              crew={crew}
             />
-          );
-        })}
-      </ChipStrip>
-      {crewWaits && (
-        <ActionButton
-          kind="tinted"
+          ) : (
+            <TimeRow
+              key={entry.id}
+              entry={entry}
+              hints={hints.get(entry.id)}
+              person={crew.length > 1 ? nameOf(entry.technicianId) : undefined}
+            />
+          )
+        }
+      />
+      <TimeSuggestions
+        spans={suggestions.spans}
+        entries={settled}
+        technicianId={openPersonId ?? entries.at(-1)?.technicianId}
+      />
+      {idle.length > 0 && (
+        <CardSection>
+          <Notice testID="crew-hint" text={t('hint.noHours', { names: idle.map(nameOf).join(', ') })} />
+        </CardSection>
+      )}
+      {canCopy && (
+        <AddRow
           testID="same-times"
-          icon="people-outline"
+          icon="people"
           label={t('editor.sameTimes')}
           onPress={() => copyTimesToCrew(reportId)}
         />
       )}
-      <ActionButton
-        kind="tinted"
-        testID="add-time"
-        icon="add"
-        label={t('editor.addTime')}
-        onPress={() => addTimeEntry(reportId)}
-      />
-      <View style={divided}>
-        <TotalFigures totals={sumEntries(entries)} />
-      </View>
+      <AddRow testID="add-time" label={t('editor.addTime')} onPress={() => addTimeEntry(reportId)} />
+      <TotalLine totals={sumEntries(entries)} />
     </Card>
   );
 }

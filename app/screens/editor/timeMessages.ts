@@ -1,0 +1,95 @@
+import uniqBy from 'lodash/uniqBy';
+
+import { formatClock, formatDay } from '@/domain/formats';
+import { reportNumber } from '@/domain/numbering';
+import { breakReadings, clockReadings } from '@/domain/parsing';
+import type { TimeEntry } from '@/domain/schemas';
+import { normalizeTimes, validateEntry, type TimeField } from '@/domain/timeEntry';
+import type { TimeHints } from '@/domain/timeHints';
+import type { Translate } from '@/locales';
+import { setDetails } from '@/stores/reportEdits';
+import { currentSetup } from '@/stores/session';
+
+import { askEither, errorMessage, type Offer, type RowMessage } from './RowMessages';
+
+export const NO_CLOCK = '––:––';
+
+export const formatRange = ({ start, end }: Pick<TimeEntry, 'start' | 'end'>) =>
+  `${start.trim() || NO_CLOCK} – ${end.trim() || NO_CLOCK}`;
+
+interface RowContext {
+  t: Translate;
+  reportId: string;
+  entry: TimeEntry;
+  change: (patch: Partial<TimeEntry>) => void;
+}
+
+function errorsAt(fields: readonly TimeField[], { t, entry, change }: RowContext): RowMessage[] {
+  const { problems } = validateEntry(entry);
+  const offer = (label: string, patch: Partial<TimeEntry>) => ({
+    label,
+    testID: 'time-reading',
+    onPress: () => change(patch),
+  });
+  const errors = fields.flatMap((field) => {
+    const problem = problems[field];
+    if (!problem) return [];
+    const text = t(`problem.${problem}`);
+    if (field !== 'breakMin') {
+      const clocks = clockReadings(entry[field]).map(formatClock);
+      const offers = clocks.map((clock) => offer(clock, { [field]: clock }));
+      return errorMessage('time-error', askEither(t, clocks) ?? text, offers);
+    }
+    const readings = problem === 'badBreak' ? breakReadings(entry.breakMin) : [];
+    const offers = readings.map((minutes) => offer(t('rows.minutes', { minutes }), { breakMin: minutes }));
+    return errorMessage('time-error', askEither(t, [readings[0], offers[1]?.label]) ?? text, offers);
+  });
+  return uniqBy(errors, 'text');
+}
+
+function overlapText(t: Translate, overlap: NonNullable<TimeHints['overlap']>): string {
+  if (overlap === 'here') return t('hint.overlapHere');
+  const { companies } = currentSetup();
+  const company = companies.length > 1 && companies.find(({ id }) => id === overlap.companyId)?.name;
+  const number = reportNumber(overlap);
+  return company ? t('hint.overlapCompany', { number, company }) : t('hint.overlapOther', { number });
+}
+
+function hintMessages(hints: TimeHints, { t, reportId, entry, change }: RowContext): RowMessage[] {
+  const { long, tinyBreak, yesterday, clockChange, overlap } = hints;
+  const messages: RowMessage[] = [];
+  const add = (text: string, ...offers: Omit<Offer, 'testID'>[]) =>
+    messages.push({
+      testID: 'time-hint',
+      text,
+      offers: offers.map((offer) => ({ ...offer, testID: 'accept-hint' })),
+    });
+
+  if (long) {
+    add(
+      t('hint.long'),
+      ...long.map((range) => ({ label: formatRange(range), onPress: () => change(range) })),
+    );
+  }
+  if (tinyBreak) {
+    add(t('hint.shortBreak', { minutes: normalizeTimes(entry).breakMin }), {
+      label: t('rows.break', { minutes: tinyBreak }),
+      onPress: () => change({ breakMin: tinyBreak }),
+    });
+  }
+  if (yesterday) {
+    add(t('hint.notYet'), {
+      label: t('rows.yesterday', { day: formatDay(yesterday) }),
+      onPress: () => setDetails(reportId, { date: yesterday }),
+    });
+  }
+  if (clockChange) add(t('hint.clockChange'));
+  if (overlap) add(overlapText(t, overlap));
+  return messages;
+}
+
+/** The errors of `fields`, then the hints. */
+export const timeMessages = (context: RowContext, fields: readonly TimeField[], hints: TimeHints = {}) => [
+  ...errorsAt(fields, context),
+  ...hintMessages(hints, context),
+];
