@@ -7,8 +7,9 @@ import uniq from 'lodash/uniq';
 
 import { countAbsences, type AbsenceDay } from './absences';
 import { daysOf, isoWeekOf } from './calendar';
-import type { Absence, Report, Target, Technician } from './schemas';
-import { periodOn, targetOn } from './targets';
+import type { Absence, Report, Technician } from './schemas';
+import { targetOn } from './targets';
+import { timeAccountOf, type TimeAccount } from './timeAccount';
 import { isUnfinishedEntry } from './timeEntry';
 import { sumEntries, sumMinutes, type Totals } from './totals';
 
@@ -32,6 +33,8 @@ export interface SheetDay {
   minutes: number;
   /** How many of its reports the free tier hides. */
   hidden: number;
+  /** It has passed with nothing on it, although hours were due. */
+  missed: boolean;
 }
 
 export interface SheetWeek {
@@ -51,17 +54,6 @@ export interface Timesheet {
   companies: { companyId: string; totals: Totals }[];
   totals: Totals;
   gaps: Gaps;
-}
-
-/** In minutes, over the days from `from` to `to` on which the person had a target. */
-export interface TimeAccount {
-  from: string;
-  to: string;
-  worked: number;
-  credited: number;
-  target: number;
-  /** Absent where the sheet lacks some of the person's hours. */
-  balance?: number;
 }
 
 export interface PersonSheet extends Timesheet {
@@ -104,7 +96,7 @@ export function narrowReports(
   return ofCompany.flatMap((report) => {
     const timeEntries = report.timeEntries.filter((entry) => entry.technicianId === technicianId);
     return timeEntries.length > 0 || report.technicianIds.includes(technicianId)
-      ? [{ ...report, timeEntries }]
+      ? [{ ...report, timeEntries, technicianIds: [technicianId] }]
       : [];
   });
 }
@@ -120,8 +112,18 @@ function weeksOf(days: string[]): CalendarWeek[] {
   }));
 }
 
+/** Not where the hours stand on another company's report, or may stand on one that cannot be read. */
+function lacksHours(personIds: string[], day: string, source: MonthSource): boolean {
+  const { reports, unreadable, today, technicians = [] } = source;
+  if (unreadable > 0 || (today && day >= today)) return false;
+  return technicians
+    .filter(({ id, targets }) => personIds.includes(id) && targetOn(targets, day) > 0)
+    .some(({ id }) => !reports.some(({ date, technicianIds }) => date === day && technicianIds.includes(id)));
+}
+
 function buildTimesheet(
   calendar: CalendarWeek[],
+  personIds: string[],
   chosen: Report[],
   absences: AbsenceDay[],
   source: MonthSource,
@@ -137,6 +139,7 @@ function buildTimesheet(
       absences: absencesOn[day] ?? [],
       minutes: sumMinutes(entriesOf(reportsOn[day] ?? [])),
       hidden: hiddenOn[day]?.length ?? 0,
+      missed: !reportsOn[day] && !hiddenOn[day] && !absencesOn[day] && lacksHours(personIds, day, source),
     }));
     return { number: week.number, days, minutes: sumBy(days, 'minutes') };
   });
@@ -151,25 +154,6 @@ function buildTimesheet(
     unreadable: source.unreadable,
   };
   return { reports, absences, weeks, companies, totals: sumEntries(entries), gaps };
-}
-
-/** The running month counts to yesterday, and today once it has an entry. */
-function accountOf(
-  sheet: Timesheet,
-  targets: Target[] | undefined,
-  today: string | undefined,
-  isWhole: boolean,
-): TimeAccount | undefined {
-  const isDue = ({ day, minutes, absences }: SheetDay) =>
-    !today || day < today || (day === today && minutes + absences.length > 0);
-  const counted = sheetDays(sheet).filter((entry) => isDue(entry) && periodOn(targets, entry.day));
-  const [first, last] = [counted[0], counted.at(-1)];
-  if (!first || !last) return undefined;
-  const worked = sumBy(counted, 'minutes');
-  const credited = sumBy(counted, ({ absences }) => sumBy(absences, 'minutes'));
-  const target = sumBy(counted, ({ day }) => targetOn(targets, day));
-  const balance = isWhole ? worked + credited - target : undefined;
-  return { from: first.day, to: last.day, worked, credited, target, balance };
 }
 
 export function summariseMonth(choice: MonthChoice, source: MonthSource): MonthSheet {
@@ -188,9 +172,13 @@ export function summariseMonth(choice: MonthChoice, source: MonthSource): MonthS
     // Absences belong to no company, so they go where the person works.
     const isStranger = !choice.technicianId && here.length === 0 && elsewhere.length > 0;
     const away = isStranger ? [] : countAbsences(absences, { id: technicianId, targets }, days);
-    const sheet = buildTimesheet(calendar, here, away, source);
+    const sheet = buildTimesheet(calendar, [technicianId], here, away, source);
     const isWhole = !hasGaps(sheet.gaps) && entriesOf(elsewhere).length === 0;
-    return { ...sheet, technicianId, account: accountOf(sheet, targets, source.today, isWhole) };
+    return {
+      ...sheet,
+      technicianId,
+      account: timeAccountOf(sheetDays(sheet), targets, source.today, isWhole),
+    };
   }
 
   const everyone = union(
@@ -210,7 +198,13 @@ export function summariseMonth(choice: MonthChoice, source: MonthSource): MonthS
   );
   return {
     ...choice,
-    ...buildTimesheet(calendar, chosen, away, source),
+    ...buildTimesheet(
+      calendar,
+      present.map(({ technicianId }) => technicianId),
+      chosen,
+      away,
+      source,
+    ),
     people,
     person: present.length === 1 ? present[0] : undefined,
   };

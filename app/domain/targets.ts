@@ -2,7 +2,6 @@ import maxBy from 'lodash/maxBy';
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 import sum from 'lodash/sum';
-import uniq from 'lodash/uniq';
 
 import { isWeekendDay, placeInWeek } from './calendar';
 import type { Target } from './schemas';
@@ -13,7 +12,7 @@ type Targets = Target[] | undefined;
 
 const WORKING_DAYS = 5;
 
-/** The period that gives the person a target in the week around `day`, if any does. */
+/** The period in force on `day`; undefined while the person has no target. */
 export function periodOn(targets: Targets, day: string): Target | undefined {
   const period = maxBy(
     targets?.filter(({ from }) => from <= day),
@@ -49,23 +48,4 @@ export function targetsSince(targets: Targets, day: string): Targets {
   const later = targets?.filter(({ from }) => from > day);
   const current = periodOn(targets, day);
   return current ? withPeriod(later, { ...current, from: day }) : later;
-}
-
-const UNIT = String.raw`(?:h|std\.?|stunden|hours|heures|ore)`;
-const HOURS_AND_MINUTES = new RegExp(
-  String.raw`^(\d{1,3})\s*(?::|${UNIT})\s*([0-5]\d)\s*(?:${UNIT}|min\.?)?$`,
-  'i',
-);
-const DECIMAL_HOURS = new RegExp(String.raw`^(\d{1,3})(?:[.,](\d{0,3}))?\s*${UNIT}?$`, 'i');
-
-/** The minutes that typed hours can mean: none if they cannot be read, and two for 8.30, which may be 8:30 or 8:18. */
-export function hourReadings(typed: string): number[] {
-  const text = typed.trim() || '0';
-  const clock = HOURS_AND_MINUTES.exec(text);
-  if (clock) return [Number(clock[1]) * 60 + Number(clock[2])];
-  const [, whole, fraction = ''] = DECIMAL_HOURS.exec(text) ?? [];
-  if (!whole) return [];
-  const asDecimal = Math.round(Number(`${whole}.${fraction}`) * 60);
-  const couldBeMinutes = /^[0-5]\d$/.test(fraction);
-  return couldBeMinutes ? uniq([Number(whole) * 60 + Number(fraction), asDecimal]) : [asDecimal];
 }

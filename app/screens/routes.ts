@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { MonthChoice } from '@/domain/month';
+import type { Absence } from '@/domain/schemas';
 import type { PrintTarget } from '@/stores/printing';
 
 export type Routes = {
@@ -10,6 +11,8 @@ export type Routes = {
   Signature: { reportId: string };
   Preview: PrintTarget;
   Client: { choice: MonthChoice; clientKey: string };
+  /** A stored absence, or where a new one starts. */
+  Absence: { absence: Absence } | { day: string; technicianId?: string };
   Settings: undefined;
   Companies: undefined;
   Company: { id: string } | undefined;

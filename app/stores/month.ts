@@ -11,6 +11,8 @@ import { withinLimit } from './upgrade';
 /** Without a month, Monthly follows the calendar. */
 export const useMonthChoice = createViewStore<Partial<MonthChoice>>({});
 
+export const useMonthView = createViewStore<{ view: 'days' | 'clients' }>({ view: 'days' });
+
 export function chooseMonth(month: string): void {
   const isCurrent = month === monthOf(refreshToday());
   withinLimit('otherMonths', isCurrent ? 0 : 1, () =>

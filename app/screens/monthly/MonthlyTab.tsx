@@ -1,106 +1,98 @@
-import groupBy from 'lodash/groupBy';
-import { FlatList } from 'react-native';
+import { useFocusEffect } from '@react-navigation/native';
+import sortBy from 'lodash/sortBy';
 
-import { ActionButton } from '@/components/ActionButton';
-import { VStack } from '@/components/Stack';
-import { Card, EmptyState, Notice } from '@/components/Card';
-import { Chip, ChipStrip } from '@/components/Chips';
+import { ActionButton, ButtonRow } from '@/components/ActionButton';
 import { QueryState } from '@/components/QueryState';
-import { bodyPadding } from '@/components/ScreenLayout';
-import { TotalFigures } from '@/components/TotalFigures';
-import { monthOf } from '@/domain/calendar';
-import { dayTitle, incompleteNotice } from '@/domain/labels';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { VStack } from '@/components/Stack';
+import { monthOf, startDayOf } from '@/domain/calendar';
+import { hasHoursOrAbsences, type MonthChoice } from '@/domain/month';
 import { useStoredQuery } from '@/hooks/useStoredQuery';
 import { useTranslate } from '@/hooks/useTranslate';
-import { loadMonth, setMonthFilter, useMonthChoice } from '@/stores/month';
+import { FILLED_DAY, loadRepeatable } from '@/stores/emptyDays';
+import { dismissToast } from '@/stores/feedback';
+import { loadMonth, useMonthChoice, useMonthView } from '@/stores/month';
 import { setupOf, useSession } from '@/stores/session';
 
 import { openInEditor } from '../openInEditor';
 import type { TabProps } from '../routes';
-import { TAB_CLEARANCE, TabLayout } from '../TabLayout';
-import { DayTable } from './DayTable';
+import { TabLayout } from '../TabLayout';
+import { DaysView } from './DaysView';
+import { IncompleteNotice } from './IncompleteNotice';
+import { MonthFilter } from './MonthFilter';
 import { MonthStepper } from './MonthStepper';
 
-function MonthFilter({
-  field,
-  options,
-}: {
-  field: 'companyId' | 'technicianId';
-  options: { id?: string; name: string }[];
-}) {
-  const t = useTranslate();
-  const chosen = useMonthChoice((choice) => options.find(({ id }) => id === choice[field])?.id);
-  if (options.length < 2) return null;
-  return (
-    <ChipStrip>
-      {[{ id: undefined, name: t('month.all') }, ...options].map(({ id, name }) => (
-        <Chip
-          key={id ?? ''}
-          label={name}
-          selected={id === chosen}
-          onPress={() => setMonthFilter({ [field]: id })}
-        />
-      ))}
-    </ChipStrip>
-  );
+const VIEWS = ['days', 'clients'] as const;
+
+async function loadSheetAndSources(choice: MonthChoice) {
+  const sheet = await loadMonth(choice);
+  return { sheet, repeatable: await loadRepeatable(sheet) };
 }
+
+const endUndoOnLeaving = () => () => dismissToast(FILLED_DAY);
 
 export function MonthlyTab({ navigation }: TabProps) {
   const t = useTranslate();
   const { companies, technicians } = useSession(setupOf);
-  const thisMonth = useSession((session) => monthOf(session.today));
-  const { month = thisMonth, companyId, technicianId } = useMonthChoice();
+  const today = useSession((session) => session.today);
+  const { view } = useMonthView();
+  const { month = monthOf(today), companyId, technicianId } = useMonthChoice();
   const choice = { month, companyId, technicianId };
-  const query = useStoredQuery(['month', choice], () => loadMonth(choice));
-  const sheet = query.isError ? undefined : query.data;
-  const incomplete = sheet && incompleteNotice(sheet, t);
-  const rates = sheet?.totals.byRate.map(({ rate }) => rate) ?? [];
-  const head = (
-    <VStack style={{ gap: 12 }}>
+  const query = useStoredQuery(['monthly', choice, today], () => loadSheetAndSources(choice));
+  const loaded = query.isError ? undefined : query.data;
+  const sheet = loaded?.sheet;
+  useFocusEffect(endUndoOnLeaving);
+
+  const header = (
+    <VStack>
       <MonthStepper month={month} />
-      <MonthFilter field="companyId" options={companies} />
-      <MonthFilter field="technicianId" options={technicians} />
+      <SegmentedControl
+        options={VIEWS.map((value) => ({ value, label: t(`month.${value}`), testID: `month-view-${value}` }))}
+        value={view}
+        onPick={(picked) => useMonthView.setState({ view: picked })}
+      />
+      <MonthFilter
+        field="companyId"
+        testID="month-company"
+        allLabel={t('month.allCompanies')}
+        options={companies}
+      />
+      <MonthFilter
+        field="technicianId"
+        testID="month-technician"
+        allLabel={t('month.all')}
+        options={sortBy(technicians, ({ active }) => !active)}
+      />
       <QueryState query={query} />
-      {incomplete && <Notice testID="month-incomplete" text={incomplete} />}
-      {sheet && (
-        <Card>
-          <TotalFigures idPrefix="month-" totals={sheet.totals} />
-          {incomplete && <Notice text={t('month.incompleteShort')} />}
-        </Card>
-      )}
+      {sheet && <IncompleteNotice sheet={sheet} onOpen={(report) => openInEditor(navigation, report)} />}
     </VStack>
   );
-  return (
-    <TabLayout
-      navigation={navigation}
-      icon="calendar"
-      title={t('month.title')}
-      mainAction={
-        <ActionButton
-          testID="month-export"
-          icon="document-outline"
-          disabled={!sheet?.reports.length}
-          label={t('month.export')}
-          onPress={() => navigation.navigate('Preview', { kind: 'month', choice })}
-        />
-      }
-    >
-      <FlatList
-        data={Object.entries(groupBy(sheet?.reports, 'date'))}
-        keyExtractor={([day]) => day}
-        initialNumToRender={5}
-        contentContainerStyle={[bodyPadding, { paddingBottom: TAB_CLEARANCE }]}
-        ListHeaderComponent={head}
-        ListEmptyComponent={sheet && <EmptyState icon="calendar-outline" text={t('month.empty')} />}
-        renderItem={({ item: [day, reports] }) => (
-          <DayTable
-            title={dayTitle(day, t)}
-            reports={reports}
-            rates={rates}
-            onOpen={(report) => openInEditor(navigation, report)}
-          />
-        )}
+  const buttons = (
+    <ButtonRow>
+      <ActionButton
+        narrow
+        kind="tinted"
+        testID="add-absence"
+        label={t('absence.title')}
+        onPress={() =>
+          navigation.navigate('Absence', {
+            day: month === monthOf(today) ? today : startDayOf(month),
+            technicianId,
+          })
+        }
       />
+      <ActionButton
+        wide
+        testID="month-export"
+        disabled={!sheet || !hasHoursOrAbsences(sheet)}
+        label={t('month.export')}
+        onPress={() => navigation.navigate('Preview', { kind: 'month', choice })}
+      />
+    </ButtonRow>
+  );
+  return (
+    <TabLayout navigation={navigation} icon="calendar" title={t('month.title')} mainAction={buttons}>
+      <DaysView {...loaded} header={header} navigation={navigation} />
     </TabLayout>
   );
 }

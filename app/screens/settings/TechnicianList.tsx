@@ -7,7 +7,7 @@ import { ScreenLayout, ScrollBody } from '@/components/ScreenLayout';
 import { activeTechnicians } from '@/domain/setup';
 import { useTranslate } from '@/hooks/useTranslate';
 import { setupOf, useSession } from '@/stores/session';
-import { saveTechnician, whenTechnicianFits } from '@/stores/settings';
+import { reactivateTechnician, whenTechnicianFits } from '@/stores/technicians';
 
 import type { RouteProps } from '../routes';
 
@@ -43,7 +43,7 @@ export function TechnicianList({ navigation: { navigate, goBack } }: RouteProps<
                   testID="reactivate"
                   label={t('technician.reactivate')}
                   lock={lock}
-                  onPress={() => saveTechnician({ ...person, active: true })}
+                  onPress={() => reactivateTechnician(person)}
                 />
               )}
             </VStack>

@@ -1,41 +1,75 @@
-import { formatNumber } from '@/domain/formats';
-import { entriesOf, type MonthSheet } from '@/domain/month';
-import type { Report, Setup } from '@/domain/schemas';
+import { oneLine } from '@/domain/formats';
+import { incompleteNotice, monthTitle } from '@/domain/labels';
+import {
+  hasGaps,
+  hasHoursOrAbsences,
+  type MonthSheet,
+  type PersonSheet,
+  type Timesheet,
+} from '@/domain/month';
+import type { Company, Setup } from '@/domain/schemas';
 import { technicianName } from '@/domain/setup';
-import { sumEntries } from '@/domain/totals';
-import { dayTitle, incompleteNotice, monthTitle, reportTitle } from '@/domain/labels';
-import { translator, type Translate } from '@/locales';
+import { translator } from '@/locales';
 
-import type { Block, PrintDocument, TableBlock } from './document';
-import { pdfName, timeCells, timeColumns, totalsTable } from './sharedBlocks';
+import type { PrintDocument, Sheet, SheetBlock, SheetTable } from './document';
+import { dayTable, DRAFT_MARK, isDraft } from './monthDays';
+import {
+  absenceTotals,
+  accountBlocks,
+  calendarTable,
+  companyTotals,
+  peopleTable,
+  rateTotals,
+} from './monthTotals';
+import { pdfName } from './sharedBlocks';
 
-const isDraft = (report: Report) => report.status === 'draft';
+const dense = (table: SheetTable): SheetTable => ({ ...table, dense: true });
 
-function entryTable(reports: Report[], setup: Setup, t: Translate): TableBlock {
-  const rows = reports.flatMap((report) => {
-    const number = `${formatNumber(report.number)}${isDraft(report) ? '*' : ''}`;
-    const lead = [dayTitle(report.date, t), number, reportTitle(report, t)];
-    const entries = report.timeEntries.flatMap((entry) => {
-      const cells = timeCells(entry);
-      return cells ? [[...lead, technicianName(setup.technicians, entry.technicianId), ...cells]] : [];
-    });
-    return entries.length > 0 ? entries : [lead];
-  });
-  return {
-    kind: 'table',
-    heading: t('block.time'),
-    columns: [
-      { label: t('field.date'), width: 116, role: 'detail' },
-      { label: t('field.number'), width: 52, role: 'detail' },
-      { label: t('field.client'), role: 'title' },
-      { label: t('pdf.person'), width: 100, role: 'detail' },
-      ...timeColumns(t),
-    ],
-    rows,
-  };
+/** Only where all of a sheet's reports are one company's, so that none stands under another's letterhead. */
+function letterheadOf({ companies }: Timesheet, month: MonthSheet, setup: Setup): Company | undefined {
+  if (companies.length > 1) return undefined;
+  if (setup.companies.length === 1) return setup.companies[0];
+  return setup.companies.find(({ id }) => id === (companies[0]?.companyId ?? month.companyId));
 }
 
-/** One sheet for each company, so that no report stands under another's letterhead. */
+function personBlocks(person: PersonSheet, notice: SheetBlock[], setup: Setup): SheetBlock[] {
+  const { language } = setup.settings;
+  const t = translator(language);
+  const left = absenceTotals(person, language).map(dense);
+  const right = accountBlocks(person, t);
+  const sideBySide: SheetBlock[] =
+    left.length > 0 && right.length > 0 ? [{ kind: 'pair', left, right }] : [...left, ...right];
+  const legend: SheetBlock[] = person.reports.some(isDraft)
+    ? [{ kind: 'text', small: true, text: `${DRAFT_MARK} ${t('status.draft')}` }]
+    : [];
+  return [
+    ...notice,
+    dayTable(person, setup.companies, t),
+    ...[...companyTotals(person, setup), rateTotals(person, language)].map(dense),
+    ...notice,
+    ...sideBySide,
+    ...legend,
+    {
+      kind: 'signature',
+      lines: [{ caption: t('month.employeeSigns') }, { caption: t('month.supervisorSigns') }],
+    },
+  ];
+}
+
+function summaryBlocks(month: MonthSheet, notice: SheetBlock[], setup: Setup): SheetBlock[] {
+  const { language } = setup.settings;
+  return [
+    ...notice,
+    peopleTable(month, setup),
+    ...absenceTotals(month, language),
+    calendarTable(month, translator(language)),
+    ...companyTotals(month, setup),
+    rateTotals(month, language),
+    ...notice,
+  ];
+}
+
+/** A sheet for each person with hours or absences, after a summary where the month is several people's. */
 export function monthDocument(
   month: MonthSheet,
   setup: Setup,
@@ -43,35 +77,47 @@ export function monthDocument(
 ): PrintDocument {
   const { language } = setup.settings;
   const t = translator(language);
-  const title = monthTitle(month.month, t);
-  const incomplete = incompleteNotice(month, t);
-  const notice: Block[] = incomplete ? [{ kind: 'notice', text: incomplete }] : [];
-  const totalLabel = t(incomplete ? 'month.partialTotal' : 'field.total');
-  const person = month.technicianId ? technicianName(setup.technicians, month.technicianId) : '';
-  const filter: Block[] = person
-    ? [{ kind: 'facts', left: [{ label: t('field.technician'), value: person }], right: [] }]
-    : [];
+  const reference = monthTitle(month.month, t);
 
-  const sheets = setup.companies.flatMap((company) => {
-    const reports = month.reports.filter((report) => report.companyId === company.id);
-    if (reports.length === 0) return [];
-    const legend: Block[] = reports.some(isDraft) ? [{ kind: 'text', text: `* ${t('status.draft')}` }] : [];
-    const blocks = [
-      ...notice,
-      ...filter,
-      entryTable(reports, setup, t),
-      totalsTable(sumEntries(entriesOf(reports)), language, totalLabel),
-      ...notice,
-      ...legend,
-    ];
-    return { company, logoPng: logos.get(company.id), title: t('month.title'), reference: title, blocks };
-  });
+  function sheetOf<Part extends Timesheet>(
+    part: Part,
+    subtitle: string,
+    blocksOf: (part: Part, notice: SheetBlock[], setup: Setup) => SheetBlock[],
+  ): Sheet {
+    const company = letterheadOf(part, month, setup);
+    const incomplete = incompleteNotice({ ...month, gaps: part.gaps }, t);
+    return {
+      company,
+      logoPng: company && logos.get(company.id),
+      title: t('month.title'),
+      subtitle,
+      reference,
+      stamp: hasGaps(part.gaps) ? t('month.incompleteShort') : undefined,
+      compact: true,
+      blocks: blocksOf(part, incomplete ? [{ kind: 'notice', text: incomplete }] : [], setup),
+    };
+  }
+
+  function headingOf({ technicianId }: PersonSheet): string {
+    const person = setup.technicians.find(({ id }) => id === technicianId);
+    return oneLine([person?.name, person?.label].filter(Boolean).join(', '));
+  }
+
+  const [first, second] = month.people;
+  const summary = second ? [sheetOf(month, t('month.summary'), summaryBlocks)] : [];
+  const sheets = month.people
+    .filter(hasHoursOrAbsences)
+    .map((person) => sheetOf(person, headingOf(person), personBlocks));
+  const owners = [
+    setup.companies.length > 1 && letterheadOf(month, month, setup)?.name,
+    first && !second && technicianName(setup.technicians, first.technicianId),
+  ].flatMap((name) => (name ? oneLine(name) : []));
 
   return {
     language,
     template: setup.template,
-    sheets,
-    fileName: pdfName(t('month.title'), month.month, person),
-    subject: `${t('month.title')} ${title}`,
+    sheets: [...summary, ...sheets],
+    fileName: pdfName(t('month.title'), month.month, ...owners),
+    subject: [`${t('month.title')} ${reference}`, ...owners].join(' – '),
   };
 }
