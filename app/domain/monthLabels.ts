@@ -5,8 +5,9 @@ import { sumByKind, type AbsenceDay } from './absences';
 import { endDayOf, monthOf, placeInWeek, startDayOf } from './calendar';
 import { formatDay, formatDuration, formatQuantity, formatShortDay } from './formats';
 import { monthName } from './labels';
-import { hasGaps, type PersonSheet, type SheetWeek, type TimeAccount } from './month';
+import { hasGaps, type PersonSheet, type SheetWeek } from './month';
 import type { Absence } from './schemas';
+import type { TimeAccount } from './timeAccount';
 
 // Phrases that the Monthly screen and its PDF share.
 
@@ -56,7 +57,17 @@ export function accountSpan({ from, to }: TimeAccount): string | undefined {
 export const accountLines = (account: TimeAccount, t: Translate) =>
   (['worked', 'credited', 'target'] as const)
     .filter((part) => part !== 'credited' || account.credited > 0)
-    .map((part) => ({ label: t(`month.${part}`), hours: formatDuration(account[part]) }));
+    .map((part) => ({ part, label: t(`month.${part}`), hours: formatDuration(account[part]) }));
+
+/** The same as one sum, which breaks only between its terms. */
+export function accountSum(account: TimeAccount, t: Translate): string {
+  const signs = { worked: '', credited: '+ ', target: '− ' };
+  const terms = accountLines(account, t).map(({ part, label, hours }) =>
+    `${signs[part]}${label} ${hours}`.replace(/ /g, '\u00a0'),
+  );
+  const span = accountSpan(account);
+  return (span ? `${span}: ` : '') + terms.join(' ');
+}
 
 /** Why a person with a target has no balance. */
 export const noBalanceReason = ({ account, gaps }: PersonSheet, t: Translate) =>

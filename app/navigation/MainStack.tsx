@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { usePalette } from '@/hooks/usePalette';
 import type { Routes } from '@/screens/routes';
 import { AbsenceForm } from '@/screens/absence/AbsenceForm';
+import { ClientScreen } from '@/screens/clients/ClientScreen';
 import { EditorScreen } from '@/screens/editor/EditorScreen';
 import { PreviewScreen } from '@/screens/preview/PreviewScreen';
 import { AboutScreen } from '@/screens/settings/AboutScreen';
@@ -41,6 +42,7 @@ export function MainStack() {
             {/* Swipe-back would take strokes. */}
             <Stack.Screen name="Signature" component={SignatureScreen} options={{ gestureEnabled: false }} />
             <Stack.Screen name="Preview" component={PreviewScreen} />
+            <Stack.Screen name="Client" component={ClientScreen} />
             <Stack.Screen name="Absence" component={AbsenceForm} />
             <Stack.Screen name="Settings" component={SettingsMenu} />
             <Stack.Screen name="Companies" component={CompanyList} />

@@ -99,7 +99,9 @@ export function AbsenceForm({ navigation, route: { params } }: RouteProps<'Absen
                   label: name,
                   testID: 'absence-person-option',
                 })),
-                ...(stored ? [] : [{ value: EVERYONE, label: t('month.all'), testID: 'absence-everyone' }]),
+                ...(stored
+                  ? []
+                  : [{ value: EVERYONE, label: t('month.everyone'), testID: 'absence-everyone' }]),
               ]}
               value={technicianId}
               error={tried && technicianId === NOBODY && t('common.required')}

@@ -1,8 +1,9 @@
 import { AppPressable } from '@/components/AppPressable';
-import { Card, Notice } from '@/components/Card';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { ProBadge } from '@/components/ProBadge';
-import { Fill, FlexItem, HStack } from '@/components/Stack';
+import { FlexItem, HStack } from '@/components/Stack';
 import { SPACE } from '@/constants/tokens';
 import { hasGaps, hasUnfinishedTime, type Gaps, type MonthSheet } from '@/domain/month';
 import type { Report } from '@/domain/schemas';
@@ -25,12 +26,17 @@ export function IncompleteNotice({
   if (!hasGaps(gaps)) return null;
   const unfinished = reports.find(hasUnfinishedTime);
   const reason = (gap: keyof Gaps) => (
-    <Notice text={t('month.incomplete', { reasons: t(`month.${gap}`, { count: gaps[gap] }) })} />
+    <FlexItem minWidth={160}>
+      <AppText variant="label" tone="warning">
+        {t('month.incompleteShort')}
+      </AppText>
+      <AppText variant="small">{t(`month.${gap}`, { count: gaps[gap] })}</AppText>
+    </FlexItem>
   );
   const link = (gap: keyof Gaps, onPress: () => unknown) => (
     <AppPressable testID={`month-${gap}`} onPress={onPress}>
       <HStack wrap style={styles.reason}>
-        <FlexItem minWidth={160}>{reason(gap)}</FlexItem>
+        {reason(gap)}
         {gap === 'hidden' && <ProBadge limit="history" count={Infinity} />}
         <Icon name="chevron-forward" color="secondary" size={18} />
       </HStack>
@@ -41,8 +47,8 @@ export function IncompleteNotice({
       {gaps.hidden > 0 && link('hidden', () => promptUpgrade('history'))}
       {unfinished && link('unfinished', () => onOpen(unfinished))}
       {gaps.unreadable > 0 && (
-        <HStack style={styles.reason}>
-          <Fill>{reason('unreadable')}</Fill>
+        <HStack wrap style={styles.reason}>
+          {reason('unreadable')}
         </HStack>
       )}
     </Card>

@@ -7,7 +7,7 @@ import { TotalFigures } from '@/components/TotalFigures';
 import { SPACE, type Tone } from '@/constants/tokens';
 import { formatBalance, formatDuration } from '@/domain/formats';
 import { hasGaps, type MonthSheet, type PersonSheet } from '@/domain/month';
-import { absenceLines, accountLines, accountSpan, noBalanceReason } from '@/domain/monthLabels';
+import { absenceLines, accountSum, noBalanceReason } from '@/domain/monthLabels';
 import { technicianName } from '@/domain/setup';
 import { makeStyles } from '@/hooks/usePalette';
 import { useDisplayLanguage, useTranslate } from '@/hooks/useTranslate';
@@ -21,17 +21,6 @@ const useStyles = makeStyles((palette) => ({
 
 const balanceTone = (minutes: number): Tone => (minutes < 0 ? 'warning' : 'success');
 
-function FigureLine({ label, figure, testID }: { label: string; figure: string; testID?: string }) {
-  return (
-    <View testID={testID} style={useStyles().line}>
-      <AppText variant="small" tone="secondary">
-        {label}
-      </AppText>
-      <AppText variant="small">{figure}</AppText>
-    </View>
-  );
-}
-
 /** The month's hours, with absences and target only for those who have them. */
 export function MonthTotals({ sheet }: { sheet: MonthSheet }) {
   const t = useTranslate();
@@ -39,7 +28,6 @@ export function MonthTotals({ sheet }: { sheet: MonthSheet }) {
   const absences = absenceLines(sheet.absences, useDisplayLanguage());
   const account = sheet.person?.account;
   const balance = account?.balance;
-  const span = account && accountSpan(account);
   const noBalance = sheet.person && noBalanceReason(sheet.person, t);
   const more =
     balance === undefined
@@ -59,20 +47,20 @@ export function MonthTotals({ sheet }: { sheet: MonthSheet }) {
       {absences.length > 0 && (
         <View style={styles.part}>
           {absences.map(({ label, days, hours }) => (
-            <FigureLine
-              key={label}
-              testID="month-absence-total"
-              label={label}
-              figure={hours ? `${days} · ${hours}` : days}
-            />
+            <View key={label} testID="month-absence-total" style={styles.line}>
+              <AppText variant="small" tone="secondary">
+                {label}
+              </AppText>
+              <AppText variant="small">{hours ? `${days} · ${hours}` : days}</AppText>
+            </View>
           ))}
         </View>
       )}
       {account && (
         <View testID="month-account" style={styles.part}>
-          {accountLines(account, t).map(({ label, hours }) => (
-            <FigureLine key={label} label={span ? `${label} ${span}` : label} figure={hours} />
-          ))}
+          <AppText variant="small" tone="secondary">
+            {accountSum(account, t)}
+          </AppText>
           {noBalance && (
             <AppText variant="small" tone="secondary">
               {noBalance}
@@ -88,13 +76,12 @@ export function MonthTotals({ sheet }: { sheet: MonthSheet }) {
 export function PeopleTotals({ people }: { people: PersonSheet[] }) {
   const t = useTranslate();
   const { technicians } = useSession(setupOf);
-  const tagOf = ({ gaps, account }: PersonSheet) =>
-    account?.balance === undefined
-      ? hasGaps(gaps) && { label: t('month.incompleteShort') }
-      : {
-          label: `${t('month.balance')} ${formatBalance(account.balance)}`,
-          tone: balanceTone(account.balance),
-        };
+  function detailOf({ gaps, account }: PersonSheet) {
+    if (hasGaps(gaps)) return t('month.incompleteShort');
+    return account?.balance === undefined
+      ? undefined
+      : `${t('month.balance')} ${formatBalance(account.balance)}`;
+  }
   return (
     <Card flush>
       {people.map((person, index) => (
@@ -103,7 +90,7 @@ export function PeopleTotals({ people }: { people: PersonSheet[] }) {
           testID="month-person"
           divided={index > 0}
           title={technicianName(technicians, person.technicianId)}
-          tag={tagOf(person)}
+          detail={detailOf(person)}
           figure={formatDuration(person.totals.minutes)}
           onPress={() => setMonthFilter({ technicianId: person.technicianId })}
         />

@@ -1,5 +1,4 @@
 import { useFocusEffect } from '@react-navigation/native';
-import sortBy from 'lodash/sortBy';
 
 import { ActionButton, ButtonRow } from '@/components/ActionButton';
 import { QueryState } from '@/components/QueryState';
@@ -12,14 +11,16 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { FILLED_DAY, loadRepeatable } from '@/stores/emptyDays';
 import { dismissToast } from '@/stores/feedback';
 import { loadMonth, useMonthChoice, useMonthView } from '@/stores/month';
-import { setupOf, useSession } from '@/stores/session';
+import { useSession } from '@/stores/session';
 
+import { ClientsView } from '../clients/ClientsView';
+import { ExcelButton } from '../clients/ExcelButton';
 import { openInEditor } from '../openInEditor';
 import type { TabProps } from '../routes';
 import { TabLayout } from '../TabLayout';
 import { DaysView } from './DaysView';
 import { IncompleteNotice } from './IncompleteNotice';
-import { MonthFilter } from './MonthFilter';
+import { MonthFilters } from './MonthFilters';
 import { MonthStepper } from './MonthStepper';
 
 const VIEWS = ['days', 'clients'] as const;
@@ -33,7 +34,6 @@ const endUndoOnLeaving = () => () => dismissToast(FILLED_DAY);
 
 export function MonthlyTab({ navigation }: TabProps) {
   const t = useTranslate();
-  const { companies, technicians } = useSession(setupOf);
   const today = useSession((session) => session.today);
   const { view } = useMonthView();
   const { month = monthOf(today), companyId, technicianId } = useMonthChoice();
@@ -51,36 +51,25 @@ export function MonthlyTab({ navigation }: TabProps) {
         value={view}
         onPick={(picked) => useMonthView.setState({ view: picked })}
       />
-      <MonthFilter
-        field="companyId"
-        testID="month-company"
-        allLabel={t('month.allCompanies')}
-        options={companies}
-      />
-      <MonthFilter
-        field="technicianId"
-        testID="month-technician"
-        allLabel={t('month.all')}
-        options={sortBy(technicians, ({ active }) => !active)}
-      />
+      <MonthFilters />
       <QueryState query={query} />
       {sheet && <IncompleteNotice sheet={sheet} onOpen={(report) => openInEditor(navigation, report)} />}
     </VStack>
   );
+  const day = month === monthOf(today) ? today : startDayOf(month);
   const buttons = (
     <ButtonRow>
-      <ActionButton
-        narrow
-        kind="tinted"
-        testID="add-absence"
-        label={t('absence.title')}
-        onPress={() =>
-          navigation.navigate('Absence', {
-            day: month === monthOf(today) ? today : startDayOf(month),
-            technicianId,
-          })
-        }
-      />
+      {view === 'days' ? (
+        <ActionButton
+          narrow
+          kind="tinted"
+          testID="add-absence"
+          label={t('absence.title')}
+          onPress={() => navigation.navigate('Absence', { day, technicianId })}
+        />
+      ) : (
+        <ExcelButton sheet={sheet} />
+      )}
       <ActionButton
         wide
         testID="month-export"
@@ -92,7 +81,11 @@ export function MonthlyTab({ navigation }: TabProps) {
   );
   return (
     <TabLayout navigation={navigation} icon="calendar" title={t('month.title')} mainAction={buttons}>
-      <DaysView {...loaded} header={header} navigation={navigation} />
+      {view === 'days' ? (
+        <DaysView {...loaded} header={header} navigation={navigation} />
+      ) : (
+        <ClientsView sheet={sheet} header={header} navigation={navigation} />
+      )}
     </TabLayout>
   );
 }

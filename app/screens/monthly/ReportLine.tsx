@@ -5,6 +5,7 @@ import { ListRow } from '@/components/ListRow';
 import { HStack } from '@/components/Stack';
 import { StatusTag } from '@/components/StatusTag';
 import { Tag } from '@/components/Tag';
+import { SPACE } from '@/constants/tokens';
 import { formatDuration, formatRate } from '@/domain/formats';
 import { reportTitle } from '@/domain/labels';
 import { hasUnfinishedTime } from '@/domain/month';
@@ -16,7 +17,10 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { clockTimes } from '@/services/pdf/monthDays';
 import { setupOf, useSession } from '@/stores/session';
 
-const useStyles = makeStyles(() => ({ details: { rowGap: 2, marginTop: -2 } }));
+const useStyles = makeStyles(() => ({
+  details: { rowGap: 2, marginTop: -2 },
+  rates: { gap: SPACE.xs, maxWidth: '100%' },
+}));
 
 interface ReportLineProps {
   report: Report;
@@ -49,17 +53,20 @@ export function ReportLine({ report, named, ...row }: ReportLineProps) {
           </AppText>
         )}
         <StatusTag report={report} />
-        {byRate.some(({ rate }) => rate !== 100) &&
-          byRate.map((hours) => (
-            <Tag
-              key={hours.rate}
-              tone={hours.rate === 100 ? 'secondary' : 'primary'}
-              label={t('month.atRate', {
-                hours: formatDuration(hours.minutes),
-                rate: formatRate(hours.rate),
-              })}
-            />
-          ))}
+        {byRate.some(({ rate }) => rate !== 100) && (
+          <HStack wrap style={styles.rates}>
+            {byRate.map((hours) => (
+              <Tag
+                key={hours.rate}
+                tone={hours.rate === 100 ? 'secondary' : 'primary'}
+                label={t('month.atRate', {
+                  hours: formatDuration(hours.minutes),
+                  rate: formatRate(hours.rate),
+                })}
+              />
+            ))}
+          </HStack>
+        )}
         {hasUnfinishedTime(report) && <Tag testID="day-unfinished" label={t('month.incompleteShort')} />}
       </HStack>
     </ListRow>

@@ -85,6 +85,8 @@ function PeriodFields({ input, tried, onChange }: PeriodFieldsProps) {
               />
             </FlexItem>
           ))}
+          {/* Keeps Sunday as wide as the other days. */}
+          <FlexItem minWidth={120} />
         </HStack>
       )}
       {period && (
