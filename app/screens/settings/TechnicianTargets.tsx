@@ -74,7 +74,7 @@ function PeriodFields({ input, tried, onChange }: PeriodFieldsProps) {
           {hours.map((value, place) => (
             <FlexItem key={place} minWidth={120}>
               <TechnicianHoursField
-                testID="target-weekday"
+                testID={`target-weekday-${place}`}
                 label={weekdayAt(place, t)}
                 value={value}
                 maxMinutes={MINUTES_PER_DAY}
