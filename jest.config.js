@@ -11,6 +11,7 @@ const ESM_ONLY = [
   'hucre',
   'linebreak',
   'unicode-trie',
+  'uuid',
 ];
 
 const SOURCE = '\\.[jt]sx?$';
