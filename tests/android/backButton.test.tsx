@@ -82,7 +82,7 @@ test('Back stores the last keystroke', async () => {
 });
 
 test('Back answers a question with no', async () => {
-  await tap('report-row', 'delete-report');
+  await tap('report-row', 'report-menu', 'delete-report');
   await pressBack();
   expect(isOnShow('dialog-confirm')).toBe(false);
   expect(byId('sign')).toBeOnTheScreen();

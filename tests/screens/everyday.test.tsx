@@ -72,7 +72,7 @@ test('Home shows an edit and a deletion on return', async () => {
   await type('client-name', 'Meier');
   await tap('back');
   expect(byId('report-row')).toHaveTextContent(/Meier/);
-  await tap('report-row', 'delete-report', 'dialog-confirm');
+  await tap('report-row', 'report-menu', 'delete-report', 'dialog-confirm');
   expect(byId('empty-state')).toBeOnTheScreen();
 });
 
