@@ -19,7 +19,7 @@ export const monthTitle = (month: string, t: Translate) =>
 export const dayTitle = (day: string, t: Translate) =>
   `${listItem(t('calendar.weekdays'), weekdayOf(day))} ${formatDay(day)}`;
 
-export const reportTitle = (report: Report, t: Translate) =>
+export const reportTitle = (report: Pick<Report, 'clientName' | 'type'>, t: Translate) =>
   report.clientName.trim() || t(`reportType.${report.type}`);
 
 export function statusText({ status, signed }: StatusView, t: Translate): string {
@@ -39,7 +39,7 @@ export const lastExportText = ({ lastExportAt }: Setup, t: Translate) =>
   lastExportAt ? t('backup.last', { moment: momentTitle(lastExportAt) }) : t('backup.never');
 
 /** Why a month's total is partial, or undefined where it is whole. */
-export function incompleteNotice({ gaps }: MonthSheet, t: Translate): string | undefined {
+export function incompleteNotice({ gaps }: Pick<MonthSheet, 'gaps'>, t: Translate): string | undefined {
   const reasons = (['hidden', 'unfinished', 'unreadable'] as const)
     .filter((gap) => gaps[gap] > 0)
     .map((gap) => t(`month.${gap}`, { count: gaps[gap] }));

@@ -358,7 +358,7 @@ describe('blocks that the field layout hides', () => {
     await setLayout({ hidden: [] });
     await openLatest();
     expect(byId('report-body')).toHaveTextContent(
-      /Working time.*Not on the PDF, so not signed for.*Pays late/,
+      /Working time.*Not covered by the signature.*Not on the PDF.*Pays late/,
     );
     expect(screen.getAllByText('Pays late')).toHaveLength(1);
   });

@@ -5,7 +5,7 @@ import { newId } from '@/platform/ids';
 import { buyPro } from '@/stores/purchase';
 import { setDetails, toggleTask } from '@/stores/reportEdits';
 import { reopenSigned, repeatForToday } from '@/stores/reportLifecycle';
-import { addMaterial, updateRow } from '@/stores/rowEdits';
+import { addMaterial, updateTimeEntries } from '@/stores/rowEdits';
 import { useSession } from '@/stores/session';
 import { resolvePrompt, useUpgrade } from '@/stores/upgrade';
 
@@ -101,7 +101,7 @@ describe('Repeat', () => {
       orderReference: 'PO-77',
       siteAddress: 'Hall',
     });
-    updateRow(id, 'timeEntries', report().timeEntries[0].id, { rate: 200 });
+    updateTimeEntries(id, [report().timeEntries[0].id], { rate: 200 });
     addMaterial(id, { name: 'Lamp', unit: 'pc' });
     toggleTask(id, slotId(0));
     await sign(id);

@@ -3,8 +3,9 @@ import { newId } from '@/platform/ids';
 import { closeDrafts, flushDrafts, openReport } from '@/stores/draft';
 import { useFeedback } from '@/stores/feedback';
 import { currentSetup } from '@/stores/session';
-import { saveCompany, saveTechnician, saveTemplate } from '@/stores/settings';
+import { saveCompany, saveTemplate } from '@/stores/settings';
 import { startApp } from '@/stores/startup';
+import { saveTechnician } from '@/stores/technicians';
 
 import { exportedFile, importFile, setUpPhone } from './phone';
 

@@ -6,7 +6,7 @@ import { buyPro } from '@/stores/purchase';
 import { setDetails, toggleTask } from '@/stores/reportEdits';
 import { readyToIssue, reopenSigned, startReport } from '@/stores/reportLifecycle';
 import { confirmDeletion, confirmReopen, moveToCompany } from '@/stores/reportQuestions';
-import { addMaterial, updateRow } from '@/stores/rowEdits';
+import { addMaterial, updateTimeEntries } from '@/stores/rowEdits';
 import { repository } from '@/stores/session';
 
 import storage from '../mocks/asyncStorage';
@@ -25,7 +25,7 @@ import { answering, pdfHtml, setUpPhone, share, sign, writeReport } from './phon
 
 let id;
 const report = () => getReport(id);
-const endAt = (end) => updateRow(id, 'timeEntries', report().timeEntries[0].id, { end });
+const endAt = (end) => updateTimeEntries(id, [report().timeEntries[0].id], { end });
 const settled = () => new Promise((resolve) => setImmediate(resolve));
 const openQuestion = () => useFeedback.getState().question;
 

@@ -15,10 +15,11 @@ import { toggleTask } from '@/stores/reportEdits';
 import { repeatForToday } from '@/stores/reportLifecycle';
 import { addMaterial, removeMaterial } from '@/stores/rowEdits';
 import { currentSetup, isPro, repository, useSession } from '@/stores/session';
-import { saveCompany, saveTechnician, saveTemplate } from '@/stores/settings';
+import { saveCompany, saveTemplate } from '@/stores/settings';
+import { saveTechnician } from '@/stores/technicians';
 import { resolvePrompt, useUpgrade } from '@/stores/upgrade';
 
-import { currentReport, exportedFile, importFile, openId, setUpPhone, writeReport } from './phone';
+import { answering, currentReport, exportedFile, importFile, openId, setUpPhone, writeReport } from './phone';
 
 const settled = () => new Promise((resolve) => setImmediate(resolve));
 const slotIds = () => enabledSlots(currentSetup().slots).map(({ id }) => id);
@@ -138,7 +139,10 @@ test('no sequence of actions takes a free user past a limit', async () => {
     removeMaterial: () => removeMaterial(openId(), currentReport().materials[0]?.id),
     undo: () => useFeedback.getState().toast?.undo?.(),
     tick: (n) => toggleTask(openId(), pick(slotIds(), n)),
-    joinCrew: (n) => toggleTechnician(openId(), pick(currentSetup().technicians, n).id),
+    joinCrew: (n) =>
+      answering(pick([true, false, 'alternative'], n), () =>
+        toggleTechnician(openId(), pick(currentSetup().technicians, n).id),
+      ),
     toggleActive(n) {
       const technician = pick(currentSetup().technicians, n);
       return saveTechnician({ ...technician, active: !technician.active });

@@ -3,10 +3,11 @@ import { closeDrafts, flushDrafts, deleteReport, getDraft, openReport } from '@/
 import { buyPro } from '@/stores/purchase';
 import { appendToNotes, setDetails, toggleTask } from '@/stores/reportEdits';
 import { readyToIssue, reopenSigned } from '@/stores/reportLifecycle';
-import { addMaterial, addTimeEntry, removeTimeEntry, updateRow } from '@/stores/rowEdits';
+import { addMaterial, addTimeEntry, removeTimeEntry, updateTimeEntries } from '@/stores/rowEdits';
 import { currentSetup, repository } from '@/stores/session';
-import { deleteCompany, saveCompany, saveTechnician, saveTemplate } from '@/stores/settings';
+import { deleteCompany, saveCompany, saveTemplate } from '@/stores/settings';
 import { startApp } from '@/stores/startup';
+import { saveTechnician } from '@/stores/technicians';
 
 import storage from '../mocks/asyncStorage';
 import { LOGO_PNG, SIGNATURE_PNG } from '../mocks/images';
@@ -41,10 +42,7 @@ describe('a signed report', () => {
     ['dictation', () => appendToNotes(openId(), 'more')],
     ['a task', () => toggleTask(openId(), currentSetup().slots[0].id)],
     ['a new time entry', () => addTimeEntry(openId())],
-    [
-      'a changed time entry',
-      () => updateRow(openId(), 'timeEntries', report.timeEntries[0].id, { end: '13:00' }),
-    ],
+    ['a changed time entry', () => updateTimeEntries(openId(), [report.timeEntries[0].id], { end: '13:00' })],
     ['a removed time entry', () => removeTimeEntry(openId(), report.timeEntries[0].id)],
     ['a material', () => addMaterial(openId())],
     ['a second signature', sign],

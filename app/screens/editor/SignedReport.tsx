@@ -33,11 +33,11 @@ export function SignedReport() {
       </Card>
       <BlockCards blocks={confirmedBlocks(report, frozen, language)} />
       {hidden.length > 0 && (
-        <AppText testID="not-on-pdf" variant="label" tone="warning">
+        <AppText variant="tag" tone="secondary">
           {t('editor.notSignedFor')}
         </AppText>
       )}
-      <BlockCards blocks={hidden} />
+      <BlockCards blocks={hidden} tag={t('editor.notOnPdf')} />
     </>
   );
 }
