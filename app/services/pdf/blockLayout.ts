@@ -138,13 +138,10 @@ function signatureBox({ sentence, lines }: SignatureBlock, frame: Frame): PageBo
   ]);
 }
 
-function pairBoxes({ left, right, leftShare = 0.5 }: PairBlock, frame: Frame): PageBox[] {
-  const side = (blocks: SheetBlock[], width: number) => ({
-    lines: layOutBlocks(blocks, { ...frame, width }),
-    width,
-  });
-  const leftWidth = Math.round((frame.width - GUTTER) * leftShare);
-  const beside = row([side(left, leftWidth), spacer(GUTTER), side(right, frame.width - GUTTER - leftWidth)]);
+function pairBoxes({ left, right }: PairBlock, frame: Frame): PageBox[] {
+  const width = (frame.width - GUTTER) / 2;
+  const side = (blocks: SheetBlock[]) => ({ lines: layOutBlocks(blocks, { ...frame, width }), width });
+  const beside = row([side(left), spacer(GUTTER), side(right)]);
   return isTooTall(beside) ? layOutBlocks([...left, ...right], frame) : [beside];
 }
 

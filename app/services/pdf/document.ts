@@ -12,8 +12,6 @@ export interface Column {
    * On paper the titles take the spare width; without any, the first column does.
    */
   role?: 'title' | 'detail' | 'figure';
-  /** @deprecated Ignored: columns are sized from their content. */
-  width?: number;
 }
 
 export interface StyledCell {
@@ -106,8 +104,6 @@ export interface PairBlock {
   kind: 'pair';
   left: SheetBlock[];
   right: SheetBlock[];
-  /** The left side's part of the width; a half unless given. */
-  leftShare?: number;
 }
 
 export type SheetBlock = Block | SheetTable | PairBlock;
