@@ -12,6 +12,7 @@ import { Tag, type TagProps } from './Tag';
 
 const useStyles = makeStyles((palette) => ({
   row: { minHeight: TARGET.min, justifyContent: 'center', paddingVertical: 6, gap: SPACE.xs },
+  dense: { paddingVertical: 3 },
   hairline: { borderTopWidth: 1, borderColor: palette.hairline },
   fill: { flex: 1 },
   line: {
@@ -40,6 +41,8 @@ interface ListRowProps {
   /** Controls of their own, on either side of what a tap on the row covers. */
   before?: ReactNode;
   after?: ReactNode;
+  /** Fits title and detail into the smallest target, for long lists. */
+  dense?: boolean;
   /** The hairline above it. */
   divided?: boolean;
   /** Under the line, such as a hint. */
@@ -65,6 +68,7 @@ export function ListRow({
   icon = onPress && 'chevron-forward',
   before,
   after,
+  dense,
   divided = true,
   children,
   ...view
@@ -72,7 +76,7 @@ export function ListRow({
   const styles = useStyles();
   const hairline = divided && styles.hairline;
   const flanked = !!(before || after);
-  const style = [styles.row, flanked ? styles.fill : hairline];
+  const style = [styles.row, dense && styles.dense, flanked ? styles.fill : hairline];
   const content = (
     <>
       <HStack>
