@@ -39,6 +39,8 @@ export interface DictationListener {
   /** Called once, also when dictation could not start. */
   onEnd(failure?: DictationFailure): void;
   onPartial(text: string): void;
+  /** Android could listen in `locale` once its system has downloaded the model. */
+  onModelMissing?(locale: string, download: () => Promise<unknown>): void;
 }
 
 export interface DictationRun {

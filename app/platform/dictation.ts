@@ -1,5 +1,6 @@
 import { requireOptionalNativeModule } from 'expo';
 import { getLocales } from 'expo-localization';
+import attempt from 'lodash/attempt';
 import once from 'lodash/once';
 import { Platform } from 'react-native';
 
@@ -20,18 +21,44 @@ const FAILURES: Partial<Record<string, DictationFailure>> = {
   'language-not-supported': 'unavailable',
 };
 
-/** A locale that is known to be recognised on the device. With any other, audio may go to Apple or Google. */
-async function privateLocale(recognizer: Recognizer, language: string): Promise<string | undefined> {
-  if (!recognizer.supportsOnDeviceRecognition()) return undefined;
-  const device = getLocales()[0];
+/**
+ * `ready` is known to be recognised on the device; with any other locale, audio may go to Apple or Google.
+ * `downloadable` can become so.
+ */
+async function findLocale(
+  recognizer: Recognizer,
+  language: string,
+): Promise<{ ready?: string; downloadable?: string }> {
+  const isOldAndroid = Platform.OS === 'android' && Number(Platform.Version) < FIRST_PRIVATE_ANDROID;
+  if (isOldAndroid || !recognizer.supportsOnDeviceRecognition()) return {};
+  const { languageCode, languageTag } = getLocales()[0];
+  const { locales, installedLocales } = await recognizer.getSupportedLocales({});
   // iOS answers the check above for its default locale only. That is the device's where the app speaks it.
-  if (Platform.OS === 'ios')
-    return LANGUAGES.some((spoken) => spoken === device.languageCode) ? device.languageTag : undefined;
-  if (Number(Platform.Version) < FIRST_PRIVATE_ANDROID) return undefined;
-  const { installedLocales } = await recognizer.getSupportedLocales({});
-  return [`${language}-CH`, `${language}-`, device.languageTag, `${device.languageCode}-`]
-    .map((wanted) => installedLocales.find((locale) => `${locale}-`.startsWith(wanted)))
-    .find(Boolean);
+  if (Platform.OS === 'ios') {
+    return LANGUAGES.some((spoken) => spoken === languageCode) && locales.includes(languageTag)
+      ? { ready: languageTag }
+      : {};
+  }
+  const bestOf = (offered: string[]) =>
+    [
+      `${language}-CH`,
+      `${language}-${language.toUpperCase()}`,
+      `${language}-`,
+      languageTag,
+      `${languageCode}-`,
+    ]
+      .map((wanted) => offered.find((locale) => `${locale}-`.startsWith(wanted)))
+      .find(Boolean);
+  return { ready: bestOf(installedLocales), downloadable: bestOf(locales) };
+}
+
+/** The library never does, so other apps' sound would stay off. It works only once the audio has stopped. */
+function releaseAudioSessionAtEnd(recognizer: Recognizer): void {
+  const subscription = recognizer.addListener('audioend', () => {
+    subscription.remove();
+    // It throws where a call has taken the session, which then needs no release.
+    attempt(() => recognizer.setAudioSessionActiveIOS(false, { notifyOthersOnDeactivation: true }));
+  });
 }
 
 export const startDictation: StartDictation = async (language, listener) => {
@@ -40,8 +67,15 @@ export const startDictation: StartDictation = async (language, listener) => {
   // eslint-disable-next-line @typescript-eslint/no-require-imports
   const recognizer = (require('expo-speech-recognition') as SpeechPackage).ExpoSpeechRecognitionModule;
 
-  const locale = await privateLocale(recognizer, language);
-  if (!locale) return void listener.onEnd('unavailable');
+  const { ready: locale, downloadable } = await findLocale(recognizer, language);
+  if (!locale) {
+    listener.onEnd(downloadable ? undefined : 'unavailable');
+    if (downloadable)
+      listener.onModelMissing?.(downloadable, () =>
+        recognizer.androidTriggerOfflineModelDownload({ locale: downloadable }),
+      );
+    return undefined;
+  }
   // On the device, iOS needs no speech permission, whose prompt would say that audio goes to Apple.
   if (!(await recognizer.requestMicrophonePermissionsAsync()).granted) return void listener.onEnd('denied');
 
@@ -78,6 +112,7 @@ export const startDictation: StartDictation = async (language, listener) => {
     }),
     recognizer.addListener('end', () => finish()),
   ];
+  if (Platform.OS === 'ios') releaseAudioSessionAtEnd(recognizer);
   recognizer.start({
     lang: locale,
     requiresOnDeviceRecognition: true,

@@ -12,8 +12,11 @@ export const ExpoSpeechRecognitionModule = {
   start: jest.fn(() => emit('audiostart')),
   stop: jest.fn(() => {
     if (Platform.OS === 'android') emit('error', { error: 'client' });
+    emit('audioend');
     emit('end');
   }),
+  setAudioSessionActiveIOS: jest.fn(),
+  androidTriggerOfflineModelDownload: jest.fn(async () => ({ status: 'download_scheduled' })),
   addListener(name, listener) {
     const entry = { name, listener };
     listeners.add(entry);

@@ -6,7 +6,7 @@ import { startDictation } from '@/platform/dictation';
 
 import { emit, ExpoSpeechRecognitionModule as recognizer } from '../mocks/speech';
 
-const listener = { onResult: jest.fn(), onPartial: jest.fn(), onEnd: jest.fn() };
+const listener = { onResult: jest.fn(), onPartial: jest.fn(), onEnd: jest.fn(), onModelMissing: jest.fn() };
 const hear = (transcript, isFinal) => emit('result', { isFinal, results: [{ transcript }] });
 
 function runOn(system, version) {
@@ -15,6 +15,7 @@ function runOn(system, version) {
 }
 
 beforeEach(() => {
+  emit('audioend');
   emit('end');
   jest.clearAllMocks();
   runOn('android', 34);
@@ -27,7 +28,10 @@ test.each([
   ['ios', ['fr-CH'], 'en-GB'],
 ])('French on %s with %j listens in %s, on the device', async (system, installedLocales, lang) => {
   runOn(system, 34);
-  recognizer.getSupportedLocales.mockResolvedValue({ installedLocales });
+  recognizer.getSupportedLocales.mockResolvedValue({
+    locales: ['en-GB', ...installedLocales],
+    installedLocales,
+  });
   await startDictation('fr', listener);
   expect(recognizer.start).toHaveBeenCalledWith(
     expect.objectContaining({ lang, requiresOnDeviceRecognition: true }),
@@ -38,7 +42,7 @@ test.each([
   [
     'with no model',
     'unavailable',
-    () => recognizer.getSupportedLocales.mockResolvedValueOnce({ installedLocales: [] }),
+    () => recognizer.getSupportedLocales.mockResolvedValueOnce({ locales: ['ja-JP'], installedLocales: [] }),
   ],
   ['on Android 12', 'unavailable', () => runOn('android', 32)],
   [
@@ -47,6 +51,14 @@ test.each([
     () => {
       runOn('ios', 26);
       getLocales.mockReturnValueOnce([{ languageCode: 'pt', languageTag: 'pt-PT' }]);
+    },
+  ],
+  [
+    'on an iPhone whose language and region Apple does not list',
+    'unavailable',
+    () => {
+      runOn('ios', 26);
+      getLocales.mockReturnValueOnce([{ languageCode: 'en', languageTag: 'en-CH' }]);
     },
   ],
   ['in Expo Go', 'needsFullBuild', () => requireOptionalNativeModule.mockReturnValueOnce(null)],
@@ -60,6 +72,7 @@ test.each([
   await startDictation('fr', listener);
   expect(listener.onEnd.mock.calls).toEqual([[failure]]);
   expect(recognizer.start).not.toHaveBeenCalled();
+  expect(recognizer.requestMicrophonePermissionsAsync).toHaveBeenCalledTimes(failure === 'denied' ? 1 : 0);
 });
 
 test('each segment is heard once, and an error keeps the last words', async () => {
@@ -96,4 +109,15 @@ test('a stop waits for the microphone to open', async () => {
   emit('audiostart');
   expect(recognizer.stop).toHaveBeenCalledTimes(1);
   expect(listener.onEnd.mock.calls).toEqual([[undefined]]);
+});
+
+test('iOS gets its audio session back once the audio has stopped, also after an error', async () => {
+  runOn('ios', 26);
+  await startDictation('fr', listener);
+  emit('error', { error: 'audio-capture' });
+  expect(recognizer.setAudioSessionActiveIOS).not.toHaveBeenCalled();
+  emit('audioend');
+  expect(recognizer.setAudioSessionActiveIOS.mock.calls).toEqual([
+    [false, { notifyOthersOnDeactivation: true }],
+  ]);
 });
