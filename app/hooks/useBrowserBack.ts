@@ -1,0 +1,2 @@
+/** On phones the navigator and the modals answer Back themselves. */
+export function useBrowserBack(_onBack: (() => void) | undefined): void {}
