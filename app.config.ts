@@ -12,7 +12,7 @@ const PERMISSION_TEXTS = { de, en, fr, it };
 const config: ExpoConfig = {
   name: 'Timesheet Service Report',
   slug: 'timesheet-service-report',
-  version: '1.1.0',
+  version: '2.0.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
@@ -20,17 +20,18 @@ const config: ExpoConfig = {
   locales: PERMISSION_TEXTS,
   ios: {
     bundleIdentifier: APP_ID,
-    buildNumber: '2',
+    buildNumber: '3',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
-    versionCode: 2,
+    versionCode: 3,
     // Android would otherwise copy the reports and signatures to Google Drive.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_BLUE },
     blockedPermissions: [
+      'android.permission.CAMERA',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -54,7 +55,8 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        cameraPermission: false,
+        // The picker's code refers to the camera, and Apple may refuse a build that has no text for it.
+        cameraPermission: en.ios.NSCameraUsageDescription,
         photosPermission: en.ios.NSPhotoLibraryUsageDescription,
         // `false` here would remove the microphone from dictation too.
         microphonePermission: en.ios.NSMicrophoneUsageDescription,

@@ -17,11 +17,13 @@ const ANDROID_PERMISSIONS = [
   'com.android.vending.BILLING',
 ];
 const BLOCKED_PERMISSIONS = [
+  'android.permission.CAMERA',
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.WRITE_EXTERNAL_STORAGE',
 ];
 const IOS_USAGE_KEYS = [
+  'NSCameraUsageDescription',
   'NSMicrophoneUsageDescription',
   'NSPhotoLibraryUsageDescription',
   'NSSpeechRecognitionUsageDescription',
@@ -61,7 +63,7 @@ function checkAndroid(project) {
   const asked = captures(manifest, /<uses-permission android:name="([^"]+)"(?![^>]*tools:node="remove")/g);
   const removed = captures(manifest, /<uses-permission android:name="([^"]+)"[^>]*tools:node="remove"/g);
   assert.deepEqual(asked, ANDROID_PERMISSIONS);
-  for (const name of [...BLOCKED_PERMISSIONS, 'android.permission.CAMERA']) {
+  for (const name of BLOCKED_PERMISSIONS) {
     assert(removed.includes(name), `${name} is not blocked`);
   }
   assert.deepEqual(
