@@ -3,6 +3,8 @@ import { Keyboard, Modal, Platform, StyleSheet } from 'react-native';
 import Animated, { FadeIn, useReducedMotion } from 'react-native-reanimated';
 import { FullWindowOverlay } from 'react-native-screens';
 
+import { useBrowserBack } from '@/hooks/useBrowserBack';
+
 import { LayerToast } from './ToastBar';
 
 const FADE_MS = 180;
@@ -17,6 +19,7 @@ interface ModalLayerProps {
 /** Covers the window, for a sheet, a dialog or a full-screen modal. */
 export function ModalLayer({ title, onClose, children }: ModalLayerProps) {
   const reducedMotion = useReducedMotion();
+  useBrowserBack(onClose);
   useEffect(() => {
     if (Platform.OS !== 'web') Keyboard.dismiss();
   }, []);

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACE } from '@/constants/tokens';
 import { useBottomBar } from '@/hooks/useBottomBar';
+import { useBrowserBack } from '@/hooks/useBrowserBack';
 import { makeStyles } from '@/hooks/usePalette';
 import { useTranslate } from '@/hooks/useTranslate';
 
@@ -100,6 +101,7 @@ export function ScreenLayout({
   const t = useTranslate();
   const focused = useIsFocused();
   const onBarLayout = useBottomBar(focused, !!page.footer);
+  useBrowserBack(onBack);
   const leading = onBack ? (
     <IconButton
       testID={focused ? 'back' : undefined}

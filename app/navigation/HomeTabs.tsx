@@ -6,6 +6,7 @@ import { contentWidth } from '@/components/Stack';
 import { Icon } from '@/components/Icon';
 import { AppPressable } from '@/components/AppPressable';
 import { RADIUS, SPACE, TAB_BAR_HEIGHT, tint } from '@/constants/tokens';
+import { useBrowserBack } from '@/hooks/useBrowserBack';
 import { makeStyles } from '@/hooks/usePalette';
 import { useTranslate } from '@/hooks/useTranslate';
 import { ReportsTab } from '@/screens/home/ReportsTab';
@@ -29,6 +30,7 @@ const useStyles = makeStyles((palette) => ({
 function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const t = useTranslate();
   const styles = useStyles();
+  useBrowserBack(state.index > 0 ? () => navigation.navigate('reports') : undefined);
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
