@@ -45,6 +45,8 @@ test.each([
   ['the month sheet', 'tab-monthly month-title', 'month-export'],
   ['the month’s PDF', 'tab-monthly month-export', 'month-export'],
   ['a report opened from Monthly', 'tab-monthly month-row', 'month-export'],
+  ['the report’s menu', 'report-row report-menu', 'sign'],
+  ['the report’s language sheet', 'report-row report-menu report-language', 'sign'],
   ['the PDF', 'report-row create-pdf', 'sign'],
   ['the PDF’s language sheet', 'report-row create-pdf report-language', 'share'],
   ['an empty signing screen', 'report-row sign', 'sign'],
@@ -92,7 +94,7 @@ test('Back answers a question with no', async () => {
 test('Back declines Upgrade and adds nothing', async () => {
   await tap('report-row', 'add-material', 'add-material');
   await pressBack();
-  expect(allById('material-name')).toHaveLength(1);
+  expect(allById(/^material-(name|row)$/)).toHaveLength(1);
   expect(isPro()).toBe(false);
 });
 

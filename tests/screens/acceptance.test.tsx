@@ -65,9 +65,9 @@ describe('the acceptance checks', () => {
     await tap('add-material');
     expect(byId('upgrade-screen')).toHaveTextContent(/Free allows 1 material line/);
     await tap('back');
-    expect(allById('material-name')).toHaveLength(1);
+    expect(allById(/^material-(name|row)$/)).toHaveLength(1);
     await tap('add-material', 'upgrade-buy');
-    expect(allById('material-name')).toHaveLength(2);
+    expect(allById(/^material-(name|row)$/)).toHaveLength(2);
   });
 
   test('4: signing locks the report and puts the signature on the PDF', async () => {
@@ -80,7 +80,9 @@ describe('the acceptance checks', () => {
     expect(previewHtml()).toContain('R. Keller');
     await tap('back');
     expect(byId('report-status')).toHaveTextContent('Signed');
-    expect(['client-name', 'time-start', 'add-material', 'task', 'notes'].flatMap(allById)).toHaveLength(0);
+    expect(
+      ['client-name', 'time-row', 'time-start', 'add-material', 'task', 'notes'].flatMap(allById),
+    ).toHaveLength(0);
     await tap('edit-signed', 'dialog-confirm');
     expect(byId('report-status')).toHaveTextContent('Draft');
   });

@@ -60,7 +60,7 @@ test('a failed print offers Retry', async () => {
 });
 
 test('an unfinished time entry keeps the report from being signed', async () => {
-  await tap('report-row');
+  await tap('report-row', 'time-row');
   await type('time-end', '');
   await tap('sign');
   expect(byId('time-error')).toHaveTextContent(/Enter the end time/);
