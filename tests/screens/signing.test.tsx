@@ -9,6 +9,7 @@ import { editReport, flushDrafts } from '@/stores/draft';
 import { showToast } from '@/stores/feedback';
 import { reopenSigned, signReport } from '@/stores/reportLifecycle';
 import { currentSetup, repository } from '@/stores/session';
+import { changeSetup } from '@/stores/settings';
 
 import { ImageManipulator, lastImage, SIGNATURE_PNG } from '../mocks/images';
 import { allTicked, materials } from '../pdf/samples';
@@ -39,7 +40,7 @@ async function fillIn() {
 }
 
 const changeTemplate = (changes) =>
-  repository().updateSetup((setup) => ({ ...setup, template: { ...setup.template, ...changes } }));
+  changeSetup(({ template }) => ({ template: { ...template, ...changes } }));
 
 const failNextImage = () =>
   ImageManipulator.manipulate.mockImplementationOnce(() => {
