@@ -141,11 +141,11 @@ test('Smart Share after buying prints the pages without the watermark, and addre
   await taps(page, 'create-pdf', 'smart-share');
   await page.evaluate(() => {
     window.printed = [];
-    const frame = document.querySelector('iframe');
-    const watch = () =>
-      (frame.contentWindow.print = () => window.printed.push(frame.contentDocument.body.textContent));
-    watch();
-    frame.addEventListener('load', watch);
+    const watch = ({ contentWindow: pages }) => {
+      if (pages) pages.print = () => window.printed.push(pages.document.body.textContent);
+    };
+    watch(document.querySelector('iframe'));
+    document.addEventListener('load', ({ target }) => watch(target), true);
     // Caught here, so that no mail program starts.
     window.navigation.addEventListener('navigate', (event) => {
       window.mailLink = event.destination.url;

@@ -13,8 +13,6 @@ import { lastImage, SIGNATURE_PNG } from '../mocks/images';
 import { mailApp, resetMailApp } from '../mocks/mailComposer';
 import { printToFileAsync } from '../mocks/print';
 
-jest.mock('expo-mail-composer', () => require('../mocks/mailComposer'));
-
 const pdf = () => makePdf('<p>Report</p>', 'Report 1.pdf');
 
 beforeEach(() => {

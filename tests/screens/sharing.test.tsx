@@ -16,8 +16,6 @@ import { printToFileAsync } from '../mocks/print';
 import { lastShared, setUpPhone, sign, writeReport } from '../stores/phone';
 import { allById, launch, tap, type, wait, WATERMARK } from './user';
 
-jest.mock('expo-mail-composer', () => require('../mocks/mailComposer'));
-
 const PRINTING_MS = 5000;
 
 let target;

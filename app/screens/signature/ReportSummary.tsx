@@ -16,6 +16,7 @@ import { useDisplayLanguage, useTranslate } from '@/hooks/useTranslate';
 import type { Block } from '@/services/pdf/document';
 
 import { briefItems, fitBriefs, shorten, type Brief, type BriefKind } from './briefs';
+import { useLargeText } from './useLargeText';
 
 const ICONS: Record<BriefKind, IconName> = {
   tasks: 'checkmark-done',
@@ -34,6 +35,8 @@ const SHORT_NAME_LENGTH = 22;
 const useStyles = makeStyles((palette) => ({
   head: { paddingTop: SPACE.gutter, paddingBottom: SPACE.sm },
   headLine: { alignItems: 'flex-end', justifyContent: 'space-between', rowGap: 0 },
+  // Where it wraps, the weighted hours stay next to the total.
+  lastLine: { flexWrap: 'wrap-reverse' },
   row: { paddingVertical: ROW_PADDING, borderTopWidth: 1, borderColor: palette.hairline },
   words: { fontVariant: ['proportional-nums'] },
   more: { fontFamily: FONTS.semibold },
@@ -81,7 +84,7 @@ function SummaryHead({ report }: { report: Report }) {
           </AppText>
         )}
       </HStack>
-      <HStack wrap style={styles.headLine}>
+      <HStack style={[styles.headLine, styles.lastLine]}>
         <AppText variant="small" tone="secondary" style={styles.words}>
           {formatDay(report.date)}
         </AppText>
@@ -109,10 +112,11 @@ export function ReportSummary({ report, blocks, room, onReadAll }: ReportSummary
   const t = useTranslate();
   const styles = useStyles();
   const textScale = useTextScale();
+  const largeText = useLargeText();
   const [head, measureHead] = useMeasured();
   const textWidth = (head?.width ?? 0) - ICON_SIZE - SPACE.sm;
   const briefs = fitBriefs(briefItems(blocks, t), {
-    height: head ? room - head.height - TARGET.min : 0,
+    height: largeText ? Infinity : room - (head?.height ?? room) - TARGET.min,
     lineHeight: TYPE_SCALE.detail.lineHeight * textScale,
     rowPadding: 2 * ROW_PADDING + 1,
     lineLength: Math.max(MIN_LINE_LENGTH, Math.floor(textWidth / CHARACTER_WIDTH / textScale)),

@@ -11,6 +11,7 @@ import { makeStyles, usePalette } from '@/hooks/usePalette';
 import { snapshotSignature } from '@/platform/images';
 
 import type { Drawing, PadTouch } from './drawing';
+import { useLargeText } from './useLargeText';
 
 export interface PadHandle {
   snapshot(): Promise<string>;
@@ -71,6 +72,7 @@ export function SignaturePad({ drawing, caption, isError, disabled, ref }: Signa
   const { ink } = usePalette();
   const pad = useStore(drawing, (state) => state.pad);
   const paper = useStore(drawing, (state) => state.paper);
+  const largeText = useLargeText();
   const svg = useRef<Svg>(null);
   useImperativeHandle(ref, () => ({
     async snapshot() {
@@ -116,7 +118,8 @@ export function SignaturePad({ drawing, caption, isError, disabled, ref }: Signa
         <View style={styles.line}>
           <AppText
             testID="sign-hint"
-            variant={isError ? 'tag' : 'small'}
+            // This type stops growing before it covers the pad.
+            variant={isError || largeText ? 'tab' : 'small'}
             tone="paperHint"
             centered
             selectable={false}

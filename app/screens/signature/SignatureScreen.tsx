@@ -32,16 +32,25 @@ import { SignaturePad, type PadHandle } from './SignaturePad';
 import { SignerName } from './SignerName';
 import { SigningHeader } from './SigningHeader';
 import { SummaryScroller } from './SummaryScroller';
+import { useLargeText } from './useLargeText';
 import { WholeReport } from './WholeReport';
 
 /** The summary gets briefer to leave the pad this share of the room, and scrolls to leave it its least height. */
 const PAD_SHARE = 0.27;
-const MIN_PAD_HEIGHT = 128;
+const MIN_PAD_HEIGHT = { standard: 128, largeText: 168 };
+/** A pad that is taller than wide invites a signature that prints tiny. */
+const MAX_PAD_HEIGHT = 480;
 /** Around and between the header, the summary and the name. */
 const SPACING = 4 * SPACE.sm;
 
 const styles = StyleSheet.create({
-  padArea: { flexGrow: 1, flexShrink: 0, paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
+  padArea: {
+    flexGrow: 1,
+    flexShrink: 0,
+    maxHeight: MAX_PAD_HEIGHT,
+    paddingHorizontal: SPACE.md,
+    paddingBottom: SPACE.sm,
+  },
 });
 
 const inkOf = ({ hasSignature, bounds }: Drawing) => (hasSignature ? 'signature' : bounds ? 'dots' : 'none');
@@ -81,8 +90,9 @@ function SignatureForm({ report, navigation }: { report: Report; navigation: Nav
   const [signer, measureSigner] = useMeasured();
   const summaryRoom =
     body && header && signer ? body.height * (1 - PAD_SHARE) - header.height - signer.height - SPACING : 0;
+  const minPadHeight = MIN_PAD_HEIGHT[useLargeText() ? 'largeText' : 'standard'];
   // The keyboard may cover the pad, but never the name above it.
-  const padHeight = Math.max(MIN_PAD_HEIGHT, useKeyboardOverlap() - useBottomBarHeight());
+  const padHeight = Math.max(minPadHeight, useKeyboardOverlap() - useBottomBarHeight());
 
   // The editor's messages are not for the customer, nor these for the next screen.
   useEffect(() => {

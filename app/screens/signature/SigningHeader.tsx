@@ -7,17 +7,15 @@ import { Fill, HStack, VStack } from '@/components/Stack';
 import { SPACE } from '@/constants/tokens';
 import { oneLine } from '@/domain/formats';
 import type { Company, Report } from '@/domain/schemas';
-import { useTextScale } from '@/hooks/useTextScale';
 import { useDisplayLanguage, useTranslate } from '@/hooks/useTranslate';
 import { reportReference } from '@/services/pdf/reportDocument';
 
 import { shorten } from './briefs';
+import { useLargeText } from './useLargeText';
 
 /** A longer company's name is set smaller. */
 const SHORT_NAME_LENGTH = 17;
 const MAX_NAME_LENGTH = 48;
-/** Above this text size, words no longer fit between the two buttons. */
-const LARGE_TEXT = 1.4;
 
 const styles = StyleSheet.create({ header: { gap: 0 }, row: { gap: SPACE.gutter } });
 
@@ -33,7 +31,8 @@ interface SigningHeaderProps {
 export function SigningHeader({ report, company, disabled, onBack, onLayout }: SigningHeaderProps) {
   const t = useTranslate();
   const language = useDisplayLanguage();
-  const stacked = useTextScale() > LARGE_TEXT;
+  // Large words do not fit between the two buttons.
+  const stacked = useLargeText();
   const name = oneLine(company.name);
   const titles = (
     <>
