@@ -1,4 +1,5 @@
-import { BACKUP_FORMAT, BACKUP_VERSION } from '@/services/backup/format';
+import { BACKUP_FORMAT } from '@/services/backup/format';
+import { CURRENT_FORMAT } from '@/services/formats/migrations';
 
 import { generator } from '../../tests/support/generate';
 
@@ -33,6 +34,6 @@ export function backupWithCallOut({ language = 'de', people = 1, blocks = 2, mat
       })),
     }),
   ];
-  const head = { format: BACKUP_FORMAT, version: BACKUP_VERSION, exportedAt: '2027-01-26T08:00:00Z' };
+  const head = { format: BACKUP_FORMAT, version: CURRENT_FORMAT, exportedAt: '2027-01-26T08:00:00Z' };
   return JSON.stringify({ ...head, ...own, settings: { ...setup.settings, language }, reports });
 }

@@ -7,15 +7,7 @@ import { summariseMonth } from '@/domain/month';
 import { validateEntry, endsNextDay, normalizeTimes } from '@/domain/timeEntry';
 import { sumEntries } from '@/domain/totals';
 
-const entry = (start, end, fields = {}) => ({
-  id: start,
-  technicianId: 'anna',
-  start,
-  end,
-  breakMin: 0,
-  rate: 100,
-  ...fields,
-});
+import { entry } from './entry';
 
 test.each([
   ['three times 50 minutes', Array(3).fill(entry('08:00', '08:50')), '2:30', '2.50', '2.50'],

@@ -1,0 +1,63 @@
+import { expect, test } from '@playwright/test';
+
+import { control, fill, tap } from './support/app';
+import { backupWithCallOut } from './support/callOut';
+import { buyPro, startRestored } from './support/tourSteps';
+
+test.use({ viewport: { width: 390, height: 844 } });
+
+async function openCallOut(page, size = {}) {
+  await startRestored(page, 'de', backupWithCallOut(size));
+  await buyPro(page);
+  await control(page, 'report-row').first().click();
+  await expect(control(page, 'task')).toHaveCount(19);
+  await expect(control(page, 'material-suggestion').first()).toBeVisible();
+}
+
+for (const [name, size, limit] of [
+  ['a call-out', {}, 1900],
+  ['a crew of six', { people: 6, blocks: 1 }, 2300],
+  ['a crew of six with two blocks each', { people: 6 }, 2300],
+] as const) {
+  test(`${name} scrolls through at most ${limit} pt, suggestions included`, async ({ page }) => {
+    await openCallOut(page, size);
+    const height = await control(page, 'time-card').evaluate((card) => {
+      let scroller: Element = card;
+      while (!/auto|scroll/.test(getComputedStyle(scroller).overflowY)) scroller = scroller.parentElement;
+      return scroller.scrollHeight;
+    });
+    console.log(
+      name,
+      height,
+      (await control(page, 'time-card').boundingBox()).height,
+      (await control(page, 'material-card').boundingBox()).height,
+    );
+    expect(height).toBeLessThanOrEqual(limit);
+  });
+}
+
+for (const kind of ['time', 'material']) {
+  test(`a double tap on a bin removes one ${kind} row and opens no other`, async ({ page }) => {
+    await openCallOut(page, { people: 4, materials: 8 });
+    await control(page, `${kind}-row`).first().click();
+    await page.waitForTimeout(400);
+    await control(page, `remove-${kind}`).dblclick({ delay: 40 });
+    await expect(control(page, `${kind}-row`)).toHaveCount(7);
+    await expect(control(page, `remove-${kind}`)).toHaveCount(0);
+    await tap(page, 'undo');
+    await expect(control(page, `remove-${kind}`)).toHaveCount(1);
+    await expect(control(page, `${kind}-row`)).toHaveCount(7);
+  });
+}
+
+test('a closed row that blocks Sign opens and comes into view, each time', async ({ page }) => {
+  await openCallOut(page, { materials: 20 });
+  await tap(page, 'time-row');
+  await fill(page, { 'time-end': '19.5' });
+  await tap(page, 'material-row');
+  await tap(page, 'sign');
+  await expect(control(page, 'time-reading').first()).toBeInViewport();
+  await control(page, 'task').last().scrollIntoViewIfNeeded();
+  await tap(page, 'create-pdf');
+  await expect(control(page, 'time-end')).toBeInViewport();
+});
