@@ -11,7 +11,7 @@ import { addMaterial } from '@/stores/rowEdits';
 import { HiddenBlockTag } from './HiddenBlockTag';
 import { MaterialForm } from './MaterialForm';
 import { MaterialRow } from './MaterialRow';
-import { RowList } from './RowList';
+import { RowList, wantsSuggestions } from './RowList';
 import { useDraftSelector, useReportId } from './editorState';
 
 const MAX_OFFERED = 8;
@@ -34,7 +34,6 @@ export function MaterialCard({ suggestions }: { suggestions: Suggestions }) {
     <Card
       flush
       style={longColumn}
-      testID="material-card"
       icon="cube-outline"
       title={t('block.materials')}
       aside={<HiddenBlockTag block="materials" />}
@@ -51,20 +50,22 @@ export function MaterialCard({ suggestions }: { suggestions: Suggestions }) {
           )
         }
       />
-      <SuggestionChips
-        spaced
-        kind="material"
-        testID="material-suggestion"
-        items={offered}
-        lock={fillsOpenLine ? undefined : lock}
-        onPick={(known) => addMaterial(reportId, known)}
-      />
       <AddRow
         testID="add-material"
         label={t('editor.addMaterial')}
         lock={lock}
         onPress={() => addMaterial(reportId)}
       />
+      {wantsSuggestions(lines, openId) && (
+        <SuggestionChips
+          spaced
+          kind="material"
+          testID="material-suggestion"
+          items={offered}
+          lock={fillsOpenLine ? undefined : lock}
+          onPick={(known) => addMaterial(reportId, known)}
+        />
+      )}
     </Card>
   );
 }

@@ -11,6 +11,10 @@ const FOLD_ABOVE = 24;
 const SHOWN_AT_EACH_END = 5;
 const UNFOLD_STEP = 100;
 
+/** A card with several rows, all closed, looks finished and keeps its suggestions until a row is opened or added. */
+export const wantsSuggestions = (rows: { id: string }[], openId?: string) =>
+  rows.length < 2 || rows.some(({ id }) => id === openId);
+
 interface RowListProps<Row> {
   kind: 'time' | 'material';
   rows: Row[];

@@ -15,7 +15,7 @@ import { loadNeighbours } from '@/stores/history';
 import { addTimeEntry, copyTimesToCrew } from '@/stores/rowEdits';
 import { setupOf, useSession } from '@/stores/session';
 
-import { RowList } from './RowList';
+import { RowList, wantsSuggestions } from './RowList';
 import { TimeForm } from './TimeForm';
 import { TimeRow } from './TimeRow';
 import { TimeSuggestions } from './TimeSuggestions';
@@ -56,7 +56,7 @@ export function TimeCard({ suggestions }: { suggestions: Suggestions }) {
   }, [technicianIds, settled, openPersonId]);
 
   return (
-    <Card flush style={longColumn} testID="time-card" icon="time-outline" title={t('block.time')}>
+    <Card flush style={longColumn} icon="time-outline" title={t('block.time')}>
       <RowList
         kind="time"
         rows={entries}
@@ -81,11 +81,6 @@ export function TimeCard({ suggestions }: { suggestions: Suggestions }) {
           )
         }
       />
-      <TimeSuggestions
-        spans={suggestions.spans}
-        entries={settled}
-        technicianId={openPersonId ?? entries.at(-1)?.technicianId}
-      />
       {idle.length > 0 && (
         <CardSection>
           <Notice testID="crew-hint" text={t('hint.noHours', { names: idle.map(nameOf).join(', ') })} />
@@ -100,6 +95,13 @@ export function TimeCard({ suggestions }: { suggestions: Suggestions }) {
         />
       )}
       <AddRow testID="add-time" label={t('editor.addTime')} onPress={() => addTimeEntry(reportId)} />
+      {wantsSuggestions(entries, openId) && (
+        <TimeSuggestions
+          spans={suggestions.spans}
+          entries={settled}
+          technicianId={openPersonId ?? entries.at(-1)?.technicianId}
+        />
+      )}
       <TotalLine totals={sumEntries(entries)} />
     </Card>
   );
