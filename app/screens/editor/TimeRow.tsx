@@ -37,6 +37,7 @@ export const TimeRow = memo(function TimeRow({ entry, hints, person }: TimeRowPr
     <>
       <ListRow
         testID="time-row"
+        dense={!!person}
         title={formatRange(times) + (hints?.nextDay ? '\u00a0+1' : '')}
         detail={detail.filter(Boolean).join(' · ')}
         tag={entry.rate > 100 && { label: formatRate(entry.rate) }}
