@@ -35,6 +35,7 @@ module.exports = {
       ...common,
       displayName: 'iOS',
       preset: 'jest-expo',
+      transform: { '\\.mjs$': transform[SOURCE] },
       testMatch: ['**/*.test.ts?(x)'],
       testPathIgnorePatterns: ['/tests/android/'],
     },
