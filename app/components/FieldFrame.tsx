@@ -20,6 +20,8 @@ const useFieldStyles = makeStyles((palette) => ({
     borderWidth: 1,
     borderRadius: RADIUS.control,
   },
+  low: { minHeight: TARGET.min },
+  unframed: { backgroundColor: 'transparent', borderColor: 'transparent' },
   // A ring, not a wider border, so that the text inside is not laid out anew while it is typed.
   focused: { borderColor: palette.primary, boxShadow: `0 0 0 1px ${palette.primary}` },
   invalid: { borderColor: palette.error, boxShadow: `0 0 0 1px ${palette.error}` },
@@ -47,11 +49,25 @@ export interface FieldState {
 }
 
 /** The box of every field, with its error below. */
-export function FieldFrame({ focused, error, children }: FieldState & { children: ReactNode }) {
+export function FieldFrame({
+  focused,
+  error,
+  bare,
+  children,
+}: FieldState & { bare?: boolean; children: ReactNode }) {
   const styles = useFieldStyles();
   return (
     <View style={styles.field}>
-      <View collapsable={false} style={[styles.box, focused && styles.focused, !!error && styles.invalid]}>
+      <View
+        collapsable={false}
+        style={[
+          styles.box,
+          bare && styles.low,
+          bare && !focused && styles.unframed,
+          focused && styles.focused,
+          !!error && styles.invalid,
+        ]}
+      >
         {children}
       </View>
       {!!error && error !== true && <Notice tone="error" text={error} />}

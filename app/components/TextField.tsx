@@ -44,6 +44,8 @@ type TextFieldProps = TextInputProps & {
   error?: FieldState['error'];
   large?: boolean;
   hideLabel?: boolean;
+  /** For a name in a list: the box shows only while it is typed in or wrong. */
+  bare?: boolean;
   /** An action inside the field, at its end. */
   trailing?: ReactNode;
   /** Where the keyboard's Next leads. */
@@ -57,6 +59,7 @@ export function TextField({
   error,
   large,
   hideLabel,
+  bare,
   trailing,
   selectTextOnFocus,
   onNext,
@@ -74,7 +77,7 @@ export function TextField({
   // These keyboards have no return key on iOS, and get a bar with one only when it is given a label.
   const numberPad = NUMBER_PADS.includes(input.inputMode);
   return (
-    <FieldFrame focused={focused} error={overflowed ? t('common.tooLong', { maxLength }) : error}>
+    <FieldFrame bare={bare} focused={focused} error={overflowed ? t('common.tooLong', { maxLength }) : error}>
       <Fill>
         {!hideLabel && <FieldLabel label={label} />}
         <TextInput
