@@ -15,10 +15,10 @@ const MAX_TABLE_SCALE = 1.15;
 const useStyles = makeStyles((palette) => ({
   table: { gap: 2 },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.xs },
-  rate: { flex: 4 },
-  duration: { flex: 4, textAlign: 'right' },
-  raw: { flex: 6, textAlign: 'right' },
-  weighted: { flex: 7, textAlign: 'right' },
+  rate: { width: 50 },
+  duration: { minWidth: 46, textAlign: 'right' },
+  raw: { flex: 1, textAlign: 'right' },
+  weighted: { flex: 1, minWidth: 82, textAlign: 'right' },
   headings: { paddingBottom: 2, borderBottomWidth: 1, borderColor: palette.hairline },
 }));
 const COLUMNS = ['rate', 'duration', 'raw', 'weighted'] as const;

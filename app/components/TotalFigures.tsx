@@ -58,10 +58,12 @@ export function TotalFigures({
   totals,
   idPrefix = '',
   more = [],
+  hideRates,
 }: {
   totals: Totals;
   idPrefix?: string;
   more?: Figure[];
+  hideRates?: boolean;
 }) {
   const t = useTranslate();
   const language = useDisplayLanguage();
@@ -74,7 +76,7 @@ export function TotalFigures({
   return (
     <VStack>
       <FigureRow figures={[...hours, ...more]} />
-      <RateTable totals={totals} />
+      {!hideRates && <RateTable totals={totals} />}
     </VStack>
   );
 }

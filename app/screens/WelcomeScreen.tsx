@@ -21,6 +21,7 @@ import { finishOnboarding } from '@/stores/startup';
 
 const styles = StyleSheet.create({
   card: { marginTop: SPACE.sm, paddingVertical: SPACE.md, borderRadius: RADIUS.dialog },
+  roomyCard: { marginTop: SPACE.md, gap: SPACE.gutter },
   sideBySide: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -78,7 +79,7 @@ export function WelcomeScreen() {
       }
     >
       <ScrollBody>
-        <Card style={styles.card}>
+        <Card style={[styles.card, roomy && styles.roomyCard]}>
           <View style={roomy ? styles.stacked : styles.sideBySide}>
             <IconCircle name="document-text" color="accent" size={roomy ? 96 : 64} />
             <AppText centered role="heading" variant="figure">
