@@ -1,9 +1,13 @@
+import memoize from 'lodash/memoize';
+import unionBy from 'lodash/unionBy';
+import uniqBy from 'lodash/uniqBy';
+
 import type { Language } from '@/constants/languages';
 
 import { clientKey } from './clientKey';
-import { isBlank, oneLine } from './formats';
+import { oneLine } from './formats';
 import type { DismissedSuggestion, Report, TimeEntry } from './schemas';
-import { foldText, holdsWord, typedWords } from './textMatch';
+import { foldText, holdsWord, spellingsOf, typedWords } from './textMatch';
 import { normalizeTimes, spanOf } from './timeEntry';
 
 const MAX_SUGGESTIONS = 8;
@@ -14,8 +18,8 @@ export interface NameSuggestion {
   name: string;
   /** The name without case and spacing, by which two are the same. */
   key: string;
-  /** The name as typed words are looked up in it. */
-  folded: string;
+  /** `foldText` of the name, kept where a list is long. */
+  folded?: string;
 }
 
 export interface ClientSuggestion extends NameSuggestion {
@@ -38,74 +42,57 @@ export interface Suggestions {
 }
 
 /** What one report has to offer. */
-export interface ReportNames {
-  id: string;
-  client?: NameSuggestion;
-  site?: NameSuggestion;
-  signer?: NameSuggestion;
-  email?: string;
-  language?: Language;
-  materials: MaterialSuggestion[];
-  spans: SpanSuggestion[];
-}
-
-const named = (name: string): NameSuggestion => ({ name, key: clientKey(name), folded: foldText(name) });
-const namedIfAny = (name = '') => (isBlank(name) ? undefined : named(name.trim()));
-
-export const namesOf = (report: Report): ReportNames => ({
+export const namesOf = (report: Report) => ({
   id: report.id,
-  client: namedIfAny(oneLine(report.clientName)),
-  site: namedIfAny(report.siteAddress),
-  signer: namedIfAny(report.signerName),
+  client: oneLine(report.clientName),
+  site: report.siteAddress.trim(),
+  signer: report.signerName?.trim(),
   email: report.clientEmail.trim() || undefined,
   language: report.language,
   materials: report.materials
-    .filter(({ name }) => !isBlank(name))
-    .map(({ name, unit }) => ({ ...named(oneLine(name)), unit })),
-  spans: report.timeEntries.filter(spanOf).map((entry) => ({ ...normalizeTimes(entry), rate: entry.rate })),
+    .map(({ name, unit }) => [oneLine(name), unit] as const)
+    .filter(([name]) => name),
 });
 
-/** Gathers suggestions from reports that are added newest first, in as many steps as needed. */
+export type ReportNames = ReturnType<typeof namesOf>;
+
+/** Gathers the names of reports that are added newest first, in as many steps as needed. */
 export function suggestionCollector(dismissed: DismissedSuggestion[] = []) {
   const clientsByKey = new Map<string, ClientSuggestion>();
   const suggestions: Suggestions = { clients: [], materials: [], spans: [], clientsByKey };
   const unwanted = new Set(dismissed.map(({ kind, name }) => `${kind}\n${clientKey(name)}`));
   const seen = new Set<string>();
+  const keyOf = memoize(clientKey);
 
-  function isNew(kind: SuggestionKind | 'span', key: string, scope = ''): boolean {
-    const id = `${kind}\n${key}`;
+  function isNew(kind: SuggestionKind, name: string, scope = ''): boolean {
+    const id = `${kind}\n${keyOf(name)}`;
     if (seen.has(`${id}\n${scope}`) || unwanted.has(id)) return false;
     seen.add(`${id}\n${scope}`);
     return true;
   }
 
-  function addVisit(name: NameSuggestion, { id, site, signer, email, language }: ReportNames): void {
-    const client = clientsByKey.get(name.key) ?? {
-      ...name,
-      sites: [],
-      signers: [],
-      language,
-      lastReportId: id,
-    };
-    clientsByKey.set(name.key, client);
+  const named = (name: string) => ({ name, key: keyOf(name) });
+
+  function addVisit({ id, client: name, site, signer, email, language }: ReportNames): void {
+    const key = keyOf(name);
+    let client = clientsByKey.get(key);
+    if (!client) {
+      client = { name, key, folded: foldText(name), sites: [], signers: [], language, lastReportId: id };
+      clientsByKey.set(key, client);
+      if (isNew('client', name)) suggestions.clients.push(client);
+    }
     client.email ??= email;
-    if (isNew('client', name.key)) suggestions.clients.push(client);
-    if (site && isNew('site', site.key, name.key)) client.sites.push(site);
-    const siteKey = site?.key ?? '';
-    if (signer && isNew('signer', signer.key, `${name.key}\n${siteKey}`)) {
-      client.signers.push({ ...signer, siteKey });
+    if (site && isNew('site', site, key)) client.sites.push(named(site));
+    if (signer && isNew('signer', signer, `${key}\n${keyOf(site)}`)) {
+      client.signers.push({ ...named(signer), siteKey: keyOf(site) });
     }
   }
 
   function add(names: ReportNames): void {
-    if (names.client) addVisit(names.client, names);
-    for (const material of names.materials) {
-      if (isNew('material', material.key)) suggestions.materials.push(material);
-    }
-    for (const span of names.spans) {
-      if (suggestions.spans.length < MAX_SUGGESTIONS && isNew('span', Object.values(span).join())) {
-        suggestions.spans.push(span);
-      }
+    if (names.client) addVisit(names);
+    for (const [name, unit] of names.materials) {
+      if (isNew('material', name))
+        suggestions.materials.push({ ...named(name), folded: foldText(name), unit });
     }
   }
 
@@ -116,7 +103,35 @@ export function suggestionCollector(dismissed: DismissedSuggestion[] = []) {
 export function buildSuggestions(reports: Report[], dismissed?: DismissedSuggestion[]): Suggestions {
   const { suggestions, add } = suggestionCollector(dismissed);
   for (const report of reports) add(namesOf(report));
-  return suggestions;
+  const spans = reports
+    .flatMap((report) => report.timeEntries)
+    .filter(spanOf)
+    .map((entry) => ({ ...normalizeTimes(entry), rate: entry.rate }));
+  return {
+    ...suggestions,
+    spans: uniqBy(spans, (span) => Object.values(span).join()).slice(0, MAX_SUGGESTIONS),
+  };
+}
+
+const withOlderVisits = (client: ClientSuggestion, older = client): ClientSuggestion => ({
+  ...client,
+  email: client.email ?? older.email,
+  sites: unionBy(client.sites, older.sites, 'key'),
+  signers: unionBy(client.signers, older.signers, ({ key, siteKey }) => `${key}\n${siteKey}`),
+});
+
+export function withOlderSuggestions(recent: Suggestions, older: Suggestions): Suggestions {
+  const clientsByKey = new Map(older.clientsByKey);
+  for (const [key, client] of recent.clientsByKey) {
+    clientsByKey.set(key, withOlderVisits(client, clientsByKey.get(key)));
+  }
+  const recentClients = recent.clients.map((client) => clientsByKey.get(client.key) ?? client);
+  return {
+    clients: unionBy(recentClients, older.clients, 'key'),
+    materials: unionBy(recent.materials, older.materials, 'key'),
+    spans: recent.spans,
+    clientsByKey,
+  };
 }
 
 export const findClient = (suggestions: Suggestions, clientName: string) =>
@@ -134,7 +149,7 @@ export function filterByQuery<Item extends { name: string; folded?: string }>(
   typed: string,
   limit = MAX_SUGGESTIONS,
 ): Item[] {
-  const words = typedWords(typed);
+  const words = typedWords(typed).map(spellingsOf);
   const typedOut = typed.trim();
   const found: Item[] = [];
   for (const item of items) {
