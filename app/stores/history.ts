@@ -2,9 +2,12 @@ import uniq from 'lodash/uniq';
 
 import { monthOf } from '@/domain/calendar';
 import { limitFor } from '@/domain/limits';
-import { surroundingDays } from '@/domain/timeHints';
 import { newestFirst } from '@/domain/reportOrder';
+import { summaryOf } from '@/domain/reportSummary';
+import { matchesQuery, type SearchQuery } from '@/domain/search';
+import { surroundingDays } from '@/domain/timeHints';
 
+import { reportIndex } from './searchIndex';
 import { isPro, repository } from './session';
 
 /** The reports that the free tier shows; undefined with Pro, which shows all. */
@@ -13,23 +16,36 @@ export async function freeHistory() {
   return maxReports === Infinity ? undefined : repository().reports.lastCreated(maxReports);
 }
 
-export async function loadHistory(count: number, cursor?: string) {
-  const reportRepository = repository().reports;
-  const limited = await freeHistory();
-  const { reports, next } = limited
-    ? { reports: newestFirst(limited), next: undefined }
-    : await reportRepository.listByDate(count, cursor);
-  const damage = reportRepository.damage();
+export function historyOverview() {
+  const { reports } = repository();
+  const { count } = reports;
+  const damage = reports.damage();
+  const beyondLimit = count - (damage?.reports ?? 0) - limitFor('history', isPro());
   return {
-    reports,
+    count,
     damage,
-    next,
     /** Undefined until the free history is full. */
-    hidden:
-      reports.length === limitFor('history', !limited)
-        ? reportRepository.count - reports.length - (damage?.reports ?? 0)
-        : undefined,
+    hidden: beyondLimit < 0 ? undefined : beyondLimit,
   };
+}
+
+export type HistoryOverview = ReturnType<typeof historyOverview>;
+
+async function listSummaries(count: number, cursor?: string, query?: SearchQuery) {
+  const limited = await freeHistory();
+  if (limited) {
+    return newestFirst(limited)
+      .map(summaryOf)
+      .filter((report) => (!cursor || report.sortKey < cursor) && (!query || matchesQuery(report, query)))
+      .slice(0, count);
+  }
+  if (query) return reportIndex().search(query, count, cursor);
+  return (await repository().reports.listByDate(count, cursor)).reports.map(summaryOf);
+}
+
+/** The reports that the tier shows and that match, newest first, from after the `sortKey` given as `cursor`. */
+export async function loadHistory(count: number, cursor?: string, query?: SearchQuery) {
+  return { reports: await listSummaries(count, cursor, query), ...historyOverview() };
 }
 
 /** The other reports whose hours can overlap those of a report on `day`. */

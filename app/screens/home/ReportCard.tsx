@@ -1,45 +1,132 @@
-import { AppText } from '@/components/AppText';
-import { FlexItem, HStack } from '@/components/Stack';
-import { useCardStyles } from '@/components/Card';
-import { STATUS_TONES, StatusTag } from '@/components/StatusTag';
+import isEqual from 'lodash/isEqual';
+import { memo } from 'react';
+import { View } from 'react-native';
+
 import { AppPressable } from '@/components/AppPressable';
+import { AppText } from '@/components/AppText';
+import { useCardStyles } from '@/components/Card';
+import { Icon, type IconName } from '@/components/Icon';
+import { Fill, FlexItem, HStack } from '@/components/Stack';
+import { STATUS_TONES, StatusLabel } from '@/components/StatusTag';
+import { Tag } from '@/components/Tag';
 import { SPACE } from '@/constants/tokens';
-import { isBlank, formatNumber, formatShortHours } from '@/domain/formats';
-import type { Report } from '@/domain/schemas';
-import { sumEntries } from '@/domain/totals';
+import { formatShortHours } from '@/domain/formats';
 import { dayTitle, reportTitle } from '@/domain/labels';
-import { usePalette } from '@/hooks/usePalette';
+import type { MatchReason } from '@/domain/matchReasons';
+import { reportNumber } from '@/domain/numbering';
+import { makeStyles, usePalette } from '@/hooks/usePalette';
 import { useAppLanguage, useTranslate } from '@/hooks/useTranslate';
+import type { ListedReport } from '@/stores/reportList';
+import { useSession } from '@/stores/session';
 
-import { openInEditor } from '../openInEditor';
-import type { TabProps } from '../routes';
+const REASON_ICONS: Record<MatchReason['field'], IconName> = {
+  orderReference: 'pricetag-outline',
+  signerName: 'create-outline',
+  materials: 'cube-outline',
+  notes: 'chatbox-outline',
+};
 
-export function ReportCard({ navigation, report }: TabProps & { report: Report }) {
+const useStyles = makeStyles(() => ({
+  card: { gap: 2, paddingLeft: 20 },
+  stripe: {
+    position: 'absolute',
+    left: SPACE.sm,
+    top: SPACE.gutter,
+    bottom: SPACE.gutter,
+    width: 4,
+    borderRadius: 2,
+  },
+  line: { alignItems: 'flex-start', justifyContent: 'space-between', rowGap: 2 },
+  note: { gap: 6, paddingTop: SPACE.xs },
+}));
+
+function Reason({ field, excerpt }: MatchReason) {
+  return (
+    <HStack testID="match-reason" style={useStyles().note}>
+      <Icon name={REASON_ICONS[field]} size={16} />
+      <Fill>
+        <AppText variant="detail">
+          {excerpt.map(({ text, isHit }, index) =>
+            isHit ? <AppText key={index} variant="label" tone="primary">{`${text} `}</AppText> : `${text} `,
+          )}
+        </AppText>
+      </Fill>
+    </HStack>
+  );
+}
+
+export interface CardActions {
+  onOpen: (reportId: string) => unknown;
+  onMenu: (report: ListedReport) => void;
+}
+
+export const ReportCard = memo(function ReportCard({
+  report,
+  onOpen,
+  onMenu,
+}: CardActions & { report: ListedReport }) {
   const t = useTranslate();
-  const tone = STATUS_TONES[report.status];
-  const hours = formatShortHours(sumEntries(report.timeEntries).raw, useAppLanguage());
+  const styles = useStyles();
+  const companies = useSession((session) => session.setup?.companies) ?? [];
+  const company = companies.length > 1 && companies.find(({ id }) => id === report.companyId);
+  const site = report.siteAddress.trim().replace(/,?\s*\n\s*/g, ', ');
+  const facts = [
+    t('report.number', { number: reportNumber(report) }),
+    report.revision > 1 && t('report.revision', { number: report.revision }),
+    dayTitle(report.date, t),
+  ];
   return (
     <AppPressable
       testID="report-row"
-      onPress={() => openInEditor(navigation, report)}
-      style={[useCardStyles().card, { gap: SPACE.xs, borderLeftWidth: 5, borderColor: usePalette()[tone] }]}
+      accessibilityActions={[{ name: 'longpress', label: t('common.menu') }]}
+      onAccessibilityAction={() => onMenu(report)}
+      onLongPress={() => onMenu(report)}
+      onPress={() => onOpen(report.id)}
+      style={[useCardStyles().card, styles.card]}
     >
-      <HStack wrap style={{ alignItems: 'flex-start', rowGap: 0 }}>
-        <FlexItem minWidth={160}>
+      <View style={[styles.stripe, { backgroundColor: usePalette()[STATUS_TONES[report.status]] }]} />
+      <HStack wrap style={styles.line}>
+        <FlexItem minWidth={140}>
           <AppText variant="strong">{reportTitle(report, t)}</AppText>
         </FlexItem>
-        <AppText variant="strong">{hours}</AppText>
+        <AppText variant="strong" tone={report.hasUnfinishedTime ? 'warning' : 'text'}>
+          {formatShortHours(report.hours, useAppLanguage())}
+        </AppText>
       </HStack>
-      {!isBlank(report.siteAddress) && (
-        <AppText variant="detail">{report.siteAddress.trim().replace(/,?\s*\n\s*/g, ', ')}</AppText>
+      {(site !== '' || report.billed) && (
+        <HStack wrap style={styles.line}>
+          <FlexItem minWidth={140}>
+            <AppText variant="detail" tone="secondary">
+              {site}
+            </AppText>
+          </FlexItem>
+          {report.billed && <Tag label={t('billed.yes')} tone="secondary" />}
+        </HStack>
       )}
-      <HStack wrap style={{ justifyContent: 'space-between', rowGap: SPACE.xs }}>
-        <AppText
-          variant="detail"
-          tone="secondary"
-        >{`${t('report.number', { number: formatNumber(report.number) })} · ${dayTitle(report.date, t)}`}</AppText>
-        <StatusTag report={report} />
+      {company && (
+        <AppText variant="small" tone="secondary">
+          {company.name}
+        </AppText>
+      )}
+      <HStack wrap style={styles.line}>
+        <AppText variant="small" tone="secondary">
+          {facts.filter(Boolean).join(' · ')}
+        </AppText>
+        <StatusLabel status={report.status} signed={report.signed} />
       </HStack>
+      {report.hasUnfinishedTime && (
+        <HStack testID="unfinished-mark" style={styles.note}>
+          <Icon name="time-outline" color="warning" size={16} />
+          <Fill>
+            <AppText variant="small" tone="warning">
+              {t('home.unfinished')}
+            </AppText>
+          </Fill>
+        </HStack>
+      )}
+      {report.reasons.map((reason, index) => (
+        <Reason key={index} {...reason} />
+      ))}
     </AppPressable>
   );
-}
+}, isEqual);

@@ -1,76 +1,112 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery } from '@tanstack/react-query';
-import { FlatList } from 'react-native';
+import isEqual from 'lodash/isEqual';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
 import { ActionButton } from '@/components/ActionButton';
-import { AppText } from '@/components/AppText';
-import { FlexItem, HStack, VStack } from '@/components/Stack';
-import { EmptyState, useCardStyles } from '@/components/Card';
-import { ProBadge } from '@/components/ProBadge';
-import { QueryState } from '@/components/QueryState';
-import { RetryNotice } from '@/components/RetryNotice';
+import { MenuSheet } from '@/components/Menus';
 import { SaveFailure } from '@/components/SaveFailure';
-import { bodyPadding } from '@/components/ScreenLayout';
-import { AppPressable } from '@/components/AppPressable';
-import { monthOf } from '@/domain/calendar';
-import { monthTitle } from '@/domain/labels';
-import { useTranslate } from '@/hooks/useTranslate';
-import { loadHistory } from '@/stores/history';
-import { STORED } from '@/stores/queryClient';
-import { startReport } from '@/stores/reportLifecycle';
-import { restartApp } from '@/stores/startup';
-import { promptUpgrade } from '@/stores/upgrade';
+import { VStack } from '@/components/Stack';
+import { SPACE } from '@/constants/tokens';
+import { reportCaption } from '@/domain/report';
+import { parseQuery } from '@/domain/search';
+import { makeStyles } from '@/hooks/usePalette';
+import { useAppLanguage, useTranslate } from '@/hooks/useTranslate';
+import { historyOverview, type HistoryOverview } from '@/stores/history';
+import { repeatForToday, startReport } from '@/stores/reportLifecycle';
+import { resetSearch, useSearch, type ListedReport } from '@/stores/reportList';
+import { useSession } from '@/stores/session';
 
+import { openInEditor } from '../openInEditor';
 import type { TabProps } from '../routes';
-import { TAB_CLEARANCE, TabLayout } from '../TabLayout';
-import { ReportCard } from './ReportCard';
+import { TabLayout } from '../TabLayout';
+import { BackupReminder } from './BackupReminder';
+import { DamageNotice, HistoryBanner } from './ListNotices';
+import { ReportList } from './ReportList';
+import { ReportSearch } from './ReportSearch';
+import { RunningJobs } from './RunningJobs';
+import { useIndexUpkeep } from './useIndexUpkeep';
 
-const BATCH = 30;
+const useStyles = makeStyles(() => ({ notices: { paddingVertical: SPACE.xs } }));
+
+/** Also counts how often the history has grown since Home appeared. */
+function useOverview() {
+  const [state, setState] = useState(() => ({ overview: historyOverview(), additions: 0 }));
+  const setOverview = useCallback(
+    (overview: HistoryOverview) =>
+      setState((old) =>
+        isEqual(old.overview, overview)
+          ? old
+          : { overview, additions: old.additions + Number(overview.count > old.overview.count) },
+      ),
+    [],
+  );
+  return { ...state, setOverview };
+}
+
+function ReportHistory({ navigation }: TabProps) {
+  const t = useTranslate();
+  const styles = useStyles();
+  const language = useAppLanguage();
+  const { typed, filters } = useSearch();
+  const query = useMemo(() => parseQuery(typed, filters, language), [typed, filters, language]);
+  const { overview, additions, setOverview } = useOverview();
+  const [menuReport, setMenuReport] = useState<ListedReport>();
+  const open = useCallback((id: string) => openInEditor(navigation, { id }), [navigation]);
+  const hasReports = overview.count > 0;
+
+  // A new report must not seem lost behind an old search, nor a search stay on without its field.
+  useEffect(resetSearch, [additions, hasReports]);
+
+  const notices = (
+    <VStack style={styles.notices}>
+      <SaveFailure />
+      <DamageNotice damage={overview.damage} />
+      {!query && <RunningJobs onOpen={open} />}
+      <HistoryBanner overview={overview} searching={!!query} />
+      {!query && <BackupReminder />}
+    </VStack>
+  );
+  return (
+    <>
+      {hasReports && <ReportSearch />}
+      <ReportList
+        query={query}
+        additions={additions}
+        header={notices}
+        onOverview={setOverview}
+        onOpen={open}
+        onMenu={setMenuReport}
+      />
+      {menuReport && (
+        <MenuSheet
+          title={reportCaption(menuReport)}
+          onClose={() => setMenuReport(undefined)}
+          items={[
+            {
+              testID: 'open-report',
+              icon: 'document-text-outline',
+              label: t('home.open'),
+              onPress: () => open(menuReport.id),
+            },
+            {
+              testID: 'repeat-report',
+              icon: 'copy-outline',
+              label: t('editor.repeat'),
+              onPress: () =>
+                repeatForToday(menuReport.id, (reportId) => navigation.navigate('Editor', { reportId })),
+            },
+          ]}
+        />
+      )}
+    </>
+  );
+}
 
 export function ReportsTab({ navigation }: TabProps) {
   const t = useTranslate();
-  const { card } = useCardStyles();
-  const history = useInfiniteQuery({
-    queryKey: [STORED, 'history'],
-    queryFn: ({ pageParam }) => loadHistory(BATCH, pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (batch) => batch.next,
-    subscribed: useIsFocused(),
-  });
-  const reports = history.data?.pages.flatMap((batch) => batch.reports) ?? [];
-  const { damage, hidden } = history.data?.pages.at(-1) ?? {};
-  const affected = damage?.reports
-    ? t('home.damageDetail', {
-        reports: t('count.reports', { count: damage.reports }),
-        months: damage.months.map((month) => monthTitle(month, t)).join(', '),
-      })
-    : '';
+  // An import brings another history, in which the place in the old one means nothing.
+  const generation = useSession((session) => session.setup && session.repository?.live.number);
   const beginReport = async () => navigation.navigate('Editor', { reportId: await startReport() });
-
-  const notices = (
-    <VStack>
-      <SaveFailure />
-      <QueryState query={history} />
-      {damage && (
-        <RetryNotice testID="damage-notice" text={`${t('home.damage')} ${affected}`} onRetry={restartApp} />
-      )}
-      {hidden !== undefined && (
-        <AppPressable testID="history-banner" style={card} onPress={() => promptUpgrade('history')}>
-          <HStack wrap>
-            <FlexItem minWidth={160}>
-              <AppText variant="label">{t('home.banner')}</AppText>
-              {hidden > 0 && (
-                <AppText variant="detail" tone="secondary">
-                  {t('home.hidden', { count: hidden })}
-                </AppText>
-              )}
-            </FlexItem>
-            <ProBadge limit="history" count={Infinity} />
-          </HStack>
-        </AppPressable>
-      )}
-    </VStack>
-  );
+  useIndexUpkeep(generation);
   return (
     <TabLayout
       navigation={navigation}
@@ -80,28 +116,7 @@ export function ReportsTab({ navigation }: TabProps) {
         <ActionButton testID="new-report" icon="add" label={t('home.newReport')} onPress={beginReport} />
       }
     >
-      <FlatList
-        data={reports}
-        initialNumToRender={12}
-        contentContainerStyle={[bodyPadding, { paddingTop: 0, paddingBottom: TAB_CLEARANCE }]}
-        onEndReached={() => history.hasNextPage && !history.isFetching && history.fetchNextPage()}
-        ListHeaderComponent={notices}
-        ListEmptyComponent={
-          history.data && !damage ? (
-            <EmptyState testID="empty-state" icon="document-text-outline" text={t('home.empty')} />
-          ) : null
-        }
-        renderItem={({ item, index }) => (
-          <VStack>
-            {monthOf(item.date) !== monthOf(reports[index - 1]?.date ?? '') && (
-              <AppText role="heading" variant="label" tone="secondary">
-                {monthTitle(monthOf(item.date), t)}
-              </AppText>
-            )}
-            <ReportCard navigation={navigation} report={item} />
-          </VStack>
-        )}
-      />
+      <ReportHistory key={generation} navigation={navigation} />
     </TabLayout>
   );
 }

@@ -1,0 +1,103 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { FlatList, Keyboard, View } from 'react-native';
+
+import { contentWidth } from '@/components/Stack';
+import { SPACE } from '@/constants/tokens';
+import type { SearchQuery } from '@/domain/search';
+import { makeStyles } from '@/hooks/usePalette';
+import type { HistoryOverview } from '@/stores/history';
+import { BATCH_SIZE, type ReportBatchData } from '@/stores/reportList';
+
+import { TabListEnd } from '../TabLayout';
+import { ItemLayouts } from './itemLayouts';
+import { PinnedMonth, type PinnedMonthHandle } from './MonthHeadings';
+import { ReportBatch } from './ReportBatch';
+import type { CardActions } from './ReportCard';
+
+const ESTIMATED_CARD_HEIGHT = 96;
+/** In screen heights, of which one is in view. */
+const MOUNTED_SCREENS = 7;
+const SCROLL_EVENT_MS = 32;
+
+/** The cursor of each batch that has been reached. The first has none. */
+type Cursors = (string | undefined)[];
+const FIRST_BATCH: Cursors = [undefined];
+
+const useStyles = makeStyles(() => ({
+  // No `gap` and no vertical padding: the list does not count them when it stands in for unmounted items.
+  content: { ...contentWidth, paddingHorizontal: SPACE.md },
+}));
+
+type ReportListProps = CardActions & {
+  query?: SearchQuery;
+  /** Rises when a report is added, which brings the top of the list into view. */
+  additions: number;
+  header: ReactNode;
+  onOverview: (overview: HistoryOverview) => void;
+};
+
+/** Of a batch that is out of view only its cursor and height are kept, however long the history is. */
+export function ReportList({ query, additions, header, onOverview, ...actions }: ReportListProps) {
+  const styles = useStyles();
+  const list = useRef<FlatList<string | undefined>>(null);
+  const pinnedMonth = useRef<PinnedMonthHandle>(null);
+  const updateMonth = () => pinnedMonth.current?.update();
+  const [layouts] = useState(() => new ItemLayouts(BATCH_SIZE * ESTIMATED_CARD_HEIGHT));
+  const [reached, setReached] = useState({ query, cursors: FIRST_BATCH });
+  if (reached.query !== query) setReached({ query, cursors: FIRST_BATCH });
+  const { cursors } = reached;
+
+  useScrollToTop(list);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query, additions]);
+
+  const onLoad = useCallback(
+    (after: string | undefined, { next, overview }: ReportBatchData) => {
+      onOverview(overview);
+      setReached((old) =>
+        next && old.query === query && old.cursors.at(-1) === after
+          ? { query, cursors: [...old.cursors, next.after] }
+          : old,
+      );
+    },
+    [onOverview, query],
+  );
+
+  return (
+    <PinnedMonth ref={pinnedMonth}>
+      <FlatList
+        ref={list}
+        testID="report-list"
+        data={cursors}
+        keyExtractor={(after) => after ?? 'first'}
+        getItemLayout={(_, index) => layouts.layoutOf(index)}
+        initialNumToRender={1}
+        maxToRenderPerBatch={1}
+        windowSize={MOUNTED_SCREENS}
+        removeClippedSubviews={false}
+        keyboardShouldPersistTaps="handled"
+        // In a browser `keyboardDismissMode` would also end typing when the list returns to its top.
+        onScrollBeginDrag={Keyboard.dismiss}
+        scrollEventThrottle={SCROLL_EVENT_MS}
+        onScroll={updateMonth}
+        onMomentumScrollEnd={updateMonth}
+        onContentSizeChange={updateMonth}
+        contentContainerStyle={styles.content}
+        ListFooterComponent={TabListEnd}
+        renderItem={({ item: after, index }) => (
+          <View onLayout={({ nativeEvent }) => layouts.measured(index, nativeEvent.layout)}>
+            {index === 0 && header}
+            <ReportBatch
+              after={after}
+              through={cursors[index + 1]}
+              query={query}
+              loadingHeight={layouts.heightOf(index)}
+              onLoad={onLoad}
+              {...actions}
+            />
+          </View>
+        )}
+      />
+    </PinnedMonth>
+  );
+}
