@@ -1,5 +1,6 @@
 import upperFirst from 'lodash/upperFirst';
 
+import { LANGUAGE_NAMES, LANGUAGES } from '@/constants/languages';
 import type { Translate } from '@/locales';
 
 import { clockOf, dayOf, weekdayOf } from './calendar';
@@ -31,6 +32,11 @@ export const statusTitle = (report: Report, t: Translate) => statusText(statusOf
 
 export const signedByTitle = ({ signerName, frozen }: SignedVersion, t: Translate) =>
   t('editor.signedBy', { name: signerName, day: formatDay(frozen.signedDay), clock: frozen.signedClock });
+
+export function spokenLanguage(locale: string): string {
+  const known = LANGUAGES.find((language) => locale.startsWith(language));
+  return known ? LANGUAGE_NAMES[known] : locale;
+}
 
 export const momentTitle = (instant: string) =>
   `${formatDay(dayOf(new Date(instant)))}, ${clockOf(new Date(instant))}`;

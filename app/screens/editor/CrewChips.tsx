@@ -25,21 +25,24 @@ export function CrewChips() {
   if (people.length < 2) return null;
   return (
     <>
-      <AppText variant="tag" tone="secondary">
-        {crewIds.length > 1 ? t('count.technicians', { count: crewIds.length }) : t('field.technicians')}
-      </AppText>
       <ChipStrip>
         {sortBy(withSharedLabels(people, shared), ({ id }) => !firstIds.includes(id)).map(({ id, name }) => (
           <Chip
             key={id}
             role="checkbox"
             testID="report-technician"
+            icon="person-add-outline"
             label={name}
             selected={crewIds.includes(id)}
             onPress={() => toggleTechnician(reportId, id)}
           />
         ))}
       </ChipStrip>
+      {crewIds.length > 1 && (
+        <AppText variant="tag" tone="secondary">
+          {t('count.technicians', { count: crewIds.length })}
+        </AppText>
+      )}
     </>
   );
 }

@@ -14,9 +14,9 @@ import { useOpenReport } from '@/hooks/useOpenReport';
 import { makeStyles } from '@/hooks/usePalette';
 import { useTranslate } from '@/hooks/useTranslate';
 import { reportReference } from '@/services/pdf/reportDocument';
+import { getDraft } from '@/stores/draft';
 import { showToast } from '@/stores/feedback';
 import { readyToClose, readyToIssue } from '@/stores/reportLifecycle';
-import { getDraft } from '@/stores/draft';
 
 import type { RouteProps } from '../routes';
 import { DraftForm } from './DraftForm';
@@ -29,7 +29,7 @@ import { SignedReport } from './SignedReport';
 /** What stays in view above a row that is scrolled to. */
 const SCROLL_MARGIN = 80;
 
-const useStyles = makeStyles(() => ({ cards: { ...longColumn, gap: SPACE.gutter } }));
+const useStyles = makeStyles(() => ({ cards: { ...longColumn, gap: SPACE.sm } }));
 
 function StatusLine() {
   const t = useTranslate();

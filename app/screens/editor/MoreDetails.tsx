@@ -15,7 +15,7 @@ import { setDetails } from '@/stores/reportEdits';
 import { useReportId, useReportSelector } from './editorState';
 
 // The row's own height is spacing enough.
-const useStyles = makeStyles(() => ({ opener: { marginTop: -SPACE.xs, marginBottom: -SPACE.sm } }));
+const useStyles = makeStyles(() => ({ opener: { marginTop: -SPACE.sm, marginBottom: -SPACE.gutter } }));
 
 function DetailFields() {
   const t = useTranslate();

@@ -2,18 +2,13 @@ import { IconButton } from '@/components/ActionButton';
 import { Notice } from '@/components/Card';
 import { TextField } from '@/components/TextField';
 import { INPUT_LIMITS } from '@/constants/inputLimits';
-import { LANGUAGE_NAMES, LANGUAGES } from '@/constants/languages';
+import { spokenLanguage } from '@/domain/labels';
 import { useDictation } from '@/hooks/useDictation';
 import { useTranslate } from '@/hooks/useTranslate';
 import { setDetails } from '@/stores/reportEdits';
 
 import { useReportId, useReportSelector } from './editorState';
 import { HiddenBlockTag } from './HiddenBlockTag';
-
-function spokenLanguage(locale: string): string {
-  const known = LANGUAGES.find((language) => locale.startsWith(language));
-  return known ? LANGUAGE_NAMES[known] : locale;
-}
 
 export function NotesField() {
   const t = useTranslate();

@@ -11,7 +11,6 @@ import { setupOf, useSession } from '@/stores/session';
 import { promptUpgrade } from '@/stores/upgrade';
 
 import { useDraftSelector, useFieldLayout, useReportId, useReportSelector } from './editorState';
-import { HiddenBlockTag } from './HiddenBlockTag';
 
 export function TaskList() {
   const t = useTranslate();
@@ -29,8 +28,7 @@ export function TaskList() {
   const enabled = enabledSlots(slots).length;
   const shown = slots.filter((slot) => usable.includes(slot) || [...ticked, ...unticked].includes(slot.id));
   return (
-    <>
-      <HiddenBlockTag block="tasks" />
+    <View>
       {groupBySection(withSharedLabels(shown, shared), layout).map((group) => (
         <View key={group.section}>
           <AppText testID="task-section" variant="tag" tone="secondary">
@@ -55,6 +53,6 @@ export function TaskList() {
           onPress={() => promptUpgrade('tasks')}
         />
       )}
-    </>
+    </View>
   );
 }

@@ -3,18 +3,26 @@ import { memo } from 'react';
 
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chips';
+import { SPACE } from '@/constants/tokens';
 import { clientKey } from '@/domain/clientKey';
 import { tickedSlotIds } from '@/domain/slots';
 import { findClient } from '@/domain/suggestions';
 import { useOnceTrue } from '@/hooks/useOnceTrue';
+import { makeStyles } from '@/hooks/usePalette';
 import { useSuggestions } from '@/hooks/useSuggestions';
 import { useTranslate } from '@/hooks/useTranslate';
 import { loadReport } from '@/stores/draft';
 import { fillAsLastTime, missingFromLastTime } from '@/stores/reportEdits';
 
 import { useDraftSelector, useReportId, useReportSelector } from './editorState';
+import { HiddenBlockTag } from './HiddenBlockTag';
 import { NotesField } from './NotesField';
 import { TaskList } from './TaskList';
+
+const useStyles = makeStyles(() => ({
+  headingChip: { marginVertical: -SPACE.xs },
+  endsInRows: { paddingBottom: SPACE.xs },
+}));
 
 /** The report that this one repeats while its client is the same, or else the client's last one. */
 function useLastVisit() {
@@ -35,6 +43,7 @@ function useLastVisit() {
 function AsLastTimeChip() {
   const t = useTranslate();
   const reportId = useReportId();
+  const styles = useStyles();
   const last = useLastVisit();
   const addsSomething = useReportSelector((report) => {
     const missing = last && missingFromLastTime(report, last);
@@ -44,6 +53,7 @@ function AsLastTimeChip() {
   return (
     <Chip
       testID="as-last-time"
+      style={styles.headingChip}
       label={t('editor.asLastTime')}
       onPress={() => fillAsLastTime(reportId, last)}
     />
@@ -53,11 +63,19 @@ function AsLastTimeChip() {
 /** The `short` form leaves out the checkboxes until one is ticked. */
 export const WorkCard = memo(function WorkCard({ short }: { short: boolean }) {
   const t = useTranslate();
+  const styles = useStyles();
   const hasTicks = useOnceTrue(useReportSelector((report) => tickedSlotIds(report.checks).length > 0));
+  const showTasks = !short || hasTicks;
   return (
-    <Card icon="checkmark-done" title={t('block.tasks')} aside={<AsLastTimeChip />}>
+    <Card
+      style={showTasks && styles.endsInRows}
+      icon="checkmark-done"
+      title={t('block.tasks')}
+      aside={<AsLastTimeChip />}
+    >
       <NotesField />
-      {(!short || hasTicks) && <TaskList />}
+      {showTasks && <HiddenBlockTag block="tasks" />}
+      {showTasks && <TaskList />}
     </Card>
   );
 });
