@@ -25,6 +25,9 @@ export interface AbsenceDay extends AbsenceSum {
 
 type Person = Pick<Technician, 'id' | 'targets'>;
 
+export const absencesWithin = (absences: Absence[], first: string, last: string) =>
+  absences.filter(({ from, to }) => from <= last && to >= first);
+
 /** Shares one day out among the absences that claim it, the strongest first. */
 function shareDay(day: string, claims: Absence[], target: number): AbsenceDay[] {
   let taken = 0;
@@ -40,10 +43,7 @@ function shareDay(day: string, claims: Absence[], target: number): AbsenceDay[] 
 
 /** What a person's absences count on `days`, which are in order. A public holiday keeps its day, else the later entry. */
 export function countAbsences(absences: Absence[], { id, targets }: Person, days: string[]): AbsenceDay[] {
-  const [first = '', last = ''] = [days[0], days.at(-1)];
-  const own = absences.filter(
-    ({ technicianId, from, to }) => technicianId === id && from <= last && to >= first,
-  );
+  const own = absences.filter(({ technicianId }) => technicianId === id);
   const ranked = sortBy(own.reverse(), ({ kind }) => kind !== 'publicHoliday');
   return days.flatMap((day) => {
     const claims = ranked.filter(
@@ -76,7 +76,8 @@ export function absenceEffect(absence: Absence, stored: Absence[], technicians: 
 
   const person = technicians.find(({ id }) => id === absence.technicianId) ?? { id: absence.technicianId };
   const span = daysBetween(absence.from, absence.to);
-  const count = (absences: Absence[]) => countAbsences(absences, person, span);
+  const count = (absences: Absence[]) =>
+    countAbsences(absencesWithin(absences, absence.from, absence.to), person, span);
   if (count([absence]).length === 0) return { ...nothing, problem: 'absenceNoWorkingDay' };
 
   const after = count(upsert(stored, absence));

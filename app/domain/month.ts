@@ -5,8 +5,8 @@ import sumBy from 'lodash/sumBy';
 import union from 'lodash/union';
 import uniq from 'lodash/uniq';
 
-import { countAbsences, type AbsenceDay } from './absences';
-import { daysOf, isoWeekOf } from './calendar';
+import { absencesWithin, countAbsences, type AbsenceDay } from './absences';
+import { daysOf, endDayOf, isoWeekOf, startDayOf } from './calendar';
 import type { Absence, Report, Technician } from './schemas';
 import { targetOn } from './targets';
 import { timeAccountOf, type TimeAccount } from './timeAccount';
@@ -157,7 +157,8 @@ function buildTimesheet(
 }
 
 export function summariseMonth(choice: MonthChoice, source: MonthSource): MonthSheet {
-  const { technicians = [], absences = [] } = source;
+  const { technicians = [] } = source;
+  const absences = absencesWithin(source.absences ?? [], startDayOf(choice.month), endDayOf(choice.month));
   const days = daysOf(choice.month);
   const calendar = weeksOf(days);
   const reports = sortBy(source.reports, ['date', 'createdAt']);

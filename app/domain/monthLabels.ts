@@ -57,17 +57,10 @@ export function accountSpan({ from, to }: TimeAccount): string | undefined {
 export const accountLines = (account: TimeAccount, t: Translate) =>
   (['worked', 'credited', 'target'] as const)
     .filter((part) => part !== 'credited' || account.credited > 0)
-    .map((part) => ({ part, label: t(`month.${part}`), hours: formatDuration(account[part]) }));
+    .map((part) => ({ label: t(`month.${part}`), hours: formatDuration(account[part]) }));
 
-/** The same as one sum, which breaks only between its terms. */
-export function accountSum(account: TimeAccount, t: Translate): string {
-  const signs = { worked: '', credited: '+ ', target: '− ' };
-  const terms = accountLines(account, t).map(({ part, label, hours }) =>
-    `${signs[part]}${label} ${hours}`.replace(/ /g, '\u00a0'),
-  );
-  const span = accountSpan(account);
-  return (span ? `${span}: ` : '') + terms.join(' ');
-}
+export const accountTitle = (account: TimeAccount, t: Translate) =>
+  `${t('target.title')} ${accountSpan(account) ?? ''}`.trim();
 
 /** Why a person with a target has no balance. */
 export const noBalanceReason = ({ account, gaps }: PersonSheet, t: Translate) =>

@@ -38,3 +38,5 @@ export function sumEntries(entries: TimeEntry[]): Totals {
 }
 
 export const sumMinutes = (entries: TimeEntry[]) => sumBy(entries, minutesOf);
+
+export const hasSurcharge = ({ byRate }: Totals) => byRate.some(({ rate }) => rate !== 100);

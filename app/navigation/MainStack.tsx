@@ -20,6 +20,7 @@ import { TemplateScreen } from '@/screens/settings/TemplateScreen';
 import { SignatureScreen } from '@/screens/signature/SignatureScreen';
 import { UpgradeScreen } from '@/screens/UpgradeScreen';
 import { WelcomeScreen } from '@/screens/WelcomeScreen';
+import { readAbsencesAhead } from '@/stores/absences';
 import { useSession } from '@/stores/session';
 import { useUpgrade } from '@/stores/upgrade';
 
@@ -32,6 +33,7 @@ export function MainStack() {
   const navigator = useNavigationContainerRef<Routes>();
   const onboarded = useSession((session) => !!session.setup);
   useEffect(() => useUpgrade.subscribe(({ prompt }) => prompt && navigator.navigate('Upgrade')), [navigator]);
+  useEffect(() => (onboarded ? readAbsencesAhead() : undefined), [onboarded]);
   return (
     <NavigationContainer ref={navigator} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }}>

@@ -20,7 +20,7 @@ test.each(LANGUAGES)('an ordinary January shows its hours, absences and balance,
   expect(byId('month-total-raw')).toHaveTextContent('121 h');
   expect(byId('month-total-weighted')).toHaveTextContent(language === 'fr' ? '123,5 h' : '123.5 h');
   expect(byId('month-balance')).toHaveTextContent('+5:00');
-  expect(byId('month-account')).toHaveTextContent(/121:00 .* 52:00 .* 168:00/);
+  expect(byId('month-account')).toHaveTextContent(/121:00.*52:00.*168:00/);
   const [holiday, publicHoliday, sickness] = allById('month-absence-total');
   expect(holiday).toHaveTextContent(new RegExp(`^${t('absenceKind.holiday')}5 `));
   expect(publicHoliday).toHaveTextContent(new RegExp(`^${t('absenceKind.publicHoliday')}1 `));

@@ -18,6 +18,7 @@ import { dayCount } from '@/domain/monthLabels';
 import { RuleError } from '@/domain/ruleError';
 import type { Absence } from '@/domain/schemas';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { makeStyles } from '@/hooks/usePalette';
 import { useStoredQuery } from '@/hooks/useStoredQuery';
 import { useDisplayLanguage, useTranslate } from '@/hooks/useTranslate';
 import { newId } from '@/platform/ids';
@@ -31,8 +32,11 @@ import type { RouteProps } from '../routes';
 const NOBODY = '';
 const EVERYONE = 'everyone';
 
+const useStyles = makeStyles(() => ({ kind: { paddingHorizontal: 0 } }));
+
 export function AbsenceForm({ navigation, route: { params } }: RouteProps<'Absence'>) {
   const t = useTranslate();
+  const styles = useStyles();
   const language = useDisplayLanguage();
   const stored = 'absence' in params ? params.absence : undefined;
   const presetId = 'absence' in params ? params.absence.technicianId : params.technicianId;
@@ -116,6 +120,7 @@ export function AbsenceForm({ navigation, route: { params } }: RouteProps<'Absen
                   testID={`absence-${option}`}
                   label={t(`absenceKind.${option}`)}
                   selected={option === kind}
+                  style={styles.kind}
                   onPress={() => change({ kind: option })}
                 />
               </FlexItem>

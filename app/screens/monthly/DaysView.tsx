@@ -16,7 +16,7 @@ import { openInEditor } from '../openInEditor';
 import type { TabProps } from '../routes';
 import { TabListEnd } from '../TabLayout';
 import type { DayActions } from './DayRows';
-import { MonthTotals, PeopleTotals } from './MonthTotals';
+import { MonthBreakdown, MonthTotals, PeopleTotals } from './MonthTotals';
 import { WeekCard } from './WeekCard';
 
 /** A month with more reports draws its later weeks after the first frame. */
@@ -69,7 +69,12 @@ export function DaysView({ sheet, repeatable = [], header, navigation }: DaysVie
           )}
         </VStack>
       }
-      ListFooterComponent={TabListEnd}
+      ListFooterComponent={
+        <>
+          {sheet && <MonthBreakdown sheet={sheet} />}
+          <TabListEnd />
+        </>
+      }
       renderItem={({ item }) =>
         sheet ? (
           <WeekCard

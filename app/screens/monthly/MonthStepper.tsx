@@ -23,6 +23,7 @@ const BADGE_OVERLAP = 12;
 
 const useStyles = makeStyles(() => ({
   title: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  option: { paddingHorizontal: 2, gap: SPACE.xs },
   step: { alignItems: 'center' },
   badge: { marginTop: -BADGE_OVERLAP, minHeight: BADGE_OVERLAP },
 }));
@@ -54,6 +55,7 @@ function StepButton({ direction, month }: { direction: 'previous' | 'next'; mont
 function MonthPicker({ month, onClose }: { month: string; onClose: () => void }) {
   const t = useTranslate();
   const lockOf = useMonthLock();
+  const styles = useStyles();
   const [year, setYear] = useState(Number(month.slice(0, 4)));
   return (
     <BottomSheet cancellable title={t('month.title')} onClose={onClose}>
@@ -77,6 +79,7 @@ function MonthPicker({ month, onClose }: { month: string; onClose: () => void })
                 label={upperFirst(monthName(option, t))}
                 selected={option === month}
                 lock={lockOf(option)}
+                style={styles.option}
                 onPress={() => {
                   onClose();
                   chooseMonth(option);

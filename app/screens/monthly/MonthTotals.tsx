@@ -3,12 +3,14 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card, Notice } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
+import { RateTable } from '@/components/RateTable';
 import { TotalFigures } from '@/components/TotalFigures';
 import { SPACE, type Tone } from '@/constants/tokens';
 import { formatBalance, formatDuration } from '@/domain/formats';
 import { hasGaps, type MonthSheet, type PersonSheet } from '@/domain/month';
-import { absenceLines, accountSum, noBalanceReason } from '@/domain/monthLabels';
+import { absenceLines, accountLines, accountTitle, noBalanceReason } from '@/domain/monthLabels';
 import { technicianName } from '@/domain/setup';
+import { hasSurcharge } from '@/domain/totals';
 import { makeStyles } from '@/hooks/usePalette';
 import { useDisplayLanguage, useTranslate } from '@/hooks/useTranslate';
 import { setMonthFilter } from '@/stores/month';
@@ -21,14 +23,9 @@ const useStyles = makeStyles((palette) => ({
 
 const balanceTone = (minutes: number): Tone => (minutes < 0 ? 'warning' : 'success');
 
-/** The month's hours, with absences and target only for those who have them. */
 export function MonthTotals({ sheet }: { sheet: MonthSheet }) {
   const t = useTranslate();
-  const styles = useStyles();
-  const absences = absenceLines(sheet.absences, useDisplayLanguage());
-  const account = sheet.person?.account;
-  const balance = account?.balance;
-  const noBalance = sheet.person && noBalanceReason(sheet.person, t);
+  const balance = sheet.person?.account?.balance;
   const more =
     balance === undefined
       ? []
@@ -42,30 +39,44 @@ export function MonthTotals({ sheet }: { sheet: MonthSheet }) {
         ];
   return (
     <Card>
-      <TotalFigures idPrefix="month-" totals={sheet.totals} more={more} />
+      <TotalFigures hideRates idPrefix="month-" totals={sheet.totals} more={more} />
       {hasGaps(sheet.gaps) && <Notice text={t('month.incompleteShort')} />}
+    </Card>
+  );
+}
+
+/** Under the last week, as on paper: rates, absences and target, each only for those who have them. */
+export function MonthBreakdown({ sheet: { totals, absences, person, gaps } }: { sheet: MonthSheet }) {
+  const t = useTranslate();
+  const styles = useStyles();
+  const language = useDisplayLanguage();
+  const account = person?.account;
+  if (!account && absences.length === 0 && !hasSurcharge(totals)) return null;
+  const noBalance = person && noBalanceReason(person, t);
+  const line = (label: string, figure: string, testID?: string) => (
+    <View key={label} testID={testID} style={styles.line}>
+      <AppText variant="detail" tone="secondary">
+        {label}
+      </AppText>
+      <AppText variant="detail">{figure}</AppText>
+    </View>
+  );
+  return (
+    <Card title={t(hasGaps(gaps) ? 'month.partialTotal' : 'field.total')}>
+      <RateTable totals={totals} />
       {absences.length > 0 && (
         <View style={styles.part}>
-          {absences.map(({ label, days, hours }) => (
-            <View key={label} testID="month-absence-total" style={styles.line}>
-              <AppText variant="small" tone="secondary">
-                {label}
-              </AppText>
-              <AppText variant="small">{hours ? `${days} · ${hours}` : days}</AppText>
-            </View>
-          ))}
+          {absenceLines(absences, language).map(({ label, days, hours }) =>
+            line(label, hours ? `${days} · ${hours}` : days, 'month-absence-total'),
+          )}
         </View>
       )}
       {account && (
         <View testID="month-account" style={styles.part}>
-          <AppText variant="small" tone="secondary">
-            {accountSum(account, t)}
-          </AppText>
-          {noBalance && (
-            <AppText variant="small" tone="secondary">
-              {noBalance}
-            </AppText>
-          )}
+          <AppText variant="tag">{accountTitle(account, t)}</AppText>
+          {accountLines(account, t).map(({ label, hours }) => line(label, hours))}
+          {account.balance !== undefined && line(t('month.balance'), formatBalance(account.balance))}
+          {noBalance && <Notice tone="secondary" text={noBalance} />}
         </View>
       )}
     </Card>

@@ -11,11 +11,14 @@ import { reportTitle } from '@/domain/labels';
 import { hasUnfinishedTime } from '@/domain/month';
 import type { Report } from '@/domain/schemas';
 import { technicianName } from '@/domain/setup';
-import { sumEntries } from '@/domain/totals';
+import { hasSurcharge, sumEntries } from '@/domain/totals';
 import { makeStyles } from '@/hooks/usePalette';
+import { useTextScale } from '@/hooks/useTextScale';
 import { useTranslate } from '@/hooks/useTranslate';
 import { clockTimes } from '@/services/pdf/monthDays';
 import { setupOf, useSession } from '@/stores/session';
+
+const MAX_INLINE_SCALE = 1.15;
 
 const useStyles = makeStyles(() => ({
   details: { rowGap: 2, marginTop: -2 },
@@ -34,7 +37,10 @@ export function ReportLine({ report, named, ...row }: ReportLineProps) {
   const t = useTranslate();
   const styles = useStyles();
   const { technicians } = useSession(setupOf);
-  const { minutes, byRate } = sumEntries(report.timeEntries);
+  const totals = sumEntries(report.timeEntries);
+  const duration = formatDuration(totals.minutes);
+  // At large text the client's name needs the whole line.
+  const stacked = useTextScale() > MAX_INLINE_SCALE;
   const details = named
     ? uniq(report.timeEntries.map(({ technicianId }) => technicianName(technicians, technicianId)))
     : clockTimes(report.timeEntries);
@@ -44,18 +50,19 @@ export function ReportLine({ report, named, ...row }: ReportLineProps) {
       testID="month-row"
       icon={false}
       title={reportTitle(report, t)}
-      figure={formatDuration(minutes)}
+      figure={stacked ? undefined : duration}
     >
       <HStack wrap style={styles.details}>
+        {stacked && <AppText variant="strong">{duration}</AppText>}
         {details.length > 0 && (
           <AppText variant="small" tone="secondary">
             {details.join(', ')}
           </AppText>
         )}
         <StatusTag report={report} />
-        {byRate.some(({ rate }) => rate !== 100) && (
+        {hasSurcharge(totals) && (
           <HStack wrap style={styles.rates}>
-            {byRate.map((hours) => (
+            {totals.byRate.map((hours) => (
               <Tag
                 key={hours.rate}
                 tone={hours.rate === 100 ? 'secondary' : 'primary'}

@@ -85,7 +85,7 @@ export function monthDocument(
     blocksOf: (part: Part, notice: SheetBlock[], setup: Setup) => SheetBlock[],
   ): Sheet {
     const company = letterheadOf(part, month, setup);
-    const incomplete = incompleteNotice({ ...month, gaps: part.gaps }, t);
+    const incomplete = incompleteNotice(part, t);
     return {
       company,
       logoPng: company && logos.get(company.id),

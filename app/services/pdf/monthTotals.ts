@@ -9,6 +9,7 @@ import {
   absenceLines,
   accountLines,
   accountSpan,
+  accountTitle,
   dayCount,
   noBalanceReason,
   weekdayAt,
@@ -64,10 +65,7 @@ export function accountBlocks(person: PersonSheet, t: Translate): SheetBlock[] {
     kind: 'table',
     summary: true,
     dense: true,
-    columns: [
-      titleColumn(`${t('target.title')} ${accountSpan(account) ?? ''}`.trim()),
-      figureColumn(t('field.hoursMinutes')),
-    ],
+    columns: [titleColumn(accountTitle(account, t)), figureColumn(t('field.hoursMinutes'))],
     rows: accountLines(account, t).map(({ label, hours }) => [label, hours]),
     total: account.balance === undefined ? undefined : [t('month.balance'), formatBalance(account.balance)],
   };

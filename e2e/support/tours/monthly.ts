@@ -5,8 +5,8 @@ import { buyPro, startRestored, TYPED } from '../tourSteps';
 /** A crew's month, in which one person has also worked ordinary days and forgotten two. */
 function monthBackup(language) {
   const { setup, reports, absences, work, away } = crewJanuary(language);
-  const ordinary = ordinaryJanuary();
-  for (const { kind, from, to, halfDays } of ordinary.absences) away(kind, from, to, { halfDays });
+  reports[1].clientName = TYPED.client;
+  for (const { kind, from, to, halfDays } of ordinaryJanuary().absences) away(kind, from, to, { halfDays });
   for (const day of ['06', '07', '08', '18', '19', '22']) work(`2027-01-${day}`);
   work('2027-01-20', [{ start: '07:00', end: '11:00' }]);
   return JSON.stringify({ ...JSON.parse(backupOf(0)), ...setup, reports, absences });
