@@ -40,7 +40,7 @@ export interface DictationListener {
   onEnd(failure?: DictationFailure): void;
   onPartial(text: string): void;
   /** Android could listen in `locale` once its system has downloaded the model. */
-  onModelMissing?(locale: string, download: () => Promise<unknown>): void;
+  onModelMissing(locale: string, download: () => Promise<unknown>): void;
 }
 
 export interface DictationRun {
