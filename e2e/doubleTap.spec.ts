@@ -1,6 +1,17 @@
 import { expect, test } from '@playwright/test';
 
-import { control, onboard, openSetting, tap, until } from './support/app';
+import {
+  control,
+  drawSignature,
+  fill,
+  onboard,
+  openSetting,
+  tap,
+  taps,
+  type,
+  until,
+  writeReport,
+} from './support/app';
 
 async function centreOf(target) {
   await target.click({ trial: true });
@@ -57,6 +68,60 @@ test.beforeEach(({ page }) => onboard(page));
 
 for (const input of Object.keys(DOUBLE_TAPS)) {
   test.describe(`a double tap by ${input}`, () => {
+    test('on a bin removes one row, and leaves the others alone', async ({ page }) => {
+      await writeReport(page);
+      for (const start of [13, 15, 17]) {
+        await tap(page, 'add-time');
+        await fill(page, { 'time-start': `${start}:00`, 'time-end': `${start + 1}:00` });
+      }
+      await control(page, 'time-row').first().click();
+      await DOUBLE_TAPS[input](page, await centreOf(control(page, 'remove-time')), () => until(page, 'undo'));
+      await page.waitForTimeout(400);
+      await expect(control(page, 'total-raw')).toHaveText('3 h');
+      await expect(control(page, 'time-row')).toHaveCount(3);
+      await expect(control(page, 'time-start')).toHaveCount(0);
+    });
+
+    test('on Delete does not confirm the dialog', async ({ page }) => {
+      await writeReport(page);
+      // So low that the dialog's button comes to lie where the menu's was.
+      await page.setViewportSize({ width: 390, height: 420 });
+      await taps(page, 'back', 'report-row', 'report-menu', 'delete-report');
+      const point = await centreOf(control(page, 'dialog-confirm'));
+      await taps(page, 'dialog-cancel', 'report-menu');
+      await centreOf(control(page, 'delete-report'));
+      await doubleTapOnto(page, input, point, 'dialog-confirm');
+      await taps(page, 'dialog-cancel', 'back');
+      await until(page, 'report-row');
+    });
+
+    test('on Confirm does not reach Share', async ({ page }) => {
+      await writeReport(page);
+      await tap(page, 'sign');
+      await type(page, 'signer-name', 'R. Keller');
+      await drawSignature(page);
+      const point = await centreOf(control(page, 'signature-confirm'));
+      const pages = control(page, 'pdf-pages');
+      await DOUBLE_TAPS[input](page, point, async () => {
+        await expect(pages.contentFrame().getByText('R. Keller')).toBeVisible();
+        await pages.evaluate(
+          (frame) => void (frame.contentWindow.print = () => (frame.dataset.printed = 'yes')),
+        );
+      });
+      await page.waitForTimeout(400);
+      await expect(pages).not.toHaveAttribute('data-printed');
+      await page.mouse.click(point.x, point.y);
+      await expect(pages).toHaveAttribute('data-printed');
+    });
+
+    test('on a stepper counts twice', async ({ page }) => {
+      await taps(page, 'new-report', 'add-material');
+      await fill(page, { 'material-qty': '1', 'material-name': 'Valve' });
+      const more = page.getByRole('button', { name: 'More: Quantity' });
+      await DOUBLE_TAPS[input](page, await centreOf(more), () => {});
+      await expect(control(page, 'material-qty')).toHaveValue('3');
+    });
+
     test('on Back goes back one screen', async ({ page }) => {
       await openSetting(page, 'about');
       await doubleTapOnto(page, input, await centreOf(control(page, 'back')), 'back');
