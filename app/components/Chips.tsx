@@ -1,8 +1,6 @@
-import chunk from 'lodash/chunk';
 import { Children, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
-import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@/constants/languages';
 import { SPACE, TARGET, tint } from '@/constants/tokens';
 import { makeStyles } from '@/hooks/usePalette';
 
@@ -10,7 +8,6 @@ import { AppPressable, type AppPressableProps } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { ProBadge, type Lock } from './ProBadge';
-import { FlexItem, HStack } from './Stack';
 
 /** What a card holds on the narrowest phone. */
 const MAX_CHIP_WIDTH = 256;
@@ -36,6 +33,8 @@ const useStyles = makeStyles((palette) => ({
   },
   strip: { flexGrow: 0, flexShrink: 0 },
   spaced: { marginVertical: SPACE.sm },
+  toEdge: { marginRight: -SPACE.md },
+  endMargin: { paddingRight: SPACE.md },
   stripContent: { gap: SPACE.sm },
 }));
 
@@ -72,8 +71,16 @@ export function Chip({ label, icon, trailingIcon, selected, grow, lock, style, .
   );
 }
 
-/** One line of chips that scrolls sideways. `spaced` is for a `flush` card, which leaves no gaps itself. */
-export function ChipStrip({ children, spaced }: { children: ReactNode; spaced?: boolean }) {
+interface ChipStripProps {
+  /** For a `flush` card, which leaves no gaps itself. */
+  spaced?: boolean;
+  /** For a strip with a control to its right. Otherwise it runs on to the edge of its card or screen. */
+  contained?: boolean;
+  children: ReactNode;
+}
+
+/** One line of chips that scrolls sideways. */
+export function ChipStrip({ spaced, contained, children }: ChipStripProps) {
   const styles = useStyles();
   if (!Children.toArray(children).some(Boolean)) return null;
   return (
@@ -81,52 +88,10 @@ export function ChipStrip({ children, spaced }: { children: ReactNode; spaced?: 
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"
-      style={[styles.strip, spaced && styles.spaced]}
-      contentContainerStyle={styles.stripContent}
+      style={[styles.strip, spaced && styles.spaced, !contained && styles.toEdge]}
+      contentContainerStyle={[styles.stripContent, !contained && styles.endMargin]}
     >
       {children}
     </ScrollView>
   );
-}
-
-export function NameChips<Item extends { name: string }>({
-  items,
-  testID,
-  onPick,
-}: {
-  items: Item[];
-  testID: string;
-  onPick: (item: Item) => void;
-}) {
-  return (
-    <ChipStrip>
-      {items.map((item) => (
-        <Chip key={item.name} testID={testID} label={item.name} onPress={() => onPick(item)} />
-      ))}
-    </ChipStrip>
-  );
-}
-
-export function LanguageChips({
-  value,
-  onPick,
-}: {
-  value: Language;
-  onPick: (language: Language) => unknown;
-}) {
-  return chunk(LANGUAGES, 2).map((pair) => (
-    <HStack wrap key={pair.join()}>
-      {pair.map((language) => (
-        <FlexItem key={language} minWidth={90}>
-          <Chip
-            grow
-            testID={`language-${language}`}
-            label={LANGUAGE_NAMES[language]}
-            selected={language === value}
-            onPress={() => onPick(language)}
-          />
-        </FlexItem>
-      ))}
-    </HStack>
-  ));
 }

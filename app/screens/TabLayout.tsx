@@ -14,10 +14,9 @@ import { useTranslate } from '@/hooks/useTranslate';
 
 import type { TabProps } from './routes';
 
-/** Room for the bar until it is measured. */
-export const TAB_CLEARANCE = 200;
+const UNMEASURED_HEIGHT = 200;
 
-const BarHeight = createContext(TAB_CLEARANCE);
+const BarHeight = createContext(UNMEASURED_HEIGHT);
 
 const useStyles = makeStyles((palette) => ({
   bar: { position: 'absolute', left: 0, right: 0, bottom: 0 },
@@ -45,7 +44,7 @@ export function TabLayout({ navigation, title, icon, mainAction, children }: Tab
   const t = useTranslate();
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT;
-  const [barHeight, setBarHeight] = useState(TAB_CLEARANCE);
+  const [barHeight, setBarHeight] = useState(UNMEASURED_HEIGHT);
   const onBarLayout = useBottomBar(useIsFocused());
   return (
     <ScreenLayout
