@@ -1,4 +1,5 @@
 import { clientKey } from '@/domain/clientKey';
+import { useFeedback } from '@/stores/feedback';
 import { repository, useSession } from '@/stores/session';
 
 import { importFile, setUpPhone } from '../stores/phone';
@@ -12,6 +13,7 @@ export async function restoreSampleMonth(change = (_sample) => {}) {
   change(sample);
   await setUpPhone();
   await importFile(backupText(sample));
+  expect(useFeedback.getState().toast.message).toMatch(/restored/);
   const ids = (...positions) => positions.map((position) => sample.reports[position - 1].id);
   const manager = (narrowed = {}) => ({
     choice: { month: MONTH, companyId: sample.setup.companies[0].id, ...narrowed },

@@ -41,7 +41,7 @@ export function ClientActions({ navigation, route, ticked, onMark }: ClientActio
         disabled={none}
         onPress={() =>
           afterOfferingToFinish(() =>
-            navigation.navigate('Preview', { kind: 'client', ...route.params, reportIds } as never),
+            navigation.navigate('Preview', { kind: 'client', ...route.params, reportIds }),
           )
         }
       />
