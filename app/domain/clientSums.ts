@@ -7,7 +7,7 @@ import { clientKey } from './clientKey';
 import { isBlank } from './formats';
 import { incompleteNotice } from './labels';
 import { isUnfinishedMaterial } from './material';
-import { entriesOf, type Gaps, type MonthSheet } from './month';
+import { entriesOf, type Gaps } from './month';
 import { groupByName } from './namedGroups';
 import { parseQuantity } from './parsing';
 import type { Report, ReportContext } from './schemas';
@@ -61,7 +61,7 @@ export type MissingReports = Omit<Gaps, 'unfinished'>;
 /** What sums over these reports leave out, or undefined where they are whole. */
 export function leftOutNotice(reports: Report[], missing: MissingReports, t: Translate): string | undefined {
   const unfinished = entriesOf(reports).filter(isUnfinishedEntry).length;
-  const ofHours = incompleteNotice({ gaps: { ...missing, unfinished } } as MonthSheet, t);
+  const ofHours = incompleteNotice({ gaps: { ...missing, unfinished } }, t);
   const count = reports.flatMap((report) => report.materials).filter(isUnfinishedMaterial).length;
   if (count === 0) return ofHours;
   const reasons = t('clients.unfinishedMaterials', { count });

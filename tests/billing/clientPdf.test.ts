@@ -20,7 +20,7 @@ const target = (positions, narrowed) => ({
   reportIds: sample.ids(...positions),
 });
 const htmlOf = async (positions, narrowed) => (await buildPages(target(positions, narrowed))).html;
-const textOf = (html) => linesOf(html).join(' ');
+const textOf = (html) => linesOf(html).filter(Boolean).join(' ');
 const summaryOf = async (positions, narrowed) => textOf(pagesOf(await htmlOf(positions, narrowed))[0]);
 
 beforeEach(async () => {

@@ -19,10 +19,10 @@ test('the clients and the hours without one add up to the month', () => {
   const rows = allById('client-row');
   expect(rows).toHaveLength(4);
   expect(rows[0]).toHaveTextContent(
-    /Verwaltung Beispiel AG.*Muster Sanitär · 5 reports · 2 sites · Incomplete.*4 open.*15.73 h/,
+    /Verwaltung Beispiel AG.*Muster Sanitär.*15.73 h.*5 reports · 2 sites.*4 open.*Incomplete/,
   );
-  expect(rows[1]).toHaveTextContent(/Zweite Hauswartung.*1 open.*3 h/);
-  expect(rows[2]).toHaveTextContent(/Zünd.*Billed.*1.75 h/);
+  expect(rows[1]).toHaveTextContent(/Zweite Hauswartung.*3 h.*1 open/);
+  expect(rows[2]).toHaveTextContent(/Zünd.*1.75 h.*Billed/);
   expect(byId('no-client-row')).toHaveTextContent(/8 h/);
   expect(byId('month-total-raw')).toHaveTextContent('28.82 h');
   expect(byId('month-unbilled')).toHaveTextContent('6');

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { BACKUP_FORMAT, BACKUP_VERSION } from '@/services/backup/format';
+import { BACKUP_FORMAT } from '@/services/backup/format';
+import { CURRENT_FORMAT } from '@/services/formats/migrations';
 
 import { draft, sampleSetup, signed } from '../pdf/samples';
 
@@ -100,7 +101,7 @@ export function sampleMonth(language = 'en') {
 export const backupText = ({ setup, ...lists }) =>
   JSON.stringify({
     format: BACKUP_FORMAT,
-    version: BACKUP_VERSION,
+    version: CURRENT_FORMAT,
     exportedAt: '2027-01-26T08:00:00.000Z',
     ...setup,
     ...lists,

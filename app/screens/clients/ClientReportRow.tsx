@@ -2,8 +2,6 @@ import { memo } from 'react';
 
 import { ListRow } from '@/components/ListRow';
 import { CheckRow } from '@/components/Rows';
-import { HStack } from '@/components/Stack';
-import { Tag } from '@/components/Tag';
 import { SPACE } from '@/constants/tokens';
 import { shortcomingOf } from '@/domain/clients';
 import { formatDuration, oneLine } from '@/domain/formats';
@@ -17,6 +15,7 @@ import { useTranslate } from '@/hooks/useTranslate';
 
 import { openInEditor } from '../openInEditor';
 import type { TabProps } from '../routes';
+import { DetailLine } from './DetailLine';
 
 const useStyles = makeStyles(() => ({
   // The target reaches into the card's padding, so that the box lines up with the site above it.
@@ -44,7 +43,6 @@ export const ClientReportRow = memo(function ClientReportRow({
     <ListRow
       testID="client-report"
       title={day}
-      detail={[number, oneLine(report.orderReference)].filter(Boolean).join(' · ')}
       figure={formatDuration(sumMinutes(report.timeEntries))}
       figureTone={hasUnfinishedTime(report) ? 'warning' : undefined}
       onPress={() => openInEditor(navigation, report)}
@@ -59,12 +57,13 @@ export const ClientReportRow = memo(function ClientReportRow({
         />
       }
     >
-      {(shortcoming || report.billedAt) && (
-        <HStack wrap>
-          {shortcoming && <Tag label={t(shortcoming)} />}
-          {report.billedAt && <Tag testID="billed-tag" label={t('billed.yes')} tone="success" />}
-        </HStack>
-      )}
+      <DetailLine
+        text={[number, oneLine(report.orderReference)].filter(Boolean).join(' · ')}
+        tags={[
+          shortcoming && { label: t(shortcoming) },
+          !!report.billedAt && { testID: 'billed-tag', label: t('billed.yes'), tone: 'success' },
+        ]}
+      />
     </ListRow>
   );
 });

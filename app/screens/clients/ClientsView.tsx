@@ -18,6 +18,7 @@ import { setupOf, useSession } from '@/stores/session';
 import type { TabProps } from '../routes';
 import { TabListEnd } from '../TabLayout';
 import { CardSlice } from './CardSlice';
+import { DetailLine } from './DetailLine';
 
 const useStyles = makeStyles(() => ({
   list: { ...bodyPadding, gap: 0 },
@@ -33,24 +34,15 @@ function ClientRow({ client, sheet, divided, navigation }: ClientRowProps) {
   const { companyId, reports, unbilled } = client;
   const sites = groupBySite(reports).filter(({ name }) => name !== '').length;
   const unfinished = reports.some(hasUnfinishedTime);
-  const details = [
-    sheet.companies.length > 1 && companies.find(({ id }) => id === companyId)?.name,
-    t('count.reports', { count: reports.length }),
-    sites > 1 && t('clients.sites', { sites }),
-    unfinished && t('month.incompleteShort'),
-  ];
+  const company = sheet.companies.length > 1 ? companies.find(({ id }) => id === companyId) : undefined;
+  const counts = [t('count.reports', { count: reports.length }), sites > 1 && t('clients.sites', { sites })];
   return (
     <ListRow
       strong
       testID="client-row"
       divided={divided}
       title={client.name}
-      detail={details.filter(Boolean).join(' · ')}
-      tag={
-        unbilled > 0
-          ? { label: t('clients.open', { count: unbilled }) }
-          : { label: t('billed.yes'), tone: 'success' }
-      }
+      detail={company?.name}
       figure={formatShortHours(client.totals.raw, language)}
       figureTone={unfinished ? 'warning' : undefined}
       onPress={() =>
@@ -59,7 +51,17 @@ function ClientRow({ client, sheet, divided, navigation }: ClientRowProps) {
           clientKey: client.key,
         })
       }
-    />
+    >
+      <DetailLine
+        text={counts.filter(Boolean).join(' · ')}
+        tags={[
+          unbilled > 0
+            ? { label: t('clients.open', { count: unbilled }) }
+            : { label: t('billed.yes'), tone: 'success' },
+          unfinished && { label: t('month.incompleteShort') },
+        ]}
+      />
+    </ListRow>
   );
 }
 
@@ -96,7 +98,8 @@ export function ClientsView({ sheet, header, navigation }: ClientsViewProps) {
     <Card style={styles.spaced}>
       <TotalFigures
         idPrefix="month-"
-        totals={sheet.totals}
+        // The hours per rate are in the days' view and with each client.
+        totals={{ ...sheet.totals, byRate: [] }}
         more={[
           {
             testID: 'month-unbilled',

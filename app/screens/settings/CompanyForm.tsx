@@ -61,6 +61,7 @@ export function CompanyForm({ navigation, route }: RouteProps<'Company'>) {
       }
       onRename={(text) => setCompany({ ...company, name: text })}
       nextField={addressField}
+      scroller={numbering.scroller}
       canSave={numbering.canSave}
       onSave={save}
       removal={

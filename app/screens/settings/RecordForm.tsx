@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode, type RefObject } from 'react';
+import { useRef, useState, type ComponentProps, type ReactNode, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 
 import { ActionButton } from '@/components/ActionButton';
@@ -25,6 +25,7 @@ interface RecordFormProps {
   onSave: () => Promise<void>;
   removal?: { check?: () => Promise<void>; run: () => Promise<void> };
   extra?: ReactNode;
+  scroller?: ComponentProps<typeof ScrollBody>['ref'];
   children: ReactNode;
 }
 
@@ -40,6 +41,7 @@ export function RecordForm({
   onSave,
   removal,
   extra,
+  scroller,
   children,
 }: RecordFormProps) {
   const t = useTranslate();
@@ -73,7 +75,7 @@ export function RecordForm({
       onBack={navigation.goBack}
       footer={<ActionButton testID="save" label={t('common.save')} onPress={save} />}
     >
-      <ScrollBody>
+      <ScrollBody ref={scroller}>
         <Card>
           <TextField
             ref={nameField}

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
@@ -26,6 +27,7 @@ export function useCompanyNumbering(company: Company) {
   const [typed, setTyped] = useState(asTyped(current));
   // On its way to 1543, a number passes through 1, 15 and 154, which may all be used.
   const [typing, setTyping] = useState(false);
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   const prefixField = useRef<TextInput>(null);
   const numberField = useRef<TextInput>(null);
   const { numbering, problem } = readNumbering(typed, current);
@@ -47,6 +49,8 @@ export function useCompanyNumbering(company: Company) {
     setTyping(false);
     if (problem) {
       (problem.field === 'number' ? numberField : prefixField).current?.focus();
+      // The card is the form's last, and its error would otherwise lie behind Save.
+      requestAnimationFrame(() => scroller.current?.scrollToEnd());
       return false;
     }
     if (!isSuspectSkip(numbering.number, current.number)) return true;
@@ -92,6 +96,7 @@ export function useCompanyNumbering(company: Company) {
   );
   return {
     card,
+    scroller,
     changed: typed.numberPrefix !== current.numberPrefix || typed.number !== String(current.number),
     numberPrefix: numbering?.numberPrefix || undefined,
     canSave,

@@ -6,14 +6,16 @@ import { MINUTES_PER_DAY } from '@/domain/parsing';
 
 type Value = string | number | undefined;
 
+/** A day is YYYY-MM-DD, and a clock time is minutes since the midnight that begins the row's day. */
+type Kind = 'text' | 'number' | 'hours' | 'percent' | 'day' | 'clock';
+
 export interface TableColumn<Row> {
   label: string;
-  /** A day is YYYY-MM-DD, and a clock time is minutes since the midnight that begins the row's day. */
-  kind: 'text' | 'number' | 'hours' | 'percent' | 'day' | 'clock';
+  kind: Kind;
   value: (row: Row) => Value;
 }
 
-export interface Worksheet {
+interface Worksheet {
   name: string;
   columns: Omit<TableColumn<never>, 'value'>[];
   rows: Value[][];
@@ -26,23 +28,27 @@ export const tableOf = <Row>(rows: Row[], columns: TableColumn<Row>[]) => ({
   rows: rows.map((row) => columns.map((column) => column.value(row))),
 });
 
-const NUMBER_FORMATS = {
-  text: '@',
-  number: undefined,
-  hours: '0.00',
-  percent: '0%',
-  day: 'dd\\.mm\\.yyyy',
-  clock: 'hh:mm',
+const LEFT: CellStyle = { alignment: { horizontal: 'left' } };
+// The indent keeps a head clear of its filter button, and a figure clear of the text beside it.
+const RIGHT: CellStyle = { alignment: { horizontal: 'right', indent: 2 } };
+const STYLES: Record<Kind, CellStyle> = {
+  text: { ...LEFT, numFmt: '@' },
+  number: RIGHT,
+  hours: { ...RIGHT, numFmt: '0.00' },
+  percent: { ...RIGHT, numFmt: '0%' },
+  day: { ...LEFT, numFmt: 'dd\\.mm\\.yyyy' },
+  clock: { ...LEFT, numFmt: 'hh:mm' },
 };
+const FONT = { name: 'Calibri', size: 11 };
 const HEAD: CellStyle = {
-  font: { bold: true },
+  font: { ...FONT, bold: true },
   fill: { type: 'pattern', pattern: 'solid', fgColor: { rgb: 'E5E5EA' } },
 };
-const NOTICE: CellStyle = { font: { bold: true, color: { rgb: 'D70015' } } };
+const NOTICE: CellStyle = { font: { ...FONT, bold: true, color: { rgb: 'D70015' } } };
 /** In characters. The spare ones leave room for the filter's button. */
 const WIDTH = { spare: 4, max: 44 };
 
-function toCell(value: Value, kind?: TableColumn<never>['kind']) {
+function toCell(value: Value, kind?: Kind) {
   if (value === undefined || value === '') return null;
   if (typeof value === 'number') return kind === 'clock' ? value / MINUTES_PER_DAY : value;
   // The library counts days in UTC.
@@ -52,11 +58,11 @@ function toCell(value: Value, kind?: TableColumn<never>['kind']) {
 }
 
 /** What a cell needs beyond its column's format. */
-function exceptionFor(value: Value, kind?: TableColumn<never>['kind']): Partial<Cell> | undefined {
+function exceptionFor(value: Value, kind?: Kind): Partial<Cell> | undefined {
   // As plain text, the library would write "#N/A" as an error.
   if (typeof value === 'string') return value.startsWith('#') ? { richText: [{ text: value }] } : undefined;
   const days = kind === 'clock' && value ? Math.floor(value / MINUTES_PER_DAY) : 0;
-  return days > 0 ? { style: { numFmt: `${NUMBER_FORMATS.clock}" +${days}"` } } : undefined;
+  return days > 0 ? { style: { ...STYLES.clock, numFmt: `${STYLES.clock.numFmt}" +${days}"` } } : undefined;
 }
 
 /** An .xlsx file in which text stays text, and numbers, dates and times can be counted with in any locale. */
@@ -67,7 +73,10 @@ export function writeWorkbook(worksheets: Worksheet[]): Promise<Uint8Array> {
     const top = [...(notice ? [[notice], []] : []), columns.map(({ label }) => label)];
     const head = top.length - 1;
     const cells = new Map<string, Partial<Cell>>(
-      columns.map((_, column) => [`${head},${column}`, { style: HEAD }]),
+      columns.map(({ kind }, column) => [
+        `${head},${column}`,
+        { style: { ...HEAD, alignment: STYLES[kind].alignment } },
+      ]),
     );
     if (notice) cells.set('0,0', { style: NOTICE });
     const body = rows.map((values, row) =>
@@ -87,7 +96,7 @@ export function writeWorkbook(worksheets: Worksheet[]): Promise<Uint8Array> {
           rows.map(({ [column]: value }) => (typeof value === 'string' ? value.length : 6)),
         );
         return {
-          numFmt: NUMBER_FORMATS[kind],
+          style: STYLES[kind],
           width: clamp(longest ?? 0, label.length, WIDTH.max) + WIDTH.spare,
         };
       }),
@@ -102,5 +111,5 @@ export function writeWorkbook(worksheets: Worksheet[]): Promise<Uint8Array> {
       },
     };
   });
-  return writeXlsx({ sheets });
+  return writeXlsx({ sheets, defaultFont: FONT });
 }

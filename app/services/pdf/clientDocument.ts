@@ -13,6 +13,7 @@ import { reportSheet } from './reportDocument';
 import { pdfName } from './sharedBlocks';
 
 interface ClientSource extends ClientReports {
+  name: string;
   month: string;
   company: Company;
   /** By `logoUri`. */
@@ -47,6 +48,7 @@ export function clientDocument(source: ClientSource, setup: Setup): PrintDocumen
     company,
     logoPng: logos.get(company.logoUri),
     title: t('clients.summary'),
+    subtitle: name,
     reference: monthTitle(month, t),
     stamp: notice && t('month.incompleteShort'),
     blocks: clientSummaryBlocks(source, language, notice),

@@ -13,7 +13,6 @@ import { reportReference } from './reportDocument';
 import { hoursCells, hoursColumns, totalsTable } from './sharedBlocks';
 
 export interface ClientReports {
-  name: string;
   reports: Report[];
   missing: MissingReports;
   contextFor: (report: Report) => ReportContext;
@@ -126,7 +125,6 @@ export function clientSummaryBlocks(
   const totals = sumEntries(entriesOf(client.reports));
   const warning: SheetBlock[] = notice ? [{ kind: 'notice', text: notice }] : [];
   return [
-    { kind: 'facts', left: [{ label: t('field.client'), value: client.name }], right: [] },
     ...warning,
     reportTable(client.reports, totals, t),
     totalsTable(totals, language, t(notice ? 'month.partialTotal' : 'field.total')),
