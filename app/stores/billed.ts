@@ -25,6 +25,7 @@ export async function setBilled(ids: string[], billed: boolean): Promise<void> {
   showToast({
     message: currentTranslator()(billed ? 'billed.marked' : 'billed.unmarked', { count: earlier.size }),
     tone: 'success',
+    subject: ids.length === 1 ? ids[0] : undefined,
     undo: () => changeMarks([...earlier.keys()], ({ id }) => earlier.get(id)),
   });
 }
