@@ -80,15 +80,7 @@ export function ClientScreen({ navigation, route }: RouteProps<'Client'>) {
 
   const header = client && reports.length > 0 && (
     <View style={styles.header}>
-      <HoursSum
-        reports={summed}
-        missing={client.missing}
-        caption={
-          summed.length < reports.length
-            ? t('clients.someReports', { ticked: summed.length, all: reports.length })
-            : t('count.reports', { count: reports.length })
-        }
-      />
+      <HoursSum reports={summed} client={client} />
       {technicianId && (
         <Notice
           tone="secondary"

@@ -2,32 +2,42 @@ import { AppText } from '@/components/AppText';
 import { Card, Notice } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { TotalFigures } from '@/components/TotalFigures';
-import { leftOutNotice, sumByFunction, sumMaterials, type MissingReports } from '@/domain/clientSums';
+import { leftOutNotice, sumByFunction, sumMaterials } from '@/domain/clientSums';
 import { formatQuantity, formatRate, formatShortHours } from '@/domain/formats';
 import { entriesOf } from '@/domain/month';
 import type { Report } from '@/domain/schemas';
 import { contextOf } from '@/domain/signing';
 import { sumEntries, type Totals } from '@/domain/totals';
 import { useDisplayLanguage, useTranslate } from '@/hooks/useTranslate';
+import type { ClientMonth } from '@/stores/clientMonth';
 import { isPro, setupOf, useSession } from '@/stores/session';
 
 interface SumProps {
   reports: Report[];
 }
 
-export function HoursSum({
-  reports,
-  missing,
-  caption,
-}: SumProps & { missing: MissingReports; caption: string }) {
-  const notice = leftOutNotice(reports, missing, useTranslate());
+/** It keeps its lines whatever is ticked, so that the rows below stay under the finger. */
+export function HoursSum({ reports, client }: SumProps & { client: ClientMonth }) {
+  const t = useTranslate();
+  const all = client.reports.length;
+  const totals = sumEntries(entriesOf(reports));
+  const byRate = sumEntries(entriesOf(client.reports)).byRate.map(
+    ({ rate }) =>
+      totals.byRate.find((hours) => hours.rate === rate) ?? { rate, minutes: 0, raw: 0, weighted: 0 },
+  );
+  const counted =
+    reports.length < all
+      ? t('clients.someReports', { ticked: reports.length, all })
+      : t('count.reports', { count: all });
+  const isPartial = !!leftOutNotice(reports, client.missing, t);
+  const missingReports = leftOutNotice([], client.missing, t);
   return (
     <Card>
-      <AppText testID="client-summed" centered variant="tag" tone="secondary">
-        {caption}
+      <AppText testID="client-summed" centered variant="tag" tone={isPartial ? 'warning' : 'secondary'}>
+        {isPartial ? `${counted} · ${t('month.incompleteShort')}` : counted}
       </AppText>
-      <TotalFigures idPrefix="client-" totals={sumEntries(entriesOf(reports))} />
-      {notice && <Notice testID="client-incomplete" text={notice} />}
+      <TotalFigures idPrefix="client-" totals={{ ...totals, byRate }} />
+      {missingReports && <Notice testID="client-incomplete" text={missingReports} />}
     </Card>
   );
 }
