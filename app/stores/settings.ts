@@ -2,8 +2,8 @@ import isEqual from 'lodash/isEqual';
 
 import type { Language } from '@/constants/languages';
 import { RuleError } from '@/domain/ruleError';
-import type { Company, Setup, Technician } from '@/domain/schemas';
-import { activeTechnicians, upsert } from '@/domain/setup';
+import type { Company, Setup } from '@/domain/schemas';
+import { upsert } from '@/domain/setup';
 import { saveLogo } from '@/services/logos';
 
 import { flushDrafts } from './draft';
@@ -21,9 +21,6 @@ export const switchLanguage = (language: Language) =>
 
 export const whenCompanyFits = <Result>(action: () => Result) =>
   withinLimit('companies', currentSetup().companies.length + 1, action);
-
-export const whenTechnicianFits = <Result>(action: () => Result) =>
-  withinLimit('technicians', activeTechnicians(currentSetup()).length + 1, action);
 
 /**
  * A technician who was named after the company follows its renaming.
@@ -55,13 +52,6 @@ export async function checkCompanyIsUnused(id: string): Promise<void> {
 export async function deleteCompany(id: string): Promise<void> {
   await checkCompanyIsUnused(id);
   await changeSetup(({ companies }) => ({ companies: companies.filter((company) => company.id !== id) }));
-}
-
-/** Only active technicians count, so reactivating one is adding. */
-export async function saveTechnician(technician: Technician): Promise<void> {
-  const save = () => changeSetup(({ technicians }) => ({ technicians: upsert(technicians, technician) }));
-  const adds = technician.active && !activeTechnicians(currentSetup()).some(({ id }) => id === technician.id);
-  await (adds ? whenTechnicianFits(save) : save());
 }
 
 export async function saveTemplate(next: Pick<Setup, 'template' | 'slots'>): Promise<void> {
