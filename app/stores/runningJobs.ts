@@ -50,6 +50,8 @@ export async function stopRunningJob(reportId: string, openEditor: () => unknown
 
   const ended = job.entries.map((entry) => endedAt(entry, now));
   await replaceEntries(reportId, job.entries, ended);
+  // A billed report asks before it changes, and the answer may have been no.
+  if (findRunningJob(await loadReport(reportId), now)) return undefined;
   if (ended.some(isUnfinishedEntry)) return openEditor();
   return showToast({
     message: t('running.stopped', { clock: ended[0]?.end ?? '' }),

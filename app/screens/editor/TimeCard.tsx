@@ -1,11 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { memo, useEffect, useMemo } from 'react';
 
 import { Card, CardSection, Notice } from '@/components/Card';
 import { AddRow } from '@/components/Rows';
 import { longColumn } from '@/components/Stack';
 import { TotalLine } from '@/components/TotalFigures';
 import { missingCrewEntries, peopleWithoutHours } from '@/domain/crewTimes';
+import type { TimeEntry } from '@/domain/schemas';
 import type { Suggestions } from '@/domain/suggestions';
 import { isUnfinishedEntry } from '@/domain/timeEntry';
 import { findTimeHints } from '@/domain/timeHints';
@@ -21,6 +22,10 @@ import { TimeRow } from './TimeRow';
 import { TimeSuggestions } from './TimeSuggestions';
 import { useDraftSelector, useReportId } from './editorState';
 import { useTypingPause } from './useTypingPause';
+
+const LiveTotal = memo(function LiveTotal({ entries }: { entries: TimeEntry[] }) {
+  return <TotalLine totals={sumEntries(entries)} />;
+});
 
 export function TimeCard({ suggestions }: { suggestions: Suggestions }) {
   const t = useTranslate();
@@ -102,7 +107,7 @@ export function TimeCard({ suggestions }: { suggestions: Suggestions }) {
           technicianId={openPersonId ?? entries.at(-1)?.technicianId}
         />
       )}
-      <TotalLine totals={sumEntries(entries)} />
+      <LiveTotal entries={entries} />
     </Card>
   );
 }

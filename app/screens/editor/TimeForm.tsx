@@ -194,7 +194,11 @@ export function TimeForm({ entry, settledEntries, typing, hints, crew }: TimeFor
           </AppText>
         </Fill>
         <AppText testID="time-duration" variant="strong">
-          {span ? formatDuration(span.minutes) + (hints?.nextDay ? '  +1' : '') : '–:––'}
+          {span
+            ? formatDuration(span.minutes) + (hints?.nextDay ? '  +1' : '')
+            : hints?.running
+              ? t('rows.running')
+              : '–:––'}
         </AppText>
       </HStack>
     </RowContainer>

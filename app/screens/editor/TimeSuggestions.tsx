@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { Keyboard } from 'react-native';
 
 import { Chip, ChipStrip } from '@/components/Chips';
 import { formatRate } from '@/domain/formats';
@@ -46,7 +47,10 @@ export const TimeSuggestions = memo(function TimeSuggestions({
             key={label}
             testID="span-suggestion"
             label={label}
-            onPress={() => addTimeEntry(reportId, span)}
+            onPress={() => {
+              Keyboard.dismiss();
+              addTimeEntry(reportId, span);
+            }}
           />
         );
       })}
