@@ -21,7 +21,6 @@ test('a crew of six with two blocks each scrolls through at most 2300 pt', async
     return body.scrollHeight;
   });
   info.annotations.push({ type: 'height', description: `${height} pt` });
-  console.log('HEIGHT', height);
   expect(height).toBeLessThanOrEqual(2300);
 });
 

@@ -1,4 +1,8 @@
+import { screen } from '@testing-library/react-native';
+
+import { setBilled } from '@/stores/billed';
 import { editReport, loadReport } from '@/stores/draft';
+import { repository } from '@/stores/session';
 
 import { writeReport, writeReports } from '../stores/phone';
 import { generator } from '../support/generate';
@@ -95,4 +99,14 @@ test('a job in a report that free hides shows only on Pro', async () => {
   goPro();
   await wait();
   expect(allById('running-stop')).toHaveLength(1);
+});
+
+test('a billed report that is not to be changed keeps running, and nothing says otherwise', async () => {
+  const ends = await storeJob('2027-02-01', { start: '07:00' });
+  const [{ id }] = await repository().reports.lastCreated(1);
+  await setBilled([id], true);
+  await launch();
+  await tap('running-stop', 'dialog-cancel');
+  expect(await ends()).toEqual(['']);
+  expect(screen.queryByText(/Stopped/)).toBeNull();
 });

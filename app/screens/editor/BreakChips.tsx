@@ -7,7 +7,7 @@ const PRESETS = [15, 30, 45, 60];
 export function BreakChips({ minutes, onPick }: { minutes?: number; onPick: (minutes: number) => void }) {
   const t = useTranslate();
   return (
-    <ChipStrip>
+    <ChipStrip contained>
       {PRESETS.map((preset) => (
         <Chip
           // Another control once chosen, so that a double tap does not take it back.
