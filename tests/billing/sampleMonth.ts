@@ -8,7 +8,7 @@ import { draft, sampleSetup, signed } from '../pdf/samples';
 export const MONTH = '2027-01';
 export const MANAGER = 'Verwaltung Beispiel AG';
 
-export const line = (name, qty, unit) => ({ id: randomUUID(), name, qty, unit });
+export const materialLine = (name, qty, unit) => ({ id: randomUUID(), name, qty, unit });
 
 /**
  * January 2027 of two companies with a fitter and an apprentice. Reports 1 to 5 are the manager's with the first
@@ -38,38 +38,38 @@ export function sampleMonth(language = 'en') {
       signed,
       { ...lindenweg, billedAt: '2027-01-10T08:00:00.000Z' },
       [time(luca, '07:00', '09:00')],
-      [line('Füllventil', 1, 'Stk.')],
+      [materialLine('Füllventil', 1, 'Stk.')],
     ],
     [
       signed,
       { ...lindenweg, orderReference: 'A-2027-118' },
       [time(luca, '07:00', '11:30'), time(mia, '07:00', '11:30')],
-      [line('Kupferrohr 15 mm', 0.1, 'm'), line('Dichtung', 4, 'Stk.')],
+      [materialLine('Kupferrohr 15 mm', 0.1, 'm'), materialLine('Dichtung', 4, 'Stk.')],
     ],
     [
       signed,
       { ...ahornweg, language: 'fr' },
       [time(luca, '22:00', '00:29', 150)],
-      [line('kupferrohr  15mm', 0.2, 'M'), line('Dichtung', 1, 'Pack')],
+      [materialLine('kupferrohr  15mm', 0.2, 'M'), materialLine('Dichtung', 1, 'Pack')],
     ],
     [
       draft,
       { clientName: ' verwaltung  beispiel ag', siteAddress: 'lindenweg 12, 8004 zürich' },
       [time(mia, '13:00', '14:15')],
-      [line('Dichtung', 2, 'pce')],
+      [materialLine('Dichtung', 2, 'pce')],
     ],
     [
       draft,
       ahornweg,
       [time(luca, '08:00', '09:00'), time(luca, '13:00', '')],
-      [line('Silikon', '1,2,3', 'l')],
+      [materialLine('Silikon', '1,2,3', 'l')],
     ],
     [signed, { ...lindenweg, companyId: second.id, notes: 'Treppenhaus' }, [time(mia, '08:00', '11:00')], []],
     [
       signed,
       { clientName: 'Zünd; Söhne', billedAt: '2027-01-20T23:30:00.000Z', number: 42 },
       [time(luca, '08:00', '09:45')],
-      [line('Siphon', 1, 'Stk.')],
+      [materialLine('Siphon', 1, 'Stk.')],
     ],
     [draft, { clientName: '=1+1', siteAddress: '#N/A' }, [time(luca, '10:00', '10:20', 200)], []],
     [draft, { type: 'day', clientName: '', siteAddress: '' }, [time(luca, '07:00', '15:00')], []],

@@ -4,7 +4,7 @@ import sum from 'lodash/sum';
 import { groupBySite, summariseClients } from '@/domain/clients';
 import { sumMaterials } from '@/domain/clientSums';
 
-import { line, MANAGER, sampleMonth } from './sampleMonth';
+import { materialLine, MANAGER, sampleMonth } from './sampleMonth';
 
 const summed = (...materials) =>
   sumMaterials([{ materials }], 'en').map(({ name, quantity, unit }) => `${quantity} ${unit} ${name}`);
@@ -47,7 +47,7 @@ test('materials are summed by name and unit, however they were spelt, without un
 });
 
 test('a space between digits tells two materials apart', () => {
-  expect(summed(line('Rohr 1 1/2"', 1, 'm'), line('Rohr 11/2"', '2,5', 'm'))).toEqual([
+  expect(summed(materialLine('Rohr 1 1/2"', 1, 'm'), materialLine('Rohr 11/2"', '2,5', 'm'))).toEqual([
     '1 m Rohr 1 1/2"',
     '2.5 m Rohr 11/2"',
   ]);
@@ -61,7 +61,7 @@ test('a sum of quantities is exact to the thousandth', () => {
         .padStart(4, '0')
         .replace(/\d{3}$/, '.$&')
         .replace(/\.?0{0,3}$/, '');
-      expect(summed(...thousandths.map((part) => line('Rohr', part / 1000, 'm')))).toEqual([
+      expect(summed(...thousandths.map((part) => materialLine('Rohr', part / 1000, 'm')))).toEqual([
         `${exact} m Rohr`,
       ]);
     },

@@ -98,8 +98,8 @@ export function ClientsView({ sheet, header, navigation }: ClientsViewProps) {
     <Card style={styles.spaced}>
       <TotalFigures
         idPrefix="month-"
-        // The hours per rate are in the days' view and with each client.
-        totals={{ ...sheet.totals, byRate: [] }}
+        totals={sheet.totals}
+        hideRates
         more={[
           {
             testID: 'month-unbilled',

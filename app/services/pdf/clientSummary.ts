@@ -33,7 +33,7 @@ function reportTable(reports: Report[], totals: Totals, t: Translate): SheetTabl
     const atRates = rates.map((rate) => byRate.find((hours) => hours.rate === rate)?.minutes);
     return [...atRates.map((own) => (own ? formatDuration(own) : '')), formatDuration(minutes)];
   }
-  function line(report: Report): StyledRow {
+  function reportRow(report: Report): StyledRow {
     const shortcoming = shortcomingOf(report);
     return {
       cells: [
@@ -57,7 +57,7 @@ function reportTable(reports: Report[], totals: Totals, t: Translate): SheetTabl
     };
     return [
       ...(name || sites.length > 1 ? [heading] : []),
-      ...items.map(line),
+      ...items.map(reportRow),
       ...(sites.length > 1 && items.length > 1 ? [subtotal] : []),
     ];
   });
