@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppPressable } from '@/components/AppPressable';
@@ -46,8 +47,8 @@ const useStyles = makeStyles((palette) => ({
   absence: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
   plus: { alignItems: 'flex-end' },
-  empty: { rowGap: 0 },
-  add: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: 6 },
+  empty: { rowGap: 0, justifyContent: 'flex-end' },
+  add: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: SPACE.xs },
   repeat: { marginVertical: SPACE.xs, flexShrink: 1, paddingHorizontal: SPACE.gutter },
 }));
 
@@ -57,10 +58,11 @@ interface EmptyDayProps {
   missed: boolean;
   /** The day that it can be filled from. */
   source?: string;
+  date: ReactNode;
   actions: DayActions;
 }
 
-export function EmptyDayRow({ day, missed, source, actions }: EmptyDayProps) {
+export function EmptyDayRow({ day, missed, source, date, actions }: EmptyDayProps) {
   const t = useTranslate();
   const styles = useStyles();
   const text = t(missed ? 'month.missing' : 'month.noEntry');
@@ -69,13 +71,14 @@ export function EmptyDayRow({ day, missed, source, actions }: EmptyDayProps) {
     other < day && other > shiftDay(day, -7) ? weekdayName(other, t) : formatShortDay(other);
   return (
     <HStack wrap style={styles.empty}>
-      <FlexItem minWidth={96}>
+      <FlexItem minWidth={148}>
         <AppPressable
           testID="day-add"
           aria-label={`${text}. ${t('month.addHours', { day: dayTitle(day, t) })}`}
           style={styles.add}
           onPress={() => actions.addHours(day)}
         >
+          {date}
           <Icon name="add-circle" color={missed ? 'warning' : 'primary'} size={22} />
           <AppText
             testID={missed ? 'day-missed' : undefined}

@@ -116,14 +116,16 @@ export function WeekCard({ week, sheet, repeatable, actions }: WeekCardProps) {
 
   function dayLine(entry: SheetDay) {
     const { day, missed } = entry;
+    const date = <DateLabel day={day} tone={missed ? 'warning' : 'text'} />;
     return (
       <View testID="month-day" style={styles.day}>
-        <DateLabel day={day} tone={missed ? 'warning' : 'text'} />
+        {!isEmptyDay(entry) && date}
         <Fill>
           {isEmptyDay(entry) ? (
             <EmptyDayRow
               day={day}
               missed={missed}
+              date={date}
               source={timesheetsToRepeat(repeatable, day)[0]?.date}
               actions={actions}
             />
