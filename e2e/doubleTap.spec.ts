@@ -70,15 +70,15 @@ for (const input of Object.keys(DOUBLE_TAPS)) {
   test.describe(`a double tap by ${input}`, () => {
     test('on a bin removes one row, and leaves the others alone', async ({ page }) => {
       await writeReport(page);
-      for (const start of [13, 15, 17]) {
+      await page.setViewportSize({ width: 390, height: 1400 });
+      for (const start of [13, 15, 17, 19, 21]) {
         await tap(page, 'add-time');
         await fill(page, { 'time-start': `${start}:00`, 'time-end': `${start + 1}:00` });
       }
       await control(page, 'time-row').first().click();
-      await DOUBLE_TAPS[input](page, await centreOf(control(page, 'remove-time')), () => until(page, 'undo'));
-      await page.waitForTimeout(400);
-      await expect(control(page, 'total-raw')).toHaveText('3 h');
-      await expect(control(page, 'time-row')).toHaveCount(3);
+      await doubleTapOnto(page, input, await centreOf(control(page, 'remove-time')), 'time-row');
+      await expect(control(page, 'total-raw')).toHaveText('5 h');
+      await expect(control(page, 'time-row')).toHaveCount(5);
       await expect(control(page, 'time-start')).toHaveCount(0);
     });
 

@@ -7,7 +7,7 @@ import { pickedBackups } from './support/app';
 import { LEGS, settle } from './support/tour';
 
 /** The fields of a backup that hold what users typed. */
-const USER_FIELDS = /name$|address$|text$|reference$|email$|^notes$|^hourlyLabel$/i;
+const USER_FIELDS = /name$|address$|text$|reference$|email$|^notes$|^label$/i;
 
 const wordsIn = (text) => text.toLowerCase().match(/\p{L}{3,}/gu) ?? [];
 

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { SPACE } from '@/constants/tokens';
 import { formatDecimalHours, formatDuration, formatRate } from '@/domain/formats';
-import type { Totals } from '@/domain/totals';
+import { hasSurcharge, type Totals } from '@/domain/totals';
 import { makeStyles } from '@/hooks/usePalette';
 import { useTextScale } from '@/hooks/useTextScale';
 import { useDisplayLanguage, useTranslate } from '@/hooks/useTranslate';
@@ -16,9 +16,9 @@ const useStyles = makeStyles((palette) => ({
   table: { gap: 2 },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.xs },
   rate: { width: 50 },
-  duration: { minWidth: 46, textAlign: 'right' },
-  raw: { flex: 1, textAlign: 'right' },
-  weighted: { flex: 1, minWidth: 82, textAlign: 'right' },
+  duration: { minWidth: 46, flexShrink: 0, textAlign: 'right' },
+  raw: { flexGrow: 1, flexBasis: 64, textAlign: 'right' },
+  weighted: { flexGrow: 1, flexBasis: 82, textAlign: 'right' },
   headings: { paddingBottom: 2, borderBottomWidth: 1, borderColor: palette.hairline },
 }));
 const COLUMNS = ['rate', 'duration', 'raw', 'weighted'] as const;
@@ -29,7 +29,7 @@ export function RateTable({ totals }: { totals: Totals }) {
   const styles = useStyles();
   const language = useDisplayLanguage();
   const stacked = useTextScale() > MAX_TABLE_SCALE;
-  if (totals.byRate.every(({ rate }) => rate === 100)) return null;
+  if (!hasSurcharge(totals)) return null;
   const headings = [t('field.rate'), t('field.hoursMinutes'), t('field.raw'), t('field.weighted')];
   const rows = totals.byRate.map(({ rate, minutes, raw, weighted }) => [
     formatRate(rate),
