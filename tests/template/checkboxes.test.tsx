@@ -77,11 +77,21 @@ test('free chooses its six with the switches and the order, and the rest are mar
   await tap(screen.getByRole('switch', { name: 'Show: Maintenance', checked: true }));
   await tapLabel('Drag: Safety checked');
   await tapLabel('Move up: Safety checked');
-  const six = ['Repair', 'Installation', 'Emergency call-out', 'Cleaning', 'Work completed', 'Safety checked'];
-  const unmarked = screen
+  const six = [
+    'Repair',
+    'Installation',
+    'Emergency call-out',
+    'Cleaning',
+    'Work completed',
+    'Safety checked',
+  ];
+  const switches = screen
     .getAllByRole('switch', { checked: true })
-    .filter((control) => control.props.testID === 'slot-enabled' && !within(control).queryByTestId('pro-badge'));
-  expect(unmarked.map((control) => control.props.accessibilityLabel)).toEqual(six.map((name) => `Show: ${name}`));
+    .filter(({ props }) => props.testID === 'slot-enabled');
+  expect(switches.slice(0, 6).map(({ props }) => props.accessibilityLabel)).toEqual(
+    six.map((name) => `Show: ${name}`),
+  );
+  expect(screen.getAllByLabelText(/^Show with Pro: /)).toHaveLength(12);
   await relaunch();
   await tap('new-report');
   expect(allById('task').map((task) => task.props.accessibilityLabel)).toEqual(six);
@@ -97,7 +107,8 @@ test('a name that could not be saved stays, and Retry saves it', async () => {
 });
 
 test('neither the page nor a list in it takes the first tap to close the keyboard', () => {
-  const modes = screen.UNSAFE_getAllByType(ScrollView)
+  const modes = screen
+    .UNSAFE_getAllByType(ScrollView)
     .filter((view) => within(view).queryAllByTestId('slot-row').length > 0)
     .map((view) => view.props.keyboardShouldPersistTaps);
   expect(modes).toEqual(Array(5).fill('handled'));

@@ -8,7 +8,11 @@ import { usableSlots } from '@/domain/slots';
 import { isStandardLayout, renamedSlot, slotsIn, withHeading, withSlotMoved } from '@/domain/templateEdits';
 import { newId } from '@/platform/ids';
 
-const setup = initialSetup({ language: 'en', companyName: 'Muster', address: '', ownName: '' }, newId, new Date());
+const setup = initialSetup(
+  { language: 'en', companyName: 'Muster', address: '', ownName: '' },
+  newId,
+  new Date(),
+);
 const [repair] = setup.slots;
 
 test.each(LANGUAGES)('every default typed in %s is the default again, however it is spaced', (language) => {
@@ -16,7 +20,12 @@ test.each(LANGUAGES)('every default typed in %s is the default again, however it
     const text = slotLabel(slot, language);
     const own = renamedSlot(slot, `${text} roof`);
     expect([own.defaultKey, own.renamedFrom]).toEqual([undefined, slot.defaultKey]);
-    for (const typed of [text, ` ${text.replace(/ /g, '\u00a0 ')}\n`, text.replace(' / ', '/'), text.replace("'", '’').normalize('NFD')]) {
+    for (const typed of [
+      text,
+      ` ${text.replace(/ /g, '\u00a0 ')}\n`,
+      text.replace(' / ', '/'),
+      text.replace("'", '’').normalize('NFD'),
+    ]) {
       const { defaultKey, renamedFrom } = renamedSlot(own, typed);
       expect([typed, defaultKey, renamedFrom]).toEqual([typed, slot.defaultKey, undefined]);
     }
@@ -35,7 +44,10 @@ test('a layout whose changes were all taken back is the standard one', () => {
 });
 
 test('after any moves each checkbox stands once, the moved one last, and free has the first six that it is shown', () => {
-  const moves = fc.array(fc.tuple(fc.constantFrom(...setup.slots), fc.constantFrom(...SECTIONS)), { maxLength: 40, size: 'max' });
+  const moves = fc.array(fc.tuple(fc.constantFrom(...setup.slots), fc.constantFrom(...SECTIONS)), {
+    maxLength: 40,
+    size: 'max',
+  });
   const listed = (slots, layout) => SECTIONS.flatMap((section) => slotsIn(section, slots, layout));
   fc.assert(
     fc.property(moves, (steps) => {

@@ -95,7 +95,10 @@ describe('on Pro', () => {
     await tapLabel('Move down: Working time');
     await tapLabel('Show: Material');
     expect(screen.getByLabelText('Show: Working time')).toBeDisabled();
-    expect(currentSetup().template.layout).toEqual({ order: ['materials', 'time', 'notes', 'tasks'], hidden: ['materials'] });
+    expect(currentSetup().template.layout).toEqual({
+      order: ['materials', 'time', 'notes', 'tasks'],
+      hidden: ['materials'],
+    });
     await wait(600);
     expect(sampleHtml()).not.toContain('Copper pipe');
     expect(linesOf(sampleHtml()).join()).toMatch(/Working time.*Notes.*Work carried out/);
@@ -117,7 +120,14 @@ describe('on Pro', () => {
     expect(linesOf(sampleHtml())).toEqual(expect.arrayContaining(['Type of work', 'Copper pipe 15 mm']));
     await rename('Repair', 'Descaling');
     await tap('back', 'back', 'new-report');
-    expect(tasksInEditor()).toEqual(['Descaling', 'Maintenance', 'Installation', 'Emergency call-out', 'Cleaning', 'Work completed']);
+    expect(tasksInEditor()).toEqual([
+      'Descaling',
+      'Maintenance',
+      'Installation',
+      'Emergency call-out',
+      'Cleaning',
+      'Work completed',
+    ]);
     await tap('back', 'open-settings', 'settings-template');
     await act(() => buyPro());
     await wait();

@@ -24,7 +24,8 @@ test('a newcomer sees a watermarked page under their own letterhead, and nothing
   await tap('open-settings', 'settings-template', 'sample-open');
   expect(previewHtml()).toBe(sampleHtml());
   expect(pagesOf(previewHtml())).toHaveLength(1);
-  for (const part of ['Muster Sanitär', 'Anna Muster', SIGNATURE_PNG, WATERMARK, 'Sample']) expect(previewHtml()).toContain(part);
+  for (const part of ['Muster Sanitär', 'Anna Muster', SIGNATURE_PNG, WATERMARK, 'Sample'])
+    expect(previewHtml()).toContain(part);
   await tap('modal-close');
   screen.unmount();
   expect(values).toEqual(stored);

@@ -29,4 +29,5 @@ export async function moveTo(section, name) {
 
 export const tapLabel = (label) => tap(screen.getByLabelText(label));
 
-export const sampleHtml = () => screen.getByTestId('sample-page', { includeHiddenElements: true }).props.source.html;
+export const sampleHtml = () =>
+  screen.getByTestId('sample-page', { includeHiddenElements: true }).props.source.html;

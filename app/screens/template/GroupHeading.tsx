@@ -18,7 +18,7 @@ export const GroupHeading = ({ title, hint, lock }: { title: string; hint: strin
       </AppText>
       {lock && <ProBadge {...lock} />}
     </HStack>
-    <AppText variant="detail" tone="secondary">
+    <AppText variant="small" tone="secondary">
       {hint}
     </AppText>
   </View>

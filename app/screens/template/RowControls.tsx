@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { AppPressable, type AppPressableProps } from '@/components/AppPressable';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
-import { ProBadge, type Lock } from '@/components/ProBadge';
 import { RADIUS, SPACE, TARGET } from '@/constants/tokens';
 import { makeStyles } from '@/hooks/usePalette';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -16,7 +15,6 @@ export const useRowStyles = makeStyles((palette) => ({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   group: { flexDirection: 'row', alignItems: 'center' },
   icon: { alignItems: 'center' },
-  switch: { alignItems: 'center', gap: 1 },
   track: {
     width: TARGET.min - SPACE.xs,
     padding: 2,
@@ -24,7 +22,16 @@ export const useRowStyles = makeStyles((palette) => ({
     backgroundColor: palette.outline,
   },
   trackOn: { alignItems: 'flex-end', backgroundColor: palette.primary },
-  thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: RADIUS.pill, backgroundColor: palette.paper },
+  trackLocked: { backgroundColor: palette.hairline },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: RADIUS.pill,
+    backgroundColor: palette.paper,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  thumbLocked: { backgroundColor: palette.pro },
 }));
 
 type ControlProps = AppPressableProps & { name: string };
@@ -43,14 +50,14 @@ export function MoveButton({ name, direction, ...pressable }: ControlProps & { d
   );
 }
 
+type ShowSwitchProps = ControlProps & {
+  on: boolean;
+  /** Switched on, but shown only with Pro. */
+  locked?: boolean;
+};
+
 /** Drawn, because the platforms' own switches are smaller than a gloved finger needs. */
-export function ShowSwitch({
-  name,
-  on,
-  lock,
-  onPress,
-  ...pressable
-}: ControlProps & { on: boolean; lock?: Lock }) {
+export function ShowSwitch({ name, on, locked, onPress, ...pressable }: ShowSwitchProps) {
   const t = useTranslate();
   const styles = useRowStyles();
   function toggle() {
@@ -61,15 +68,16 @@ export function ShowSwitch({
     <AppPressable
       role="switch"
       aria-checked={on}
-      aria-label={t('template.show', { name })}
-      style={styles.switch}
+      aria-label={t(locked ? 'template.showWithPro' : 'template.show', { name })}
+      style={styles.icon}
       onPress={toggle}
       {...pressable}
     >
-      <View style={[styles.track, on && styles.trackOn]}>
-        <View style={styles.thumb} />
+      <View style={[styles.track, on && styles.trackOn, locked && styles.trackLocked]}>
+        <View style={[styles.thumb, locked && styles.thumbLocked]}>
+          {locked && <Icon name="lock-closed" color="onPro" size={13} />}
+        </View>
       </View>
-      {lock && <ProBadge {...lock} />}
     </AppPressable>
   );
 }

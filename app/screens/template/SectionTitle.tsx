@@ -20,7 +20,7 @@ import { SwitchCaption } from './RowControls';
 import type { EditTemplate } from './useTemplateSettings';
 
 const styles = StyleSheet.create({
-  title: { paddingLeft: SPACE.md, paddingVertical: 2, justifyContent: 'flex-end', rowGap: 0 },
+  title: { paddingLeft: SPACE.md, paddingVertical: SPACE.xs, justifyContent: 'flex-end', rowGap: 0 },
 });
 
 /** Says what prints, where that is not the section's name. */

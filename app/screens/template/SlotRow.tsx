@@ -2,8 +2,8 @@ import { memo, useState } from 'react';
 import { Platform, View, type ViewStyle } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 
+import { IconButton } from '@/components/ActionButton';
 import { AppPressable } from '@/components/AppPressable';
-import { useCardStyles } from '@/components/Card';
 import { Chip } from '@/components/Chips';
 import { Icon } from '@/components/Icon';
 import { Fill, FlexItem, HStack } from '@/components/Stack';
@@ -32,6 +32,7 @@ const useStyles = makeStyles((palette) => ({
     paddingTop: 14,
     paddingBottom: 14,
   },
+  rule: { height: 1, marginLeft: SPACE.md, backgroundColor: palette.hairline },
   switchedOff: { color: palette.secondary },
   more: { paddingLeft: SPACE.md, paddingTop: SPACE.xs, paddingBottom: SPACE.gutter },
 }));
@@ -83,8 +84,8 @@ interface SlotRowProps extends SlotActions {
   slot: Slot;
   index: number;
   last: boolean;
-  /** Among the enabled slots of all sections, from 1. */
-  position: number;
+  /** Beyond the free tier's checkboxes. */
+  locked: boolean;
   /** An open row shows its rarer actions. */
   open: boolean;
   grip: GripPan;
@@ -92,7 +93,7 @@ interface SlotRowProps extends SlotActions {
 }
 
 export const SlotRow = memo(function SlotRow(props: SlotRowProps) {
-  const { slot, index, last, position, open, grip, edit, onOpen, onReorder, onChangeSection } = props;
+  const { slot, index, last, locked, open, grip, edit, onOpen, onReorder, onChangeSection } = props;
   const t = useTranslate();
   const styles = useStyles();
   const row = useRowStyles();
@@ -108,7 +109,8 @@ export const SlotRow = memo(function SlotRow(props: SlotRowProps) {
     setResets(resets + 1);
   }
   return (
-    <View testID="slot-row" style={useCardStyles().hairline}>
+    <View testID="slot-row">
+      <View style={styles.rule} />
       <View style={row.line}>
         <FlexItem minWidth={170} style={row.group}>
           <AppPressable
@@ -142,7 +144,7 @@ export const SlotRow = memo(function SlotRow(props: SlotRowProps) {
             testID="slot-enabled"
             name={name}
             on={slot.enabled}
-            lock={{ limit: 'tasks', count: position }}
+            locked={locked}
             onPress={() => change((old) => ({ ...old, enabled: !old.enabled }))}
           />
         </View>
@@ -150,11 +152,10 @@ export const SlotRow = memo(function SlotRow(props: SlotRowProps) {
       {open && (
         <HStack wrap style={styles.more}>
           {index > 0 && (
-            <Chip
+            <IconButton
               testID="move-up"
               icon="arrow-up"
-              label={t('template.up')}
-              aria-label={t('common.moveUp', { name })}
+              label={t('common.moveUp', { name })}
               onPress={() => onReorder(index, index - 1)}
             />
           )}

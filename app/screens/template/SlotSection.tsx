@@ -7,16 +7,17 @@ import { Card, CardSection } from '@/components/Card';
 import { SPACE } from '@/constants/tokens';
 import { DEFAULT_TASK_KEYS, type Section } from '@/domain/enums';
 import type { FieldLayout, Slot } from '@/domain/schemas';
-import { enabledSlots, reorderSlots } from '@/domain/slots';
+import { reorderSlots, usableSlots } from '@/domain/slots';
 import { slotsIn } from '@/domain/templateEdits';
 import { useTranslate } from '@/hooks/useTranslate';
+import { useSession } from '@/stores/session';
 
 import { SectionTitle } from './SectionTitle';
 import { SlotRow, type SlotActions } from './SlotRow';
 import { useGripPan } from './useGripPan';
 
 // The grips bring their own margin.
-const styles = StyleSheet.create({ card: { paddingLeft: 0 }, empty: { paddingLeft: SPACE.md } });
+const styles = StyleSheet.create({ card: { paddingLeft: 0 }, empty: { marginLeft: SPACE.md } });
 
 interface SlotSectionProps extends SlotActions {
   section: Section;
@@ -31,7 +32,8 @@ export function SlotSection({ section, slots, layout, openId, ...actions }: Slot
   const { edit } = actions;
   const grip = useGripPan();
   const shown = slotsIn(section, slots, layout);
-  const enabled = enabledSlots(slots);
+  const pro = useSession((session) => session.pro);
+  const usable = usableSlots(slots, pro);
   const reorder = useCallback(
     (from: number, to: number) =>
       edit((old) => ({
@@ -58,7 +60,7 @@ export function SlotSection({ section, slots, layout, openId, ...actions }: Slot
             slot={item}
             index={index}
             last={index === shown.length - 1}
-            position={enabled.indexOf(item) + 1}
+            locked={item.enabled && !usable.includes(item)}
             open={item.id === openId}
             grip={grip}
             onReorder={reorder}

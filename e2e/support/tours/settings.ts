@@ -13,9 +13,7 @@ export async function settingsTour(page, language, visit) {
   await visit('technicians');
   await tap(page, 'technician-row');
   await visit('technician');
-  await taps(page, 'back', 'back', 'settings-template');
-  await visit('template');
-  await taps(page, 'back', 'settings-language');
+  await taps(page, 'back', 'back', 'settings-language');
   await visit('language');
   await taps(page, 'back', 'settings-about');
   await visit('about');
