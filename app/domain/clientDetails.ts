@@ -1,3 +1,5 @@
+import pick from 'lodash/pick';
+
 import { CLIENT_FIELDS } from './enums';
 import { isBlank } from './formats';
 import type { Report, ReportPatch } from './schemas';
@@ -13,6 +15,8 @@ export const rememberedDetails = (client: ClientSuggestion | undefined): ClientD
   clientEmail: client?.email,
   language: client?.language,
 });
+
+export const filledDetails = (report: Report): ClientDetails => pick(report, report.autoFilled ?? []);
 
 /** Puts a client's details in place of what is empty or was filled in for another. What was typed stays. */
 export function fillClientDetails(report: Report, details: ClientDetails): ReportPatch {

@@ -15,6 +15,7 @@ import { askToChangeBilled, changesBilledContent } from './billedChange';
 import { dismissToast } from './feedback';
 import { invalidateStored } from './queryClient';
 import { runAction } from './runAction';
+import { refreshIndex } from './searchIndex';
 import { repository } from './session';
 
 // The open reports and their autosave. One that could not be saved outlives its editor, so leaving loses nothing.
@@ -98,6 +99,7 @@ const isWorthKeeping = (report: Report) => hasContent(report) || wasIssued(repor
 async function unstore(report: Report, releaseNumber: boolean): Promise<Report> {
   if (report.number === UNNUMBERED) return report;
   await repository().reports.remove(report.id, { releaseNumber });
+  refreshIndex();
   invalidateStored();
   return { ...report, number: UNNUMBERED, numberPrefix: undefined };
 }
@@ -221,5 +223,6 @@ export const deleteReport = (id: string): Promise<void> =>
   turns.runExclusive(async () => {
     if (findDraft(id)?.report.number !== UNNUMBERED) await repository().reports.remove(id);
     updateDraft(id, { dirty: false, saveFailed: false, removed: true });
+    refreshIndex();
     invalidateStored();
   });

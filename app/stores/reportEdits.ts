@@ -1,18 +1,17 @@
 import difference from 'lodash/difference';
 import intersection from 'lodash/intersection';
 import isMatch from 'lodash/isMatch';
-import pick from 'lodash/pick';
 import union from 'lodash/union';
 
 import { INPUT_LIMITS } from '@/constants/inputLimits';
-import { fillClientDetails, rememberedDetails } from '@/domain/clientDetails';
+import { fillClientDetails, filledDetails, rememberedDetails } from '@/domain/clientDetails';
 import { clientKey } from '@/domain/clientKey';
 import { formatDay, isBlank } from '@/domain/formats';
 import { customerLanguage } from '@/domain/report';
 import { RuleError } from '@/domain/ruleError';
 import type { Report } from '@/domain/schemas';
 import { enabledSlots, tickedSlotIds, usableSlots, withTicks } from '@/domain/slots';
-import { findClient, type Suggestions } from '@/domain/suggestions';
+import { findClient, type ClientSuggestion, type Suggestions } from '@/domain/suggestions';
 
 import { editReport, getDraft, getReport, updateDraft } from './draft';
 import { showToast } from './feedback';
@@ -41,10 +40,16 @@ export function setClient(reportId: string, suggestions: Suggestions, clientName
   if (oldKey === newKey) return setDetails(reportId, { clientName });
 
   // A slip of the finger that is deleted again must not cost the one site of many that was chosen.
-  updateDraft(reportId, { filledFor: new Map(filledFor).set(oldKey, pick(report, report.autoFilled ?? [])) });
+  updateDraft(reportId, { filledFor: new Map(filledFor).set(oldKey, filledDetails(report)) });
   const details = { ...rememberedDetails(findClient(suggestions, clientName)), ...filledFor.get(newKey) };
   editReport(reportId, (current) => ({ clientName, ...fillClientDetails(current, details) }));
 }
+
+/** For a name that was typed before the suggestions knew it. */
+export const recogniseClient = (reportId: string, client: ClientSuggestion) =>
+  editReport(reportId, (report) =>
+    fillClientDetails(report, { ...rememberedDetails(client), ...filledDetails(report) }),
+  );
 
 /** One of the client's own sites, so it follows the client like one that the app filled in. */
 export const chooseSite = (reportId: string, siteAddress: string) =>

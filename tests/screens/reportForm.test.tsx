@@ -96,6 +96,8 @@ describe('the header', () => {
     expect(box('Repair')).not.toBeChecked();
     await tap(box('Repair'), 'dialog-confirm');
     expect(box('Repair')).toBeChecked();
+    await tap('back');
+    expect(onShow('undo')).toEqual([]);
   });
 });
 
@@ -128,6 +130,22 @@ describe('the client', () => {
     expect(byId('site-address')).toHaveDisplayValue('Dorfplatz 3');
     await tap(chip('Meier Bau AG'));
     expect(byId('site-address')).toHaveDisplayValue('Werkhof 2');
+  });
+
+  test('a name typed before the suggestions have loaded is filled in once they have', async () => {
+    await writeReport({ clientName: 'Meier', siteAddress: 'Dorfplatz 3' });
+    await launch();
+    const { reports } = repository();
+    const read = reports.lastCreated.bind(reports);
+    jest.spyOn(reports, 'lastCreated').mockImplementation(async (count) => {
+      if (count > 10) await new Promise((resolve) => setTimeout(resolve, 3000));
+      return read(count);
+    });
+    await tap('new-report');
+    await type('client-name', 'Meier');
+    expect(byId('site-address')).toHaveDisplayValue('');
+    await wait(6000);
+    expect(byId('site-address')).toHaveDisplayValue('Dorfplatz 3');
   });
 
   test('all twelve sites are offered, narrow with typing, and come back after a wrong tap', async () => {

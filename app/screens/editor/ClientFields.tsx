@@ -1,4 +1,4 @@
-import { useRef, useState, type RefObject } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 
 import { TextButton } from '@/components/ActionButton';
@@ -10,7 +10,8 @@ import { lacksClient } from '@/domain/report';
 import { filterByQuery, findClient, type Suggestions } from '@/domain/suggestions';
 import { useOnceTrue } from '@/hooks/useOnceTrue';
 import { useTranslate } from '@/hooks/useTranslate';
-import { chooseSite, setClient, setDetails } from '@/stores/reportEdits';
+import { chooseSite, recogniseClient, setClient, setDetails } from '@/stores/reportEdits';
+import { runAction } from '@/stores/runAction';
 
 import { useDraftSelector, useReportId, useReportSelector } from './editorState';
 
@@ -29,8 +30,18 @@ function ClientField({ suggestions, active, onActivate, onNext }: FieldProps & {
   const reportId = useReportId();
   const clientName = useReportSelector((report) => report.clientName);
   const missing = useDraftSelector((draft) => !!draft.validationIssue && lacksClient(draft.report));
+  const client = findClient(suggestions, clientName);
+  const typedUnknown = useRef(false);
+  // After an import, the older clients take a while to load.
+  useEffect(() => {
+    if (!client || !typedUnknown.current) return;
+    typedUnknown.current = false;
+    void runAction(() => recogniseClient(reportId, client));
+  }, [reportId, client]);
+
   function change(name: string) {
     onActivate();
+    typedUnknown.current = !findClient(suggestions, name);
     setClient(reportId, suggestions, name.replace(/[\r\n]+/g, ' '));
   }
   return (

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { HStack } from '@/components/Stack';
@@ -6,7 +8,7 @@ import { setupOf, useSession } from '@/stores/session';
 import { useReportSelector } from './editorState';
 
 /** Names the report's company where there are several. */
-export function CompanyLine() {
+export const CompanyLine = memo(function CompanyLine() {
   const { companies } = useSession(setupOf);
   const name = useReportSelector(
     ({ frozen, companyId }) => (frozen?.company ?? companies.find(({ id }) => id === companyId))?.name,
@@ -20,4 +22,4 @@ export function CompanyLine() {
       </AppText>
     </HStack>
   );
-}
+});

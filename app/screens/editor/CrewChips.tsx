@@ -1,5 +1,5 @@
 import sortBy from 'lodash/sortBy';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Chip, ChipStrip } from '@/components/Chips';
@@ -11,7 +11,7 @@ import { setupOf, useSession } from '@/stores/session';
 import { useReportId, useReportSelector } from './editorState';
 
 /** Shows nothing to someone who works alone. */
-export function CrewChips() {
+export const CrewChips = memo(function CrewChips() {
   const t = useTranslate();
   const reportId = useReportId();
   const { technicians } = useSession(setupOf);
@@ -45,4 +45,4 @@ export function CrewChips() {
       )}
     </>
   );
-}
+});

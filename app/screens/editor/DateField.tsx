@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { Notice } from '@/components/Card';
 import { Chip } from '@/components/Chips';
 import { DayPicker } from '@/components/DayPicker';
@@ -9,7 +11,7 @@ import { useSession } from '@/stores/session';
 
 import { useReportId, useReportSelector } from './editorState';
 
-export function DateField() {
+export const DateField = memo(function DateField() {
   const t = useTranslate();
   const reportId = useReportId();
   const today = useSession((session) => session.today);
@@ -31,4 +33,4 @@ export function DateField() {
       {date > today && <Notice testID="future-date" text={t('editor.futureDate')} />}
     </>
   );
-}
+});

@@ -20,12 +20,30 @@ import { WorkCard } from './WorkCard';
 
 const REPORT_TYPES = ['site', 'day'] as const;
 
+const TypeSwitch = memo(function TypeSwitch() {
+  const t = useTranslate();
+  const reportId = useReportId();
+  const type = useReportSelector((report) => report.type);
+  return (
+    <SegmentedControl
+      options={REPORT_TYPES.map((value) => ({
+        value,
+        label: t(`reportType.${value}`),
+        testID: `type-${value}`,
+      }))}
+      value={type}
+      onPick={(picked) => setDetails(reportId, { type: picked })}
+    />
+  );
+});
+
 interface DraftFormProps {
   /** A daily timesheet starts with date, times, client and note, and whatever else it holds. */
   short: boolean;
   onExpand: () => void;
 }
 
+/** Renders again when the suggestions arrive, so the parts that take none are memoised. */
 export const DraftForm = memo(function DraftForm({ short, onExpand }: DraftFormProps) {
   const t = useTranslate();
   const reportId = useReportId();
@@ -36,15 +54,7 @@ export const DraftForm = memo(function DraftForm({ short, onExpand }: DraftFormP
   const details = <MoreDetails short={short} />;
   return (
     <>
-      <SegmentedControl
-        options={REPORT_TYPES.map((value) => ({
-          value,
-          label: t(`reportType.${value}`),
-          testID: `type-${value}`,
-        }))}
-        value={type}
-        onPick={(picked) => setDetails(reportId, { type: picked })}
-      />
+      <TypeSwitch />
       <Card>
         <CompanyLine />
         {type === 'site' && client}
@@ -60,7 +70,7 @@ export const DraftForm = memo(function DraftForm({ short, onExpand }: DraftFormP
         </Card>
       )}
       {(!short || hasMaterial) && <MaterialCard suggestions={suggestions} />}
-      <WorkCard short={short} />
+      <WorkCard suggestions={suggestions} short={short} />
       {short && (
         <Card flush>
           <ListRow

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
 import { Notice } from '@/components/Card';
@@ -55,7 +55,7 @@ function DetailFields() {
 }
 
 /** Opens by itself when a field is filled. The `short` form does not offer it. */
-export function MoreDetails({ short }: { short: boolean }) {
+export const MoreDetails = memo(function MoreDetails({ short }: { short: boolean }) {
   const t = useTranslate();
   const styles = useStyles();
   const [opened, setOpened] = useState(false);
@@ -73,4 +73,4 @@ export function MoreDetails({ short }: { short: boolean }) {
       onPress={() => setOpened(true)}
     />
   );
-}
+});

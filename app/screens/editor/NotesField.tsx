@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { IconButton } from '@/components/ActionButton';
 import { Notice } from '@/components/Card';
 import { TextField } from '@/components/TextField';
@@ -10,7 +12,7 @@ import { setDetails } from '@/stores/reportEdits';
 import { useReportId, useReportSelector } from './editorState';
 import { HiddenBlockTag } from './HiddenBlockTag';
 
-export function NotesField() {
+export const NotesField = memo(function NotesField() {
   const t = useTranslate();
   const reportId = useReportId();
   const notes = useReportSelector((report) => report.notes);
@@ -45,4 +47,4 @@ export function NotesField() {
       )}
     </>
   );
-}
+});

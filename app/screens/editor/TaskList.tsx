@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -12,7 +13,7 @@ import { promptUpgrade } from '@/stores/upgrade';
 
 import { useDraftSelector, useFieldLayout, useReportId, useReportSelector } from './editorState';
 
-export function TaskList() {
+export const TaskList = memo(function TaskList() {
   const t = useTranslate();
   const reportId = useReportId();
   const language = useAppLanguage();
@@ -55,4 +56,4 @@ export function TaskList() {
       )}
     </View>
   );
-}
+});

@@ -1,15 +1,13 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { memo } from 'react';
 
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chips';
 import { SPACE } from '@/constants/tokens';
 import { clientKey } from '@/domain/clientKey';
 import { tickedSlotIds } from '@/domain/slots';
-import { findClient } from '@/domain/suggestions';
+import { findClient, type Suggestions } from '@/domain/suggestions';
 import { useOnceTrue } from '@/hooks/useOnceTrue';
 import { makeStyles } from '@/hooks/usePalette';
-import { useSuggestions } from '@/hooks/useSuggestions';
 import { useTranslate } from '@/hooks/useTranslate';
 import { loadReport } from '@/stores/draft';
 import { fillAsLastTime, missingFromLastTime } from '@/stores/reportEdits';
@@ -25,8 +23,7 @@ const useStyles = makeStyles(() => ({
 }));
 
 /** The report that this one repeats while its client is the same, or else the client's last one. */
-function useLastVisit() {
-  const suggestions = useSuggestions(useReportId());
+function useLastVisit(suggestions: Suggestions) {
   const { repeated, lastId } = useDraftSelector(({ report, repeatedFrom }) =>
     repeatedFrom && clientKey(repeatedFrom.clientName) === clientKey(report.clientName)
       ? { repeated: repeatedFrom }
@@ -40,11 +37,11 @@ function useLastVisit() {
   return repeated ?? data;
 }
 
-function AsLastTimeChip() {
+function AsLastTimeChip({ suggestions }: { suggestions: Suggestions }) {
   const t = useTranslate();
   const reportId = useReportId();
   const styles = useStyles();
-  const last = useLastVisit();
+  const last = useLastVisit(suggestions);
   const addsSomething = useReportSelector((report) => {
     const missing = last && missingFromLastTime(report, last);
     return !!missing && (missing.notes !== '' || missing.slotIds.length > 0);
@@ -61,7 +58,7 @@ function AsLastTimeChip() {
 }
 
 /** The `short` form leaves out the checkboxes until one is ticked. */
-export const WorkCard = memo(function WorkCard({ short }: { short: boolean }) {
+export function WorkCard({ suggestions, short }: { suggestions: Suggestions; short: boolean }) {
   const t = useTranslate();
   const styles = useStyles();
   const hasTicks = useOnceTrue(useReportSelector((report) => tickedSlotIds(report.checks).length > 0));
@@ -71,11 +68,11 @@ export const WorkCard = memo(function WorkCard({ short }: { short: boolean }) {
       style={showTasks && styles.endsInRows}
       icon="checkmark-done"
       title={t('block.tasks')}
-      aside={<AsLastTimeChip />}
+      aside={<AsLastTimeChip suggestions={suggestions} />}
     >
       <NotesField />
       {showTasks && <HiddenBlockTag block="tasks" />}
       {showTasks && <TaskList />}
     </Card>
   );
-});
+}
