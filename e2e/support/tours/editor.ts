@@ -40,7 +40,9 @@ export async function editorTour(page, language, visit) {
   await taps(page, 'dialog-cancel', 'back', 'report-row');
   await until(page, 'edit-signed');
   await visit('signed-report');
-  await taps(page, 'back', 'new-report');
+  await tap(page, 'edit-signed');
+  await visit('edit-dialog');
+  await taps(page, 'dialog-cancel', 'back', 'new-report');
   await until(page, 'client-suggestion');
   await visit('editor-new');
 }
