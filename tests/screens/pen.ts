@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { Path } from 'react-native-svg';
 
 /** As gesture-handler's native halves number them. Its own test helper sends no single touches. */
 const TOUCH_EVENTS = { down: 1, move: 2, up: 3, cancel: 4 };
@@ -24,3 +25,8 @@ export const scribble = () => draw([20, 80], [40, 30], [90, 90], [150, 40], [220
 
 export const resizePad = (width, height = width * 0.6) =>
   fireEvent(screen.getByTestId('signature-pad'), 'layout', { nativeEvent: { layout: { width, height } } });
+
+export const strokes = () =>
+  within(screen.getByTestId('signature-pad'))
+    .UNSAFE_queryAllByType(Path)
+    .map(({ props }) => props.d);
