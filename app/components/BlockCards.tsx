@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/tokens';
-import type { Block, Column, TableBlock } from '@/services/pdf/document';
+import type { Block } from '@/services/pdf/document';
 
 import { AppText } from './AppText';
 import { Card, CardSection, Notice } from './Card';
 import { Icon } from './Icon';
-import { ListRow } from './ListRow';
 import { HStack, VStack } from './Stack';
+import { TableRows } from './TableRows';
 import { Tag } from './Tag';
 
 const styles = StyleSheet.create({
@@ -15,33 +15,6 @@ const styles = StyleSheet.create({
   fact: { maxWidth: '100%' },
   group: { gap: SPACE.xs },
 });
-
-function tableRows({ columns, rows, total, heading }: TableBlock) {
-  return [...rows, ...(total ? [total] : [])].map((cells, index) => {
-    const having = (role: Column['role']) =>
-      columns.flatMap(({ role: own, label }, at) =>
-        own === role && cells[at] ? [{ label, text: cells[at] }] : [],
-      );
-    const joined = (role: Column['role']) =>
-      having(role)
-        .map(({ text }) => text)
-        .join(' ');
-    // The labels of sums are long, so each gets a line.
-    const detail = having('detail')
-      .map(({ label, text }) => `${label}\u00a0${text}`)
-      .join(total ? '\n' : ' · ');
-    return (
-      <ListRow
-        key={index}
-        divided={index > 0 || heading !== undefined}
-        strong={cells === total}
-        title={joined('title')}
-        detail={detail}
-        figure={joined('figure')}
-      />
-    );
-  });
-}
 
 function blockBody(block: Block) {
   switch (block.kind) {
@@ -59,7 +32,7 @@ function blockBody(block: Block) {
         </HStack>
       );
     case 'table':
-      return tableRows(block);
+      return <TableRows table={block} />;
     case 'tasks':
       return block.groups.map(({ label, items }, position) => (
         <VStack key={position} style={styles.group}>

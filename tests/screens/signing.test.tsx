@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import NativeSvgViewModule from 'react-native-svg/lib/commonjs/fabric/NativeSvgViewModule';
 
@@ -9,7 +10,7 @@ import { reopenSigned, signReport } from '@/stores/reportLifecycle';
 import { currentSetup, repository } from '@/stores/session';
 import { changeSetup } from '@/stores/settings';
 
-import { ImageManipulator, lastImage, SIGNATURE_PNG } from '../mocks/images';
+import { ImageManipulator, SIGNATURE_PNG } from '../mocks/images';
 import { allTicked, materials } from '../pdf/samples';
 import { currentReport, setUpPhone, sign, writeReport } from '../stores/phone';
 import { draw, resizePad, scribble, strokes, touch } from './pen';
@@ -44,6 +45,7 @@ const { toDataURL } = NativeSvgViewModule;
 
 beforeEach(async () => {
   jest.useFakeTimers();
+  Dimensions.set({ window: { width: 375, height: 667, scale: 2, fontScale: 1 } });
   NativeSvgViewModule.toDataURL = toDataURL;
   await setUpPhone();
 });
@@ -90,7 +92,10 @@ describe('what the customer reads', () => {
       'No. 0001 · Revision 2',
       'Day and night',
       'B-77',
-      '07:00',
+      '07:00 – 12:00',
+      'Anna Muster · Break 0:30',
+      '150%',
+      '6.75 h weighted',
       'Copper pipe 5',
       'Valve replaced',
     ];
