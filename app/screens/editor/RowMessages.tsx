@@ -19,7 +19,7 @@ export interface RowMessage {
   offers?: Offer[];
 }
 
-export const errorMessage = (testID: string, text: string, offers?: Offer[]): RowMessage => ({
+export const rowError = (testID: string, text: string, offers?: Offer[]): RowMessage => ({
   testID,
   text,
   offers,

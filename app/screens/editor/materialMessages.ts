@@ -4,7 +4,7 @@ import { quantityReadings } from '@/domain/parsing';
 import type { MaterialLine } from '@/domain/schemas';
 import { translator } from '@/locales';
 
-import { askEither, errorMessage } from './RowMessages';
+import { askEither, rowError } from './RowMessages';
 
 /** A number as the app prints it, and anything else as it was typed. */
 export const quantityText = (qty: MaterialLine['qty'], language: Language) =>
@@ -20,5 +20,5 @@ export function quantityError(qty: MaterialLine['qty'], language: Language, onPi
     onPress: () => onPick(reading),
   }));
   const labels = offers.map(({ label }) => label);
-  return errorMessage('material-error', askEither(t, labels) ?? t('problem.quantity'), offers);
+  return rowError('material-error', askEither(t, labels) ?? t('problem.quantity'), offers);
 }

@@ -10,7 +10,7 @@ import type { Translate } from '@/locales';
 import { setDetails } from '@/stores/reportEdits';
 import { currentSetup } from '@/stores/session';
 
-import { askEither, errorMessage, type Offer, type RowMessage } from './RowMessages';
+import { askEither, rowError, type Offer, type RowMessage } from './RowMessages';
 
 export const NO_CLOCK = '––:––';
 
@@ -38,11 +38,11 @@ function errorsAt(fields: readonly TimeField[], { t, entry, change }: RowContext
     if (field !== 'breakMin') {
       const clocks = clockReadings(entry[field]).map(formatClock);
       const offers = clocks.map((clock) => offer(clock, { [field]: clock }));
-      return errorMessage('time-error', askEither(t, clocks) ?? text, offers);
+      return rowError('time-error', askEither(t, clocks) ?? text, offers);
     }
     const readings = problem === 'badBreak' ? breakReadings(entry.breakMin) : [];
     const offers = readings.map((minutes) => offer(t('rows.minutes', { minutes }), { breakMin: minutes }));
-    return errorMessage('time-error', askEither(t, [readings[0], offers[1]?.label]) ?? text, offers);
+    return rowError('time-error', askEither(t, [readings[0], offers[1]?.label]) ?? text, offers);
   });
   return uniqBy(errors, 'text');
 }
