@@ -49,3 +49,14 @@ test('a closed row that blocks Sign opens and comes into view, each time', async
   await tap(page, 'create-pdf');
   await expect(control(page, 'time-end')).toBeInViewport();
 });
+
+test('a tap below a field counts although leaving the field brings up a hint', async ({ page }) => {
+  await openCallOut(page);
+  await tap(page, 'time-row');
+  await fill(page, { 'time-end': '9' });
+  await control(page, 'material-row').first().click({ delay: 100 });
+  await expect(control(page, 'time-hint')).toHaveCount(1);
+  await fill(page, { 'material-qty': '1.000' });
+  await control(page, 'add-material').click({ delay: 100 });
+  await expect(control(page, 'material-row')).toHaveCount(3);
+});

@@ -14,6 +14,7 @@ import type { MaterialLine } from '@/domain/schemas';
 import { filterByQuery, type MaterialSuggestion } from '@/domain/suggestions';
 import { standardUnits } from '@/domain/units';
 import { useAppLanguage, useTranslate } from '@/hooks/useTranslate';
+import { afterPress } from '@/platform/afterPress';
 import { fillMaterial, removeMaterial, updateMaterial } from '@/stores/rowEdits';
 
 import { RowContainer, useRowIssue } from './RowContainer';
@@ -119,7 +120,10 @@ export function MaterialForm({ line, known }: { line: MaterialLine; known: Mater
               typing.keystroke();
               change({ qty: text });
             }}
-            onBlur={() => setQuantity(normalizeQuantity(qty))}
+            onBlur={() => {
+              afterPress(typing.finish);
+              change({ qty: normalizeQuantity(qty) });
+            }}
           />
         </Fill>
         {stepper(1)}

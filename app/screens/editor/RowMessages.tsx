@@ -43,7 +43,7 @@ export function MessageOffers({ messages, underLine }: { messages: RowMessage[];
   return (
     <HStack wrap style={underLine && styles.underLine}>
       {offers.map((offer) => (
-        <Chip key={offer.testID + offer.label} icon="return-down-forward" {...offer} />
+        <Chip key={offer.testID + offer.label} {...offer} />
       ))}
     </HStack>
   );

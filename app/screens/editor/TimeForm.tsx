@@ -27,6 +27,7 @@ import {
 import type { TimeHints } from '@/domain/timeHints';
 import { makeStyles } from '@/hooks/usePalette';
 import { useTranslate } from '@/hooks/useTranslate';
+import { afterPress } from '@/platform/afterPress';
 import { removeTimeEntry, updateTimeEntries } from '@/stores/rowEdits';
 
 import { BreakChips } from './BreakChips';
@@ -37,6 +38,8 @@ import { NO_CLOCK, timeMessages } from './timeMessages';
 import type { Typing } from './useTypingPause';
 
 const TEST_IDS = { start: 'time-start', end: 'time-end', breakMin: 'time-break' } as const;
+/** 0730 or 7:30, to which no digit can be added. */
+const TYPED_OUT = /^(\d{4}|\d+\D\d\d)$/;
 
 const useStyles = makeStyles(() => ({ now: { paddingHorizontal: SPACE.xs } }));
 
@@ -93,12 +96,15 @@ export function TimeForm({ entry, settledEntries, typing, hints, crew }: TimeFor
     value: String(entry[field]),
     error: faulty.includes(field),
     onChangeText(text: string) {
-      typing.keystroke();
+      if (TYPED_OUT.test(text)) typing.finish();
+      else typing.keystroke();
       write({ [field]: text });
     },
     onBlur() {
-      typing.finish();
-      setVisited([...visited, field]);
+      afterPress(() => {
+        typing.finish();
+        setVisited((fields) => [...fields, field]);
+      });
       const tidy = { [field]: normalizeTimes(entry)[field] };
       if (!isMatch(entry, tidy)) updateTimeEntries(reportId, [entry.id], tidy);
     },

@@ -32,7 +32,10 @@ export const TimeRow = memo(function TimeRow({ entry, hints, person }: TimeRowPr
     hints?.running ? ['breakMin'] : TIME_FIELDS,
     hints,
   );
-  const detail = [person, times.breakMin && t('rows.break', { minutes: times.breakMin })];
+  const detail = [
+    person,
+    times.breakMin && t('rows.break', { minutes: times.breakMin }).replace(/ /g, '\u00a0'),
+  ];
   return (
     <>
       <ListRow

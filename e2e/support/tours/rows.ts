@@ -31,7 +31,7 @@ export async function rowsTour(page, language, visit) {
   await visit('running');
 
   await buyPro(page);
-  await tap(page, 'report-row');
+  await control(page, 'report-row').nth(1).click();
   await control(page, 'time-row').first().click();
   await fill(page, { 'time-end': '11' });
   await until(page, 'change-for-crew');
