@@ -1,4 +1,11 @@
-// These run inside the page, on Home's list.
+import { reportNumber } from '@/domain/numbering';
+
+// For Home's list in German. What takes the list's element runs inside the page.
+
+export const captionOf = (report) => `Nr. ${reportNumber(report)} `;
+
+export const scrollToReport = (locator, report) =>
+  locator.evaluate(scrollUntil, { caption: captionOf(report), date: report.date });
 
 /** The text of each card in view, from the top. */
 export function cardsInView(list) {
@@ -11,18 +18,23 @@ export function cardsInView(list) {
     .map((row) => row.innerText);
 }
 
-/** Scrolls as fast as the rows come, until a card with this text is mounted. Resolves to the most cards mounted. */
-export async function scrollUntil(list, text) {
+/** Scrolls a screen every frame until this card is at the top. Resolves to the most cards that were mounted. */
+async function scrollUntil(list, { caption, date }) {
+  const dateOf = (row) => /\d\d\.\d\d\.\d{4}/.exec(row.textContent)[0].split('.').reverse().join('-');
   let most = 0;
   for (;;) {
     const rows = [...list.querySelectorAll('[data-testid="report-row"]')];
-    const wanted = rows.find((row) => row.textContent.includes(text));
+    const wanted = rows.find((row) => row.textContent.includes(caption));
     most = Math.max(most, rows.length);
     if (wanted) {
+      const before = list.scrollTop;
       list.scrollTop += wanted.getBoundingClientRect().top - list.getBoundingClientRect().top;
-      return most;
+      if (Math.abs(list.scrollTop - before) < 1) return most;
+      await new Promise((resolve) => setTimeout(resolve, 300));
+    } else {
+      const isPast = dateOf(rows.at(-1)) < date;
+      list.scrollTop += isPast ? -list.clientHeight / 4 : list.clientHeight;
+      await new Promise(requestAnimationFrame);
     }
-    list.scrollTop += list.clientHeight;
-    await new Promise(requestAnimationFrame);
   }
 }

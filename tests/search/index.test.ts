@@ -8,7 +8,7 @@ import { ReportIndex } from '@/services/search/reportIndex';
 import { Repository } from '@/services/storage/repository';
 
 import { FaultyStore } from '../support/faultyStore';
-import { generator, openWith } from '../support/generate';
+import { exportBackup, generator, openWith } from '../support/generate';
 import { variedHistory } from '../support/variedHistory';
 
 // Two groups of pages, the last of which is about to fill.
@@ -21,8 +21,12 @@ const QUERIES = [
   query('rohr', { companyId: history.setup.companies[1].id, technicianId: history.setup.technicians[1].id }),
 ];
 
-const indexKeys = (store) => [...store.disk.keys()].filter((key) => /:index:(words|summaries|names):/.test(key));
-const storedIndex = (store) => indexKeys(store).map((key) => store.disk.get(key)).join();
+const indexKeys = (store) =>
+  [...store.disk.keys()].filter((key) => /:index:(words|summaries|names):/.test(key));
+const storedIndex = (store) =>
+  indexKeys(store)
+    .map((key) => store.disk.get(key))
+    .join();
 
 async function launch(disk, platform = 'android') {
   const store = new FaultyStore(platform, disk);
@@ -64,10 +68,17 @@ test('a search with an index that is up to date reads no page and writes nothing
   expect(store.writes).toBe(0);
 });
 
+test('the index is not in a backup', async () => {
+  const sizeOfBackup = async (disk) =>
+    (await exportBackup(await Repository.open(new FaultyStore('android', disk)))).text.length;
+  expect(await sizeOfBackup(indexed)).toBe(await sizeOfBackup(unindexed));
+});
+
 test('batch after batch gives every hit once, back-dated ones in their place', async () => {
   const { index } = await launch(indexed);
   const found = [];
-  for (let more; (more = await index.search(query('rohr'), 3, found.at(-1)?.sortKey)).length > 0; ) found.push(...more);
+  for (let more; (more = await index.search(query('rohr'), 3, found.at(-1)?.sortKey)).length > 0;)
+    found.push(...more);
   expect(found.length).toBeGreaterThan(30);
   expect(found).toEqual(await index.search(query('rohr'), Infinity));
 });
@@ -133,36 +144,44 @@ test('nothing of a deleted report stays in the stored index, wherever the power 
   }
 });
 
-test.each(['android', 'ios'])('on %s, search equals a plain scan after any edits and power cuts', (platform) => {
-  const data = generator(9);
-  const step = fc.record({
-    action: fc.constantFrom('create', 'edit', 'remove', 'search', 'search'),
-    choice: fc.nat(),
-  });
-  const session = fc.record({ steps: fc.array(step, { minLength: 2, maxLength: 6 }), cutAt: fc.nat(18) });
+test.each(['android', 'ios'])(
+  'on %s, search equals a plain scan after any edits and power cuts',
+  (platform) => {
+    const data = generator(9);
+    const step = fc.record({
+      action: fc.constantFrom('create', 'edit', 'remove', 'search', 'search'),
+      choice: fc.nat(),
+    });
+    const session = fc.record({ steps: fc.array(step, { minLength: 2, maxLength: 6 }), cutAt: fc.nat(18) });
 
-  async function perform({ reports, index }, { action, choice }) {
-    const drafts = (await reports.lastCreated(Infinity)).filter(({ status }) => status === 'draft');
-    const chosen = drafts[choice % drafts.length];
-    const fields = { clientName: `Zaunkönig ${choice}`, date: `2026-1${choice % 3}-15` };
-    if (action === 'create') await reports.create(data.report(history.setup, fields));
-    if (action === 'edit') await reports.update({ ...chosen, ...fields });
-    if (action === 'remove') await reports.remove(chosen.id);
-    if (action === 'search') await index.search(QUERIES[choice % QUERIES.length], 10);
-  }
+    async function perform({ reports, index }, { action, choice }) {
+      const drafts = (await reports.lastCreated(Infinity)).filter(({ status }) => status === 'draft');
+      const chosen = drafts[choice % drafts.length];
+      const fields = { clientName: `Zaunkönig ${choice}`, date: `2026-1${choice % 3}-15` };
+      if (action === 'create') await reports.create(data.report(history.setup, fields));
+      if (action === 'edit') await reports.update({ ...chosen, ...fields });
+      if (action === 'remove') await reports.remove(chosen.id);
+      if (action === 'search') await index.search(QUERIES[choice % QUERIES.length], 10);
+    }
 
-  return fc.assert(
-    fc.asyncProperty(fc.boolean(), fc.array(session, { minLength: 1, maxLength: 3 }), async (built, sessions) => {
-      let phone = await launch(built ? indexed : unindexed, platform);
-      for (const { steps, cutAt } of sessions) {
-        phone.store.failFrom = cutAt;
-        for (const next of steps) {
-          await perform(phone, next).catch((error) => expect(error.message).toBe('The disk is full'));
-        }
-        phone = await launch(phone.store.disk, platform);
-      }
-      await expectPlainScan(phone);
-    }),
-    { seed: 17, numRuns: 20 },
-  );
-}, 120_000);
+    return fc.assert(
+      fc.asyncProperty(
+        fc.boolean(),
+        fc.array(session, { minLength: 1, maxLength: 3 }),
+        async (built, sessions) => {
+          let phone = await launch(built ? indexed : unindexed, platform);
+          for (const { steps, cutAt } of sessions) {
+            phone.store.failFrom = cutAt;
+            for (const next of steps) {
+              await perform(phone, next).catch((error) => expect(error.message).toBe('The disk is full'));
+            }
+            phone = await launch(phone.store.disk, platform);
+          }
+          await expectPlainScan(phone);
+        },
+      ),
+      { seed: 17, numRuns: 20 },
+    );
+  },
+  120_000,
+);

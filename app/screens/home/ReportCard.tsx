@@ -37,6 +37,7 @@ const useStyles = makeStyles(() => ({
     borderRadius: 2,
   },
   line: { alignItems: 'flex-start', justifyContent: 'space-between', rowGap: 2 },
+  status: { marginLeft: 'auto', maxWidth: '100%' },
   note: { gap: 6, paddingTop: SPACE.xs },
 }));
 
@@ -112,7 +113,9 @@ export const ReportCard = memo(function ReportCard({
         <AppText variant="small" tone="secondary">
           {facts.filter(Boolean).join(' · ')}
         </AppText>
-        <StatusLabel status={report.status} signed={report.signed} />
+        <View style={styles.status}>
+          <StatusLabel status={report.status} signed={report.signed} />
+        </View>
       </HStack>
       {report.hasUnfinishedTime && (
         <HStack testID="unfinished-mark" style={styles.note}>

@@ -25,7 +25,7 @@ type Cursors = (string | undefined)[];
 const FIRST_BATCH: Cursors = [undefined];
 
 const useStyles = makeStyles(() => ({
-  // No `gap` and no vertical padding: the list does not count them when it stands in for unmounted items.
+  // No `gap` or vertical padding: at an offset that lies in no item, the list mounts from its first and goes blank.
   content: { ...contentWidth, paddingHorizontal: SPACE.md },
 }));
 
