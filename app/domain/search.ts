@@ -64,7 +64,7 @@ function dateSpellings(word: string): Spellings {
   return years.map((year) => dateMark(year, second, first));
 }
 
-const monthNames = memoize((language: Language) =>
+const foldedMonths = memoize((language: Language) =>
   translator(language)('calendar.months')
     .split(',')
     .map((name) => `${foldText(name)} `),
@@ -76,7 +76,7 @@ function monthSpellings(word: string, appLanguage: Language): Spellings {
   if (plain.length < 3) return [];
   const marks = LANGUAGES.flatMap((language) => {
     const wanted = language === appLanguage ? ` ${plain}` : ` ${plain} `;
-    return monthNames(language).flatMap((name, index) =>
+    return foldedMonths(language).flatMap((name, index) =>
       name.includes(wanted) ? monthMark(String(index + 1)) : [],
     );
   });

@@ -63,11 +63,11 @@ const boxOf = ({ current: view }: ViewRef) =>
   });
 
 export interface PinnedMonthHandle {
-  update(): void;
+  remeasure(): void;
 }
 
 /**
- * Pins the heading of the topmost `MonthSection` over a list, which calls `update` when its rows move.
+ * Pins the heading of the topmost `MonthSection` over a list, which calls `remeasure` when its rows move.
  * The list's own sticky headers will not do: they are whole items, and an item here may hold several months.
  */
 export function PinnedMonth({ ref, children }: { ref: Ref<PinnedMonthHandle>; children: ReactNode }) {
@@ -77,7 +77,7 @@ export function PinnedMonth({ ref, children }: { ref: Ref<PinnedMonthHandle>; ch
   const [sections] = useState(() => new Map<ViewRef, string>());
   const [month, setMonth] = useState<string>();
 
-  async function update() {
+  async function remeasure() {
     const [list, heading, ...boxes] = await Promise.all([
       boxOf(frame),
       boxOf(pinned),
@@ -88,7 +88,7 @@ export function PinnedMonth({ ref, children }: { ref: Ref<PinnedMonthHandle>; ch
     const passed = boxes.filter(({ top }) => top < list.top + heading.height - 1);
     setMonth(maxBy(passed, 'top')?.name);
   }
-  useImperativeHandle(ref, () => ({ update }));
+  useImperativeHandle(ref, () => ({ remeasure }));
 
   return (
     <View ref={frame} collapsable={false} style={styles.frame}>

@@ -42,7 +42,7 @@ export function ReportList({ query, additions, header, onOverview, ...actions }:
   const styles = useStyles();
   const list = useRef<FlatList<string | undefined>>(null);
   const pinnedMonth = useRef<PinnedMonthHandle>(null);
-  const updateMonth = () => pinnedMonth.current?.update();
+  const updateMonth = () => pinnedMonth.current?.remeasure();
   const [layouts] = useState(() => new ItemLayouts(BATCH_SIZE * ESTIMATED_CARD_HEIGHT));
   const [reached, setReached] = useState({ query, cursors: FIRST_BATCH });
   if (reached.query !== query) setReached({ query, cursors: FIRST_BATCH });

@@ -15,7 +15,7 @@ async function prepareIndex(): Promise<void> {
   await loadOlderSuggestions();
 }
 
-function schedule() {
+function prepareWhenIdle() {
   const timer = setTimeout(() => prepareIndex().catch(logError), IDLE_MS);
   return () => clearTimeout(timer);
 }
@@ -26,6 +26,6 @@ function schedule() {
  */
 export function useIndexUpkeep(generation?: number): void {
   const isFocused = useIsFocused();
-  useEffect(() => (isFocused ? schedule() : undefined), [isFocused]);
-  useEffect(schedule, [generation]);
+  useEffect(() => (isFocused ? prepareWhenIdle() : undefined), [isFocused]);
+  useEffect(prepareWhenIdle, [generation]);
 }
