@@ -74,7 +74,11 @@ test('coming back keeps the search and the place, also after a long time', async
   const card = control(page, 'report-row').filter({ hasText: captionOf(wanted) });
   await card.hover();
   const { y } = await card.boundingBox();
-  await card.click();
+  // Before the browser has reported the end of this scroll.
+  await card.evaluate((element) => {
+    element.closest('[data-testid="report-list"]').dispatchEvent(new Event('scroll'));
+    element.click();
+  });
   await type(page, 'client-name', 'Favre');
   await page.clock.fastForward('10:00');
   await tap(page, 'back');

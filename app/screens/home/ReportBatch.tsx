@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import groupBy from 'lodash/groupBy';
-import { Fragment, memo, useEffect } from 'react';
+import { Fragment, memo, useDeferredValue, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { QueryState } from '@/components/QueryState';
@@ -16,6 +16,9 @@ import { useIndexBuild } from '@/stores/searchIndex';
 import { IndexProgress, NoReports } from './ListNotices';
 import { MonthHeading, MonthSection } from './MonthHeadings';
 import { ReportCard, type CardActions } from './ReportCard';
+
+/** What fits above the keyboard. */
+const URGENT_CARDS = 3;
 
 const useStyles = makeStyles(() => ({ cards: { gap: SPACE.sm, paddingBottom: SPACE.sm } }));
 
@@ -48,6 +51,7 @@ export const ReportBatch = memo(function ReportBatch({
     gcTime: 0,
   });
   const { data, error, isPlaceholderData } = batch;
+  const drawn = useDeferredValue(data);
   const buildPercent = useIndexBuild(({ percent }) => (query && isPlaceholderData ? percent : undefined));
 
   useEffect(() => {
@@ -75,8 +79,17 @@ export const ReportBatch = memo(function ReportBatch({
       ))}
     </View>
   );
-  const sections = Object.entries(groupBy(reports, ({ date }) => monthOf(date)));
-  const monthAt = (index: number) => sections[index]?.[0] ?? next?.month;
+  // A search's further cards are drawn in a second pass, which the next keystroke can interrupt.
+  const shown = reports.filter(
+    ({ id }, index) =>
+      !query ||
+      !drawn ||
+      numbered.length + index < URGENT_CARDS ||
+      drawn.reports.some((old) => old.id === id),
+  );
+  const sections = Object.entries(groupBy(shown, ({ date }) => monthOf(date)));
+  const monthAt = (index: number) =>
+    sections[index]?.[0] ?? (shown.at(-1) === reports.at(-1) ? next?.month : undefined);
   // A heading follows the last card of the month before, since a batch knows only what comes after it.
   return (
     <>

@@ -14,6 +14,7 @@ import { ItemLayouts } from './itemLayouts';
 import { PinnedMonth, type PinnedMonthHandle } from './MonthHeadings';
 import { ReportBatch } from './ReportBatch';
 import type { CardActions } from './ReportCard';
+import { useKeptPlace } from './useKeptPlace';
 
 const ESTIMATED_CARD_HEIGHT = 96;
 /** In screen heights, of which one is in view. */
@@ -48,6 +49,7 @@ export function ReportList({ query, additions, header, onOverview, ...actions }:
   if (reached.query !== query) setReached({ query, cursors: FIRST_BATCH });
   const { cursors } = reached;
 
+  const keepPlace = useKeptPlace(list);
   useScrollToTop(list);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query, additions]);
 
@@ -79,7 +81,10 @@ export function ReportList({ query, additions, header, onOverview, ...actions }:
         // In a browser `keyboardDismissMode` would also end typing when the list returns to its top.
         onScrollBeginDrag={Keyboard.dismiss}
         scrollEventThrottle={SCROLL_EVENT_MS}
-        onScroll={updateMonth}
+        onScroll={({ nativeEvent }) => {
+          keepPlace(nativeEvent);
+          updateMonth();
+        }}
         onMomentumScrollEnd={updateMonth}
         onContentSizeChange={updateMonth}
         contentContainerStyle={styles.content}
