@@ -20,6 +20,7 @@ const STATUSES = ['draft', 'recorded', 'signed', 'exported'] as const;
 
 const useStyles = makeStyles(() => ({
   bar: { ...contentWidth, paddingHorizontal: SPACE.md, paddingTop: SPACE.xs, paddingBottom: SPACE.xs },
+  option: { maxWidth: '100%' },
   group: { paddingTop: SPACE.xs },
 }));
 
@@ -106,6 +107,7 @@ export function ReportSearch() {
                     key={value}
                     {...chip}
                     role="checkbox"
+                    style={styles.option}
                     selected={filters[name] === value}
                     onPress={() => setFilters({ [name]: filters[name] === value ? undefined : value })}
                   />

@@ -6,6 +6,7 @@ import { startEmpty, TYPED, writeLongReport } from '../tourSteps';
 function crowdedBackup(language) {
   const history = variedHistory(30);
   history.setup.settings.language = language;
+  for (const report of history.reports) report.siteAddress = TYPED.site;
   const last = history.reports.at(-1);
   Object.assign(last, {
     clientName: TYPED.client,
