@@ -190,9 +190,11 @@ export function summariseMonth(choice: MonthChoice, source: MonthSource): MonthS
   const people = sheets.filter(
     (sheet) => hasHoursOrAbsences(sheet) || sheet.gaps.hidden + sheet.gaps.unfinished > 0,
   );
-  const isActive = (sheet: PersonSheet) =>
+  const stillWorks = (sheet: PersonSheet) =>
     technicians.some(({ id, active }) => active && id === sheet.technicianId);
-  const present = sheets.filter((sheet) => choice.technicianId || people.includes(sheet) || isActive(sheet));
+  const present = sheets.filter(
+    (sheet) => choice.technicianId || people.includes(sheet) || stillWorks(sheet),
+  );
   const away = sortBy(
     people.flatMap((sheet) => sheet.absences),
     'day',

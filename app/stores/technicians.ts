@@ -9,7 +9,7 @@ import { currentSetup, refreshToday, repository } from './session';
 import { changeSetup } from './settings';
 import { withinLimit } from './upgrade';
 
-const isActive = (id: string) => activeTechnicians(currentSetup()).some((person) => person.id === id);
+const stillWorks = (id: string) => activeTechnicians(currentSetup()).some((person) => person.id === id);
 
 const storeTechnicians = (...people: Technician[]) =>
   changeSetup(({ technicians }) => ({ technicians: people.reduce(upsert, technicians) }));
@@ -20,7 +20,7 @@ export const whenTechnicianFits = <Result>(action: () => Result) =>
 /** Only active technicians count, so reactivating one is adding. */
 export async function saveTechnician(technician: Technician): Promise<void> {
   const save = () => storeTechnicians(technician);
-  await (technician.active && !isActive(technician.id) ? whenTechnicianFits(save) : save());
+  await (technician.active && !stillWorks(technician.id) ? whenTechnicianFits(save) : save());
 }
 
 /** Someone who has left owes no more hours. */
@@ -46,7 +46,7 @@ export async function replaceTechnician(
 ): Promise<void> {
   const targets = targetsSince(successor.targets, refreshToday());
   const joining = { ...successor, id: newId(), active: true, targets };
-  await (isActive(leaving.id) ? storeTechnicians(retired(leaving), joining) : saveTechnician(joining));
+  await (stillWorks(leaving.id) ? storeTechnicians(retired(leaving), joining) : saveTechnician(joining));
 }
 
 /** Whether a monthly sheet bears the person's name, or one that cannot be read may. */
