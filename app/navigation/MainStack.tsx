@@ -16,7 +16,7 @@ import { LanguageScreen } from '@/screens/settings/LanguageScreen';
 import { SettingsMenu } from '@/screens/settings/SettingsMenu';
 import { TechnicianForm } from '@/screens/settings/TechnicianForm';
 import { TechnicianList } from '@/screens/settings/TechnicianList';
-import { TemplateScreen } from '@/screens/settings/TemplateScreen';
+import { TemplateScreen } from '@/screens/template/TemplateScreen';
 import { SignatureScreen } from '@/screens/signature/SignatureScreen';
 import { UpgradeScreen } from '@/screens/UpgradeScreen';
 import { WelcomeScreen } from '@/screens/WelcomeScreen';

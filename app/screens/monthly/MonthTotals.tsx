@@ -53,7 +53,7 @@ export function MonthBreakdown({ sheet: { totals, absences, person, gaps } }: { 
   const account = person?.account;
   if (!account && absences.length === 0 && !hasSurcharge(totals)) return null;
   const noBalance = person && noBalanceReason(person, t);
-  const line = (label: string, figure: string, testID?: string) => (
+  const figureLine = (label: string, figure: string, testID?: string) => (
     <View key={label} testID={testID} style={styles.line}>
       <AppText variant="detail" tone="secondary">
         {label}
@@ -67,15 +67,15 @@ export function MonthBreakdown({ sheet: { totals, absences, person, gaps } }: { 
       {absences.length > 0 && (
         <View style={styles.part}>
           {absenceLines(absences, language).map(({ label, days, hours }) =>
-            line(label, hours ? `${days} · ${hours}` : days, 'month-absence-total'),
+            figureLine(label, hours ? `${days} · ${hours}` : days, 'month-absence-total'),
           )}
         </View>
       )}
       {account && (
         <View testID="month-account" style={styles.part}>
           <AppText variant="tag">{accountTitle(account, t)}</AppText>
-          {accountLines(account, t).map(({ label, hours }) => line(label, hours))}
-          {account.balance !== undefined && line(t('month.balance'), formatBalance(account.balance))}
+          {accountLines(account, t).map(({ label, hours }) => figureLine(label, hours))}
+          {account.balance !== undefined && figureLine(t('month.balance'), formatBalance(account.balance))}
           {noBalance && <Notice tone="secondary" text={noBalance} />}
         </View>
       )}
