@@ -13,7 +13,7 @@ import { currentSetup, currentTranslator, isPro } from './session';
 import { withinLimit } from './upgrade';
 
 const nameOf = (id: string) => technicianName(currentSetup().technicians, id);
-const isActive = (id: string) =>
+const isOnStaff = (id: string) =>
   currentSetup().technicians.some((person) => person.id === id && person.active);
 
 const notify = (reportId: string, message: string, undo?: () => unknown) =>
@@ -46,7 +46,7 @@ async function addTechnician(reportId: string, id: string): Promise<void> {
   const { technicianIds } = getReport(reportId);
   const size = technicianIds.length + 1;
   if (!isAllowed('technicians', isPro(), size)) {
-    const retired = technicianIds.find((other) => !isActive(other));
+    const retired = technicianIds.find((other) => !isOnStaff(other));
     if (retired) return handOver(reportId, retired, id);
     const [only, second] = technicianIds;
     if (only && !second) {

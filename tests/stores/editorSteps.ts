@@ -3,9 +3,10 @@ import { newId } from '@/platform/ids';
 import { closeDrafts, flushDrafts, openReport } from '@/stores/draft';
 import { useFeedback } from '@/stores/feedback';
 import { currentSetup } from '@/stores/session';
-import { saveCompany, saveTemplate } from '@/stores/settings';
+import { saveCompany } from '@/stores/settings';
 import { startApp } from '@/stores/startup';
 import { saveTechnician } from '@/stores/technicians';
+import { saveTemplate } from '@/stores/template';
 
 import { exportedFile, importFile, setUpPhone } from './phone';
 

@@ -15,8 +15,9 @@ import { toggleTask } from '@/stores/reportEdits';
 import { repeatForToday } from '@/stores/reportLifecycle';
 import { addMaterial, removeMaterial } from '@/stores/rowEdits';
 import { currentSetup, isPro, repository, useSession } from '@/stores/session';
-import { saveCompany, saveTemplate } from '@/stores/settings';
+import { saveCompany } from '@/stores/settings';
 import { saveTechnician } from '@/stores/technicians';
+import { saveTemplate } from '@/stores/template';
 import { resolvePrompt, useUpgrade } from '@/stores/upgrade';
 
 import { answering, currentReport, exportedFile, importFile, openId, setUpPhone, writeReport } from './phone';

@@ -5,9 +5,10 @@ import { appendToNotes, setDetails, toggleTask } from '@/stores/reportEdits';
 import { readyToIssue, reopenSigned } from '@/stores/reportLifecycle';
 import { addMaterial, addTimeEntry, removeTimeEntry, updateTimeEntries } from '@/stores/rowEdits';
 import { currentSetup, repository } from '@/stores/session';
-import { deleteCompany, saveCompany, saveTemplate } from '@/stores/settings';
+import { deleteCompany, saveCompany } from '@/stores/settings';
 import { startApp } from '@/stores/startup';
 import { saveTechnician } from '@/stores/technicians';
+import { saveTemplate } from '@/stores/template';
 
 import storage from '../mocks/asyncStorage';
 import { LOGO_PNG, SIGNATURE_PNG } from '../mocks/images';

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 
-import { TextButton } from '@/components/ActionButton';
+import { IconButton } from '@/components/ActionButton';
 import { SuggestionChips } from '@/components/SuggestionChips';
 import { TextField } from '@/components/TextField';
 import { INPUT_LIMITS } from '@/constants/inputLimits';
@@ -101,12 +101,7 @@ function SiteField({
         onChangeText={change}
         trailing={
           sites.some(({ name }) => name === siteAddress) && (
-            <TextButton
-              testID="new-site"
-              aria-label={t('editor.newSite')}
-              label={t('editor.newShort')}
-              onPress={startOver}
-            />
+            <IconButton testID="new-site" icon="close" label={t('editor.newSite')} onPress={startOver} />
           )
         }
       />
