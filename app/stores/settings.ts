@@ -1,5 +1,3 @@
-import isEqual from 'lodash/isEqual';
-
 import type { Language } from '@/constants/languages';
 import { RuleError } from '@/domain/ruleError';
 import type { Company, Setup } from '@/domain/schemas';
@@ -52,9 +50,4 @@ export async function checkCompanyIsUnused(id: string): Promise<void> {
 export async function deleteCompany(id: string): Promise<void> {
   await checkCompanyIsUnused(id);
   await changeSetup(({ companies }) => ({ companies: companies.filter((company) => company.id !== id) }));
-}
-
-export async function saveTemplate(next: Pick<Setup, 'template' | 'slots'>): Promise<void> {
-  const changesLayout = !isEqual(next.template.layout, currentSetup().template.layout);
-  await withinLimit('ownLayout', changesLayout ? 1 : 0, () => changeSetup(() => next));
 }
