@@ -1,5 +1,5 @@
 import { statusText } from '@/domain/labels';
-import { shownStatus, statusOf, type StatusView } from '@/domain/report';
+import { statusOf, type StatusView } from '@/domain/report';
 import type { Report } from '@/domain/schemas';
 import { useTranslate } from '@/hooks/useTranslate';
 
@@ -11,8 +11,6 @@ export const STATUS_TONES = {
   signed: 'success',
   exported: 'primary',
 } as const;
-
-export const statusTone = (report: Report) => STATUS_TONES[shownStatus(report)];
 
 export function StatusLabel({ testID, ...view }: StatusView & { testID?: string }) {
   return (

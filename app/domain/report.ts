@@ -89,9 +89,10 @@ export function findValidationIssue(report: Report, hidden: LayoutBlock[] = []):
   return difference(filled, hidden).length > 0 ? undefined : { kind: 'hiddenContent' };
 }
 
-/** A complete daily timesheet needs no signature, so it is not called a draft. */
+/** A complete daily timesheet needs no signature, so it is not called a draft, unless Edit has removed one. */
 export function shownStatus(report: Report): Report['status'] | 'recorded' {
-  if (report.type !== 'day' || report.status !== 'draft') return report.status;
+  if (report.type !== 'day' || report.status !== 'draft' || report.earlierVersions.length > 0)
+    return report.status;
   return report.timeEntries.every(isEmptyEntry) || findValidationIssue(report) ? 'draft' : 'recorded';
 }
 

@@ -328,6 +328,14 @@ describe('a daily timesheet', () => {
     expect(byId('report-row')).toHaveTextContent(/Draft/);
   });
 
+  test('is a draft again once Edit has removed its signature', async () => {
+    await writeReport({ type: 'day' });
+    await sign();
+    await openLatest();
+    await tap('edit-signed', 'dialog-confirm');
+    expect(byId('report-status')).toHaveTextContent('Draft');
+  });
+
   test('hides nothing that it holds', async () => {
     const id = await writeWithTicks([0], { type: 'day', siteAddress: 'Hall', orderReference: 'PO-77' });
     addMaterial(id, { name: 'Pipe', unit: 'm' });
