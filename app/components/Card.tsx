@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { RADIUS, SOFT_SHADOW, SPACE, TARGET, type Tone } from '@/constants/tokens';
+import { RADIUS, SOFT_SHADOW, SPACE, type Tone } from '@/constants/tokens';
 import { makeStyles } from '@/hooks/usePalette';
 
 import { AppText } from './AppText';
@@ -18,7 +18,7 @@ export const useCardStyles = makeStyles((palette) => ({
     boxShadow: SOFT_SHADOW,
   },
   flush: { paddingVertical: 0, gap: 0 },
-  flushHeading: { minHeight: TARGET.min + SPACE.xs, paddingVertical: 2 },
+  flushHeading: { paddingVertical: 10 },
   hairline: { borderTopWidth: 1, borderColor: palette.hairline },
   divided: { borderTopWidth: 1, borderColor: palette.hairline, paddingTop: SPACE.gutter },
   section: { paddingVertical: SPACE.gutter, gap: SPACE.sm },

@@ -15,6 +15,7 @@ const BOX_SIZE = 26;
 const BOX_GAP = 6;
 /** A generous mean for the letters of a checkbox's label. */
 const LETTER_WIDTH = 8.2;
+const MAX_TWO_COLUMN_SCALE = 1.5;
 
 const useStyles = makeStyles((palette) => ({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: SPACE.sm },
@@ -119,7 +120,8 @@ interface CheckGridProps {
 export function CheckGrid({ items, testID, onToggle }: CheckGridProps) {
   const styles = useStyles();
   const column = (Math.min(useWindowDimensions().width, CONTENT_WIDTH) - 4 * SPACE.md) / 2;
-  const letters = (column - BOX_SIZE - BOX_GAP) / (LETTER_WIDTH * useTextScale());
+  const scale = useTextScale();
+  const letters = scale > MAX_TWO_COLUMN_SCALE ? 0 : (column - BOX_SIZE - BOX_GAP) / (LETTER_WIDTH * scale);
   const fitsColumn = (label: string) => label.split(/\s/).every((word) => word.length <= letters);
   return (
     <View style={styles.grid}>
