@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { ABSENCE_KINDS, SUGGESTION_KINDS } from '../enums';
-import { addressSchema, daySchema, idSchema } from './fields';
+import { addressSchema, daySchema, idSchema, instantSchema } from './fields';
 
 const absenceSchema = z
   .object({
@@ -18,6 +18,8 @@ const dismissedSuggestionSchema = z.object({
   id: idSchema,
   kind: z.enum(SUGGESTION_KINDS),
   name: addressSchema,
+  /** A report created after this brings the name back. */
+  dismissedAt: instantSchema.optional(),
 });
 
 /** The lists kept beside the reports, each in the order of entry. A line here stores, exports and imports one. */
