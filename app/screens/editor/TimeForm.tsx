@@ -34,7 +34,7 @@ import { BreakChips } from './BreakChips';
 import { RowContainer, useRowIssue } from './RowContainer';
 import { MessageOffers, MessageTexts } from './RowMessages';
 import { useReportId } from './editorState';
-import { NO_CLOCK, timeMessages } from './timeMessages';
+import { timeMessages } from './timeMessages';
 import type { Typing } from './useTypingPause';
 
 const TEST_IDS = { start: 'time-start', end: 'time-end', breakMin: 'time-break' } as const;
@@ -132,7 +132,7 @@ export function TimeForm({ entry, settledEntries, typing, hints, crew }: TimeFor
               large
               ref={field === 'end' ? endField : undefined}
               label={t(`field.${field}`)}
-              placeholder={NO_CLOCK}
+              placeholder="––:––"
               {...input(field)}
               onNext={() => (field === 'start' ? endField : breakField).current?.focus()}
               trailing={

@@ -12,10 +12,8 @@ import { currentSetup } from '@/stores/session';
 
 import { askEither, rowError, type Offer, type RowMessage } from './RowMessages';
 
-export const NO_CLOCK = '––:––';
-
 export const formatRange = ({ start, end }: Pick<TimeEntry, 'start' | 'end'>) =>
-  `${start.trim() || NO_CLOCK} – ${end.trim() || NO_CLOCK}`;
+  `${start.trim() || '…'} – ${end.trim() || '…'}`;
 
 interface RowContext {
   t: Translate;
