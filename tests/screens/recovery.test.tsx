@@ -17,7 +17,7 @@ beforeEach(async () => {
 
 test('a crashed screen offers a backup and a restart, and neither loses the last keystroke', async () => {
   await launch();
-  await tap('report-row');
+  await tap('report-row', 'time-row');
   const quiet = jest.spyOn(console, 'error').mockImplementation(() => {});
   const bug = jest.spyOn(totals, 'sumEntries').mockImplementation(() => {
     throw new Error('A bug');
@@ -28,7 +28,7 @@ test('a crashed screen offers a backup and a restart, and neither loses the last
 
   await tap('backup-export');
   expect(JSON.parse(await lastShared()).reports).toMatchObject([{ timeEntries: [{ end: '13:15' }] }]);
-  await tap('dialog-confirm', 'retry', 'report-row');
+  await tap('dialog-confirm', 'retry', 'report-row', 'time-row');
   expect(byId('time-end')).toHaveDisplayValue('13:15');
 });
 
