@@ -6,7 +6,7 @@ import { Chip, ChipStrip } from '@/components/Chips';
 import { BottomSheet } from '@/components/Overlays';
 import { SearchField } from '@/components/SearchField';
 import { contentWidth, HStack, VStack } from '@/components/Stack';
-import { SPACE } from '@/constants/tokens';
+import { SHEET_WIDTH, SPACE } from '@/constants/tokens';
 import type { Setup } from '@/domain/schemas';
 import type { SearchFilters } from '@/domain/search';
 import { makeStyles } from '@/hooks/usePalette';
@@ -20,6 +20,8 @@ const STATUSES = ['draft', 'recorded', 'signed', 'exported'] as const;
 
 const useStyles = makeStyles(() => ({
   bar: { ...contentWidth, paddingHorizontal: SPACE.md, paddingTop: SPACE.xs, paddingBottom: SPACE.xs },
+  // Wider than other chips, since a status is one long word at large text.
+  chosen: { maxWidth: SHEET_WIDTH },
   option: { maxWidth: '100%' },
   group: { paddingTop: SPACE.xs },
 }));
@@ -90,6 +92,7 @@ export function ReportSearch() {
             label={label}
             aria-label={t('search.removeFilter', { name: label })}
             trailingIcon="close"
+            style={styles.chosen}
             onPress={() => setFilters({ [name]: undefined })}
           />
         ))}
