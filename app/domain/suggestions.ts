@@ -44,6 +44,7 @@ export interface Suggestions {
 /** What one report has to offer. */
 export const namesOf = (report: Report) => ({
   id: report.id,
+  usedAt: Date.parse(report.createdAt),
   client: oneLine(report.clientName),
   site: report.siteAddress.trim(),
   signer: report.signerName?.trim(),
@@ -60,30 +61,36 @@ export type ReportNames = ReturnType<typeof namesOf>;
 export function suggestionCollector(dismissed: DismissedSuggestion[] = []) {
   const clientsByKey = new Map<string, ClientSuggestion>();
   const suggestions: Suggestions = { clients: [], materials: [], spans: [], clientsByKey };
-  const unwanted = new Set(dismissed.map(({ kind, name }) => `${kind}\n${clientKey(name)}`));
+  const dismissedSince = new Map(
+    dismissed.map(({ kind, name, dismissedAt }) => [
+      `${kind}\n${clientKey(name)}`,
+      dismissedAt ? Date.parse(dismissedAt) : Infinity,
+    ]),
+  );
   const seen = new Set<string>();
   const keyOf = memoize(clientKey);
 
-  function isNew(kind: SuggestionKind, name: string, scope = ''): boolean {
+  /** A name that is used again after it was dismissed was no misspelling. */
+  function isNew(usedAt: number, kind: SuggestionKind, name: string, scope = ''): boolean {
     const id = `${kind}\n${keyOf(name)}`;
-    if (seen.has(`${id}\n${scope}`) || unwanted.has(id)) return false;
+    if (seen.has(`${id}\n${scope}`) || usedAt <= (dismissedSince.get(id) ?? -Infinity)) return false;
     seen.add(`${id}\n${scope}`);
     return true;
   }
 
   const named = (name: string) => ({ name, key: keyOf(name) });
 
-  function addVisit({ id, client: name, site, signer, email, language }: ReportNames): void {
+  function addVisit({ id, usedAt, client: name, site, signer, email, language }: ReportNames): void {
     const key = keyOf(name);
     let client = clientsByKey.get(key);
     if (!client) {
       client = { name, key, folded: foldText(name), sites: [], signers: [], language, lastReportId: id };
       clientsByKey.set(key, client);
-      if (isNew('client', name)) suggestions.clients.push(client);
+      if (isNew(usedAt, 'client', name)) suggestions.clients.push(client);
     }
     client.email ??= email;
-    if (site && isNew('site', site, key)) client.sites.push(named(site));
-    if (signer && isNew('signer', signer, `${key}\n${keyOf(site)}`)) {
+    if (site && isNew(usedAt, 'site', site, key)) client.sites.push(named(site));
+    if (signer && isNew(usedAt, 'signer', signer, `${key}\n${keyOf(site)}`)) {
       client.signers.push({ ...named(signer), siteKey: keyOf(site) });
     }
   }
@@ -91,7 +98,7 @@ export function suggestionCollector(dismissed: DismissedSuggestion[] = []) {
   function add(names: ReportNames): void {
     if (names.client) addVisit(names);
     for (const [name, unit] of names.materials) {
-      if (isNew('material', name))
+      if (isNew(names.usedAt, 'material', name))
         suggestions.materials.push({ ...named(name), folded: foldText(name), unit });
     }
   }

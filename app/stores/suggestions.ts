@@ -20,9 +20,10 @@ export const SUGGESTIONS = 'suggestions';
 
 /** Few enough to be read at once, without the index. */
 const RECENT_PAGES = 2;
+const recentReports = () => repository().reports.lastCreated(RECENT_PAGES * REPORTS_PER_PAGE);
 
 export async function loadRecentSuggestions(openReportId: string): Promise<Suggestions> {
-  const recent = await repository().reports.lastCreated(RECENT_PAGES * REPORTS_PER_PAGE);
+  const recent = await recentReports();
   return buildSuggestions(
     recent.filter(({ id }) => id !== openReportId),
     await loadCollection('dismissedSuggestions'),
@@ -62,7 +63,10 @@ async function changeDismissed(change: (dismissed: DismissedSuggestion[]) => Dis
 /** The reports that hold the name stay as they are. */
 export async function dismissSuggestion(kind: SuggestionKind, name: string, t = currentTranslator()) {
   const id = newId();
-  await changeDismissed((dismissed) => [...dismissed, { id, kind, name }]);
+  // Reports written while the clock was ahead must not count as later ones.
+  const created = (await recentReports()).map(({ createdAt }) => Date.parse(createdAt));
+  const dismissedAt = new Date(Math.max(Date.now(), ...created)).toISOString();
+  await changeDismissed((dismissed) => [...dismissed, { id, kind, name, dismissedAt }]);
   showToast({
     message: t('suggestion.dismissed', { name: oneLine(name) }),
     tone: 'secondary',

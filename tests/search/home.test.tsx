@@ -209,7 +209,8 @@ describe('suggestions', () => {
     expect(await offeredFor('Zaun')).toEqual([]);
   });
 
-  test('can be dismissed, with Undo, and stay dismissed after a restart', async () => {
+  test('can be dismissed, with Undo, and stay dismissed after a restart, whatever the clock', async () => {
+    jest.setSystemTime(new Date('2026-06-01T10:00:00'));
     await launchWith(100, { 1: { clientName: 'Zaunkönik AG' } });
     await longPress((await offeredFor('Zaunk'))[0]);
     expect(allById('client-suggestion')).toEqual([]);

@@ -51,6 +51,13 @@ test('a dismissed name is not offered, but only as its own kind', () => {
   expect(names(findClient(left, 'Müller AG').sites)).toEqual(['Alt 3']);
 });
 
+test('a dismissed name comes back once a later report uses it', () => {
+  const offered = (dismissedAt) =>
+    names(buildSuggestions(reports, [{ kind: 'client', name: 'Meier', dismissedAt }]).clients);
+  expect(offered(reports[2].createdAt)).not.toContain('Meier');
+  expect(offered(reports[0].createdAt)).toContain('Meier');
+});
+
 test('recent and older suggestions together are those of the whole history', () => {
   const all = variedHistory(200).reports.reverse();
   expect(withOlderSuggestions(buildSuggestions(all.slice(0, 50)), buildSuggestions(all.slice(30)))).toEqual(
