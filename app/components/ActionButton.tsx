@@ -22,8 +22,8 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   half: { flexGrow: 1, flexShrink: 1, minWidth: '48.6%', paddingHorizontal: SPACE.sm },
-  narrow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.md },
-  wide: { flexGrow: 3, flexShrink: 1 },
+  narrow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 10 },
+  wide: { flexGrow: 3, flexShrink: 1, paddingHorizontal: SPACE.sm },
   // With the gap a share too, two halves leave nothing over and stay equal at any width.
   row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.sm, columnGap: '2.5%' },
   text: { paddingHorizontal: SPACE.sm, alignItems: 'center' },

@@ -19,11 +19,12 @@ const useStyles = makeStyles((palette) => ({
   segment: {
     flexGrow: 1,
     flexShrink: 1,
-    paddingHorizontal: SPACE.xs,
     borderWidth: INSET,
     borderColor: palette.track,
     borderRadius: RADIUS.control + INSET,
   },
+  // More than two are sized by their labels, which would not fit equal shares of a small phone.
+  half: { minWidth: '50%', paddingHorizontal: SPACE.xs },
   selected: { backgroundColor: palette.thumb },
 }));
 
@@ -38,7 +39,6 @@ interface SegmentedControlProps<Value> {
 /** Switches between a few views or kinds. Segments take a line each where their labels need it. */
 export function SegmentedControl<Value>({ label, options, value, onPick }: SegmentedControlProps<Value>) {
   const styles = useStyles();
-  const share = { minWidth: `${Math.floor(100 / options.length)}%` } as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -49,7 +49,7 @@ export function SegmentedControl<Value>({ label, options, value, onPick }: Segme
             role="radio"
             aria-checked={selected}
             testID={option.testID}
-            style={[styles.segment, share, selected && styles.selected]}
+            style={[styles.segment, options.length === 2 && styles.half, selected && styles.selected]}
             onPress={() => onPick(option.value)}
           >
             <AppText centered variant="label" tone={selected ? 'text' : 'secondary'}>
