@@ -20,7 +20,6 @@ export const useCardStyles = makeStyles((palette) => ({
   flush: { paddingVertical: 0, gap: 0 },
   flushHeading: { paddingVertical: 10 },
   hairline: { borderTopWidth: 1, borderColor: palette.hairline },
-  divided: { borderTopWidth: 1, borderColor: palette.hairline, paddingTop: SPACE.gutter },
   section: { paddingVertical: SPACE.gutter, gap: SPACE.sm },
   empty: { alignItems: 'center', gap: SPACE.md, padding: SPACE.xl },
 }));

@@ -34,8 +34,6 @@ interface ListRowProps {
   tag?: TagProps | false;
   figure?: string;
   figureTone?: Tone;
-  /** Before the title, such as an icon or a date. */
-  leading?: ReactNode;
   /** At the end. A row that can be tapped has a chevron unless this says otherwise. */
   icon?: IconName | false;
   /** Controls of their own, on either side of what a tap on the row covers. */
@@ -62,7 +60,6 @@ export function ListRow({
   tag,
   figure,
   figureTone,
-  leading,
   onPress,
   onLongPress,
   icon = onPress && 'chevron-forward',
@@ -80,7 +77,6 @@ export function ListRow({
   const content = (
     <>
       <HStack>
-        {leading}
         <View style={styles.line}>
           <FlexItem minWidth={112}>
             <AppText variant={strong ? 'strong' : 'body'} tone={tone}>

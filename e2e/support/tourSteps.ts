@@ -52,8 +52,3 @@ export async function writeLongReport(page) {
   await fill(page, { 'time-start': '7', 'time-end': '2130', 'time-break': '45' });
   await control(page, 'time-rate').selectOption('150');
 }
-
-export async function addLongMaterial(page) {
-  await tap(page, 'add-material');
-  await fill(page, { 'material-name': TYPED.material, 'material-qty': '12.75', 'material-unit': TYPED.unit });
-}

@@ -93,9 +93,11 @@ export const measureText = (element) => (width, widthMode) => {
 
 /** What is in a field or a picture is as large as in the browser. */
 export const measureContent = (element) => () => {
-  const { paddingLeft, paddingRight, paddingTop, paddingBottom } = getComputedStyle(element);
+  const style = getComputedStyle(element);
+  const points = (name) => parseFloat(style.getPropertyValue(name));
+  const edge = (side) => points(`padding-${side}`) + points(`border-${side}-width`);
   return {
-    width: element.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight),
-    height: element.clientHeight - parseFloat(paddingTop) - parseFloat(paddingBottom),
+    width: points('width') - edge('left') - edge('right'),
+    height: points('height') - edge('top') - edge('bottom'),
   };
 };
