@@ -36,9 +36,8 @@ interface ListRowProps {
   figureTone?: Tone;
   /** At the end. A row that can be tapped has a chevron unless this says otherwise. */
   icon?: IconName | false;
-  /** Controls of their own, on either side of what a tap on the row covers. */
+  /** A control of its own, outside what a tap on the row covers. */
   before?: ReactNode;
-  after?: ReactNode;
   /** Fits title and detail into the smallest target, for long lists. */
   dense?: boolean;
   /** The hairline above it. */
@@ -64,7 +63,6 @@ export function ListRow({
   onLongPress,
   icon = onPress && 'chevron-forward',
   before,
-  after,
   dense,
   divided = true,
   children,
@@ -72,8 +70,7 @@ export function ListRow({
 }: ListRowProps) {
   const styles = useStyles();
   const hairline = divided && styles.hairline;
-  const flanked = !!(before || after);
-  const style = [styles.row, dense && styles.dense, flanked ? styles.fill : hairline];
+  const style = [styles.row, dense && styles.dense, before ? styles.fill : hairline];
   const content = (
     <>
       <HStack>
@@ -115,12 +112,11 @@ export function ListRow({
       {content}
     </View>
   );
-  if (!flanked) return row;
+  if (!before) return row;
   return (
     <HStack style={hairline}>
       {before}
       {row}
-      {after}
     </HStack>
   );
 }
