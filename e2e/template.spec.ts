@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { control, onboard, openSetting } from './support/app';
+import { settle } from './support/tour';
 
 test.use({ hasTouch: true });
 
@@ -47,4 +48,20 @@ test('a tap on a grip opens its row, and a swipe over the names still scrolls th
   await swipe(page, names.nth(2), -200);
   await expect.poll(() => topOf(names.first())).toBeLessThan(before - 100);
   await expect(names.nth(2)).toHaveValue('Installation');
+});
+
+test('a checkbox that was just renamed, and so is open, can be dragged', async ({ page }) => {
+  const names = control(page, 'slot-label');
+  await names.first().fill('Descaling');
+  await expect(control(page, 'slot-reset')).toBeVisible();
+  await settle(page);
+  const { height } = await control(page, 'slot-row').nth(1).boundingBox();
+  await swipe(page, page.getByLabel('Drag: Descaling'), height);
+  await expect(names.nth(1)).toHaveValue('Descaling');
+});
+
+test('a double tap on Move down does not move the next checkbox back over it', async ({ page }) => {
+  await page.getByLabel('Move down: Repair').dblclick();
+  await settle(page);
+  await expect(control(page, 'slot-label').nth(1)).toHaveValue('Repair');
 });

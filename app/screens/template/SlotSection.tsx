@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { NestedReorderableList, reorderItems } from 'react-native-reorderable-list';
 
 import { AppText } from '@/components/AppText';
@@ -15,6 +15,7 @@ import { useSession } from '@/stores/session';
 import { SectionTitle } from './SectionTitle';
 import { SlotRow, type SlotActions } from './SlotRow';
 import { useGripPan } from './useGripPan';
+import { useRemeasuring } from './useRemeasuring';
 
 // The grips bring their own margin.
 const styles = StyleSheet.create({ card: { paddingLeft: 0 }, empty: { marginLeft: SPACE.md } });
@@ -34,6 +35,7 @@ export function SlotSection({ section, slots, layout, openId, ...actions }: Slot
   const shown = slotsIn(section, slots, layout);
   const pro = useSession((session) => session.pro);
   const usable = usableSlots(slots, pro);
+  const rowStyle = useRemeasuring(JSON.stringify([shown, openId]));
   const reorder = useCallback(
     (from: number, to: number) =>
       edit((old) => ({
@@ -55,16 +57,18 @@ export function SlotSection({ section, slots, layout, openId, ...actions }: Slot
         keyExtractor={({ id }) => id}
         onReorder={({ from, to }) => reorder(from, to)}
         renderItem={({ item, index }) => (
-          <SlotRow
-            {...actions}
-            slot={item}
-            index={index}
-            last={index === shown.length - 1}
-            locked={item.enabled && !usable.includes(item)}
-            open={item.id === openId}
-            grip={grip}
-            onReorder={reorder}
-          />
+          <View style={rowStyle}>
+            <SlotRow
+              {...actions}
+              slot={item}
+              index={index}
+              last={index === shown.length - 1}
+              locked={item.enabled && !usable.includes(item)}
+              open={item.id === openId}
+              grip={grip}
+              onReorder={reorder}
+            />
+          </View>
         )}
       />
       {shown.length === 0 && (
