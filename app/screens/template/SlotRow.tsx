@@ -112,7 +112,7 @@ export const SlotRow = memo(function SlotRow(props: SlotRowProps) {
     <View testID="slot-row">
       <View style={styles.rule} />
       <View style={row.line}>
-        <FlexItem minWidth={170} style={row.group}>
+        <FlexItem minWidth={162} style={row.group}>
           <AppPressable
             testID="slot-grip"
             aria-label={t('common.drag', { name })}
