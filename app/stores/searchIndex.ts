@@ -13,12 +13,13 @@ useSession.subscribe((session, old) => {
 });
 
 export function reportIndex(): ReportIndex {
-  const { reports } = repository();
+  const { reports, queue } = repository();
   if (current?.reports !== reports) {
     current?.close();
-    current = new ReportIndex(reports, (share) =>
-      useIndexBuild.setState({ percent: share && Math.round(share * 100) }),
-    );
+    current = new ReportIndex(reports, {
+      onProgress: (share) => useIndexBuild.setState({ percent: share && Math.round(share * 100) }),
+      savesDone: () => queue.withoutWrites(async () => {}),
+    });
   }
   return current;
 }

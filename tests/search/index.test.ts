@@ -128,6 +128,22 @@ test('a save does not wait for a build, and is found after it', async () => {
   expect(await phone.index.search(query('zaunkoenig'), 10)).toHaveLength(1);
 });
 
+test('a build rests while a save is under way', async () => {
+  const { reports } = await launch(unindexed);
+  let now = 0;
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => (now += 10));
+  const readPage = jest.spyOn(reports, 'readPage');
+  let endSave;
+  const save = new Promise((resolve) => (endSave = resolve));
+  const built = new ReportIndex(reports, { savesDone: () => save }).catchUp();
+  for (let turn = 0; turn < 10; turn++) await new Promise((resolve) => setTimeout(resolve));
+  const readDuringSave = readPage.mock.calls.length;
+  endSave();
+  await built;
+  clock.mockRestore();
+  expect([readDuringSave, readPage.mock.calls.length]).toEqual([1, 9]);
+});
+
 test('nothing of a deleted report stays in the stored index, wherever the power is cut', async () => {
   const first = await launch(indexed);
   await first.reports.update({ ...history.reports[1], clientName: 'Zaunkönig' });

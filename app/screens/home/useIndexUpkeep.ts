@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { logError } from '@/services/errorLog';
 import { reportIndex } from '@/stores/searchIndex';
@@ -8,16 +8,20 @@ import { loadOlderSuggestions } from '@/stores/suggestions';
 /** Long enough for start-up, or the way back from a report, to be over. */
 const IDLE_MS = 1500;
 
-async function prepareIndex(): Promise<void> {
+async function prepareIndex(signal: AbortSignal): Promise<void> {
   const index = reportIndex();
-  await index.verify();
+  await index.verify(signal);
   await index.catchUp();
-  await loadOlderSuggestions();
+  if (!signal.aborted) await loadOlderSuggestions();
 }
 
 function prepareWhenIdle() {
-  const timer = setTimeout(() => prepareIndex().catch(logError), IDLE_MS);
-  return () => clearTimeout(timer);
+  const leaving = new AbortController();
+  const timer = setTimeout(() => prepareIndex(leaving.signal).catch(logError), IDLE_MS);
+  return () => {
+    clearTimeout(timer);
+    leaving.abort();
+  };
 }
 
 /**
@@ -25,7 +29,11 @@ function prepareWhenIdle() {
  * so that neither a search nor typing in a report meets that work.
  */
 export function useIndexUpkeep(generation?: number): void {
+  const [generationAtLaunch] = useState(generation);
   const isFocused = useIsFocused();
   useEffect(() => (isFocused ? prepareWhenIdle() : undefined), [isFocused]);
-  useEffect(prepareWhenIdle, [generation]);
+  useEffect(
+    () => (generation === generationAtLaunch ? undefined : prepareWhenIdle()),
+    [generation, generationAtLaunch],
+  );
 }

@@ -16,6 +16,13 @@ import { timeSlicer } from './timeSlices';
 
 const NO_EDITION = -1;
 
+interface IndexOptions {
+  /** Hears the share that is done of a long build, and undefined at its end. */
+  onProgress?: (share: number | undefined) => void;
+  /** Resolves once no save is under way. Long work rests until then. */
+  savesDone?: () => Promise<void>;
+}
+
 /**
  * Search and names over the whole history. No save waits for it: each use first compares the pages'
  * editions with those that it was made from, and works out again what differs.
@@ -26,13 +33,13 @@ export class ReportIndex {
   private sorted?: IndexedPage[];
   /** Not tried again at every keystroke. Retry on Home starts a new index. */
   private unreadable = new Set<number>();
+  private verified = new WeakSet<IndexedPage>();
   private turns = new Mutex();
   private closed = false;
 
-  /** `onProgress` hears the share that is done of a long build, and undefined at its end. */
   constructor(
     readonly reports: ReportRepository,
-    private onProgress?: (share: number | undefined) => void,
+    private options: IndexOptions = {},
   ) {
     this.store = new IndexStore(reports.derived);
   }
@@ -48,7 +55,7 @@ export class ReportIndex {
   /** Hands over the names on the first `pageCount` pages, the last created first. */
   async forEachNames(pageCount: number, use: (names: ReportNames) => void): Promise<void> {
     await this.catchUp();
-    const pause = timeSlicer();
+    const pause = timeSlicer(this.options.savesDone);
     for (let group = groupOf(pageCount - 1); group >= 0; group--) {
       const storedNames = await this.turns.runExclusive(() => this.store.readNames(group));
       for (const indexed of this.pagesIn(group).reverse()) {
@@ -72,19 +79,22 @@ export class ReportIndex {
       this.reports.pageEditions.forEach((edition, page) => {
         if (this.pages[page]?.edition !== edition && !this.unreadable.has(page)) behind.push(page);
       });
-      if (behind.length > 0) await this.rebuild(behind).finally(() => this.onProgress?.(undefined));
+      if (behind.length > 0) await this.rebuild(behind).finally(() => this.options.onProgress?.(undefined));
     });
   }
 
   /** Finds damage that left the values well-formed. It takes too long for the first search to wait for. */
-  verify = once(async () => {
+  async verify(signal?: AbortSignal): Promise<void> {
     await this.load();
-    const pause = timeSlicer();
+    const pause = timeSlicer(this.options.savesDone);
     for (const indexed of compact(this.pages)) {
-      if (!isIntact(indexed)) this.markBehind(indexed);
+      if (signal?.aborted) return;
+      if (this.verified.has(indexed)) continue;
+      if (isIntact(indexed)) this.verified.add(indexed);
+      else this.markBehind(indexed);
       await pause();
     }
-  });
+  }
 
   /** Ends a build whose data the app no longer shows. */
   close(): void {
@@ -104,10 +114,10 @@ export class ReportIndex {
   });
 
   private async rebuild(behind: number[]): Promise<void> {
-    const pause = timeSlicer();
+    const pause = timeSlicer(this.options.savesDone);
     let done = 0;
     for (const [group, pages] of Object.entries(groupBy(behind, groupOf))) {
-      if (behind.length > PAGES_PER_GROUP) this.onProgress?.(done / behind.length);
+      if (behind.length > PAGES_PER_GROUP) this.options.onProgress?.(done / behind.length);
       const names: PageNames[] = [];
       for (const page of pages) {
         if (this.closed) return;

@@ -1,11 +1,12 @@
 const SLICE_MS = 8;
 
 /** For long work on the screen's thread: awaiting the result between steps lets taps and saves go first. */
-export function timeSlicer(): () => Promise<void> {
+export function timeSlicer(savesDone?: () => Promise<void>): () => Promise<void> {
   let started = Date.now();
   return async () => {
     if (Math.abs(Date.now() - started) < SLICE_MS) return;
     await new Promise((resolve) => setTimeout(resolve));
+    await savesDone?.();
     started = Date.now();
   };
 }
