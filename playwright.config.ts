@@ -15,7 +15,7 @@ const executablePath = (process.env.PATH ?? '')
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: 2,
+  workers: '100%',
   forbidOnly: !!process.env.CI,
   reporter: 'list',
   timeout: 60_000,

@@ -43,3 +43,6 @@ jest.mock('react-native-svg/lib/commonjs/fabric/NativeSvgViewModule', () => ({
   __esModule: true,
   default: { toDataURL: (_view, _size, done) => done(require('./mocks/images').SIGNATURE_PNG) },
 }));
+
+// Cached queries are collected after minutes, and their timers would keep Jest waiting.
+afterAll(() => require('@/stores/queryClient').queryClient.clear());

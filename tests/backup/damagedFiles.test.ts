@@ -189,7 +189,13 @@ test.each([
   ['one record of long strings', '{"slots":[', `"${'a'.repeat(1021)}",`, 'recordTooLarge', 33],
   ['one record of empty lists', '{"slots":[', '[], ', 'recordTooLarge', 3],
   ['logos', '{"format":"timesheet-service-report","version":2,"logos":[', '{}, ', 'tooManyRecords', 1],
-  ['large logos', '{"logos":[', `"${'a'.repeat(65_533)}",`, 'listsTooLarge', 65],
+  [
+    'large logos',
+    '{"format":"timesheet-service-report","version":2,"logos":[',
+    `"${'a'.repeat(65_533)}",`,
+    'listsTooLarge',
+    65,
+  ],
 ])('300 MB of %s are refused after the first few', async (_, start, filler, kind, megabytes) => {
   const piece = Buffer.alloc(MEGABYTE / 2, filler);
   let read = 0;
