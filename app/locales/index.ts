@@ -8,38 +8,17 @@ import de from './de.json';
 import en from './en.json';
 import fr from './fr.json';
 import it from './it.json';
-import bill from './pending/bill.json';
-import editor from './pending/editor.json';
-import find from './pending/find.json';
-import kit from './pending/kit.json';
-import month from './pending/month.json';
-import native from './pending/native.json';
-import pdf from './pending/pdf.json';
-import rows from './pending/rows.json';
-import settings from './pending/settings.json';
-import signing from './pending/signing.json';
+import employee from './pending/employee.json';
+import plumber from './pending/plumber.json';
 
-type Messages = typeof en &
-  (typeof bill)['en'] &
-  (typeof editor)['en'] &
-  (typeof find)['en'] &
-  (typeof kit)['en'] &
-  (typeof month)['en'] &
-  (typeof native)['en'] &
-  (typeof pdf)['en'] &
-  (typeof rows)['en'] &
-  (typeof settings)['en'] &
-  (typeof signing)['en'];
+type Messages = typeof en & (typeof employee)['en'] & (typeof plumber)['en'];
 export type MessageKey = {
   [Group in keyof Messages]: `${Group}.${keyof Messages[Group] & string}`;
 }[keyof Messages];
 export type Translate = (key: MessageKey, values?: Record<string, string | number>) => string;
 
 // This type makes a key that one language lacks fail the type check.
-export const messages: Record<Language, Messages> = merge(
-  { de, en, fr, it },
-  ...[bill, editor, find, kit, month, native, pdf, rows, settings, signing],
-);
+export const messages: Record<Language, Messages> = merge({ de, en, fr, it }, ...[employee, plumber]);
 
 const i18n = new I18n(messages);
 

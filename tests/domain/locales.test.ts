@@ -10,7 +10,7 @@ const flatten = (value, path = '') =>
 const placeholders = (text) => (text.match(/%\{\w+\}/g) ?? []).sort();
 const english = new Map(flatten(en));
 
-const EVERYWHERE = ['Pro', 'PDF', 'Logo', 'h:mm', 'Smart Share'];
+const EVERYWHERE = ['Pro', 'PDF', 'Logo', 'h:mm', 'Smart Share', 'Excel'];
 
 describe.each([
   [
@@ -20,6 +20,7 @@ describe.each([
       '%{label} (optional)',
       'Total',
       'Checkbox',
+      'Filter',
       'Status',
       'UID',
       'Name',
@@ -30,8 +31,26 @@ describe.each([
       'Orange',
     ],
   ],
-  ['fr', fr, ['Total', 'Absence', 'Client', 'Date', 'Signature', 'Version %{version}', 'Orange', 'Violet']],
-  ['it', it, ['Backup']],
+  [
+    'fr',
+    fr,
+    [
+      'Total',
+      'Absence',
+      'Absences',
+      'Accident',
+      'Clients',
+      'Minutes',
+      '%{minutes} min',
+      'Client',
+      'Date',
+      'Signature',
+      'Version %{version}',
+      'Orange',
+      'Violet',
+    ],
+  ],
+  ['it', it, ['Backup', '%{minutes} min']],
 ])('%s', (_, phrases, sameAsEnglish) => {
   test('differs from English but for the words that the two share', () => {
     const same = flatten(phrases).flatMap(([key, text]) => (text === english.get(key) ? [text] : []));
