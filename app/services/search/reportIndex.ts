@@ -60,8 +60,8 @@ export class ReportIndex {
       const storedNames = await this.turns.runExclusive(() => this.store.readNames(group));
       for (const indexed of this.pagesIn(group).reverse()) {
         if (indexed.page >= pageCount) continue;
-        (storedNames(indexed) ?? (await this.readInstead(indexed)).map(namesOf).reverse()).forEach(use);
         await pause();
+        (storedNames(indexed) ?? (await this.readInstead(indexed)).map(namesOf).reverse()).forEach(use);
       }
     }
   }

@@ -4,9 +4,9 @@ const SLICE_MS = 8;
 export function timeSlicer(savesDone?: () => Promise<void>): () => Promise<void> {
   let started = Date.now();
   return async () => {
-    if (Math.abs(Date.now() - started) < SLICE_MS) return;
-    await new Promise((resolve) => setTimeout(resolve));
+    const isUsedUp = Math.abs(Date.now() - started) >= SLICE_MS;
+    if (isUsedUp) await new Promise((resolve) => setTimeout(resolve));
     await savesDone?.();
-    started = Date.now();
+    if (isUsedUp) started = Date.now();
   };
 }
