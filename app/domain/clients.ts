@@ -40,7 +40,7 @@ export function summariseClients(reports: Report[]): ClientSummary[] {
 }
 
 /** The site's address on one line. */
-export const siteLine = (report: Report) =>
+export const siteLine = (report: Pick<Report, 'siteAddress'>) =>
   report.siteAddress
     .split('\n')
     .map((line) => oneLine(line).replace(/ ?,$/, ''))
