@@ -71,7 +71,7 @@ export const startDictation: StartDictation = async (language, listener) => {
   if (!locale) {
     listener.onEnd(downloadable ? undefined : 'unavailable');
     if (downloadable)
-      listener.onModelMissing?.(downloadable, () =>
+      listener.onModelMissing(downloadable, () =>
         recognizer.androidTriggerOfflineModelDownload({ locale: downloadable }),
       );
     return undefined;

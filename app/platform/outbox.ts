@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync, type SharingOptions } from 'expo-sharing';
 
@@ -17,10 +18,14 @@ export function outboxFile(name: string): File {
   return new File(Paths.join(folder, name).replace(/[[\]|^]/g, encodeURIComponent));
 }
 
-let openSheet: Promise<void> | undefined;
+/** Android rejects a second call while a sheet is open. */
+const sheet = new Mutex();
+const waiting = new Map<string, Promise<void>>();
 
-/** Android rejects a second call while a sheet is open, so that call joins the first. */
-export function shareFile(file: File, options: SharingOptions): Promise<void> {
-  openSheet ??= shareAsync(file.uri, options).finally(() => (openSheet = undefined));
-  return openSheet;
+/** Another file waits for its turn, and the same file joins its sheet. */
+export function shareFile({ uri }: File, options: SharingOptions): Promise<void> {
+  const shared =
+    waiting.get(uri) ?? sheet.runExclusive(() => shareAsync(uri, options)).finally(() => waiting.delete(uri));
+  waiting.set(uri, shared);
+  return shared;
 }

@@ -12,9 +12,12 @@ const SAFE_MESSAGES = [
   'TypeError',
   'RangeError',
   'ReferenceError',
+  'RuleError',
   'CorruptValueError',
   'StoreUnavailableError',
 ];
+
+const STORAGE_CAUSE = /SQLITE_\w+|disk is full|CursorWindow|^Failed to [a-z ]+/;
 
 const entriesSchema = z.array(z.object({ at: z.string(), text: z.string() }));
 
@@ -24,6 +27,8 @@ let storage: KeyValueStore | undefined;
 function summarise(error: Error): string {
   if (error instanceof z.ZodError) return `${error.issues[0]?.code} at ${error.issues[0]?.path.join('.')}`;
   if ('code' in error) return String(error.code);
+  // AsyncStorage gives no code, and its messages can go on to quote the value.
+  if ('key' in error) return STORAGE_CAUSE.exec(error.message)?.[0] ?? '';
   return SAFE_MESSAGES.includes(error.name) ? error.message.replace(/["'`].*["'`]/s, '…') : '';
 }
 

@@ -28,6 +28,7 @@ const confirmReplacing =
     const losses = [
       lost.signed > 0 && t('backup.losesSigned', { count: lost.signed }),
       lost.unsigned > 0 && t('backup.losesUnsigned', { count: lost.unsigned }),
+      lost.absences > 0 && t('backup.losesAbsences', { count: lost.absences }),
     ].filter(Boolean);
     const holds = t(`backup.${source}Holds`, { counts: countsText(incoming, t) });
     const paragraphs = current

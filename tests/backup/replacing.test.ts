@@ -79,6 +79,12 @@ describe('the question before an import', () => {
     );
   });
 
+  test('counts absences too', async () => {
+    const file = await exportedFile();
+    await updateCollection('absences', () => [holiday()]);
+    expect((await importFile(file, false)).message).toContain('1 absence would be lost.');
+  });
+
   test('locks the data in the stores, and no frees it', async () => {
     const { id } = await writeReport();
     offerFile(await exportedFile());

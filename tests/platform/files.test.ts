@@ -54,6 +54,15 @@ describe('a PDF', () => {
     expect(shareAsync).toHaveBeenCalledTimes(2);
   });
 
+  test('gets its own sheet after that of another file', async () => {
+    const files = [await pdf(), await makePdf('<p>Other</p>', 'Report 2.pdf')];
+    await Promise.all(files.map((file) => file.share()));
+    expect(shareAsync.mock.calls.map(([uri]) => new File(uri).name)).toEqual([
+      'Report 1.pdf',
+      'Report 2.pdf',
+    ]);
+  });
+
   test('is pruned after a day', async () => {
     await (await pdf()).share();
     jest.advanceTimersByTime(25 * 60 * 60 * 1000);

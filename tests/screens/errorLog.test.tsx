@@ -44,7 +44,10 @@ test('a damaged page and a failed start leave their causes, and no content', asy
   logError(new TypeError("Cannot read properties of undefined (reading 'Keller AG')"));
   logError(new Error('Notes:\n    at Keller AG'));
   logError('Keller AG');
-  expect(logText()).toMatch(/CorruptValueError g1:page:0.*caused by\nSyntaxError.*Error E_BUSY/s);
+  logError(Object.assign(new Error('Failed to write value.Keller AG'), { key: 'g1:page:0' }));
+  expect(logText()).toMatch(
+    /CorruptValueError g1:page:0.*caused by\nSyntaxError.*Error E_BUSY.*Failed to write value/s,
+  );
   expect(logText()).not.toContain('Keller');
 });
 

@@ -10,7 +10,7 @@ import { FaultyStore } from '../support/faultyStore';
 import { allReports, exportBackup, fileOf, generator, importBackup, openWith } from '../support/generate';
 
 const CUTS_PER_RUN = 250;
-const KINDS_OF_ACTION = 12;
+const KINDS_OF_ACTION = 14;
 /** Long enough to be stored in pieces. */
 const LARGE_IMAGE = 160_000;
 
@@ -62,6 +62,12 @@ async function possibleActions(random, { setup, reports, replaced }) {
     sign: draft && save(random.sign(draft, setup, random.pick([0, LARGE_IMAGE]))),
     editSigned: signed && save(withoutSignature(signed)),
     remove: any && ((repository) => repository.reports.remove(any.id)),
+    bill:
+      any &&
+      ((repository) =>
+        repository.reports.updateEach([any.id], (report) => ({ ...report, billedAt: report.createdAt }))),
+    raiseCounter: ({ reports: stored }) =>
+      stored.raiseCounters({ [fresh.companyId]: stored.counters[fresh.companyId] + 7 }),
     changeLogo: (repository) =>
       repository.live.updateSetup((old) => ({
         ...old,

@@ -83,6 +83,17 @@ test('deleting a report removes the images of all its signed versions', async ()
   expect(keysWith(store.disk, ':signature:')).toEqual([]);
 });
 
+test('deleting a draft removes the image of a signing that failed', async () => {
+  const { random, history, reports, store } = await started(2);
+  const [, draft] = history.reports;
+  store.failFrom = 1;
+  await expect(reports.update(random.sign(draft, history.setup))).rejects.toThrow();
+  store.failFrom = Infinity;
+  expect(keysWith(store.disk, draft.id)).toHaveLength(1);
+  await reports.remove(draft.id);
+  expect(keysWith(store.disk, draft.id)).toEqual([]);
+});
+
 test('the last possible number is given, backed up and then refused', async () => {
   const { random, history, reports, repository } = await started(0);
   await reports.raiseCounters({ [history.setup.companies[0].id]: INPUT_LIMITS.reportNumber });

@@ -5,7 +5,6 @@ import { z } from 'zod';
 
 import { INPUT_LIMITS } from '@/constants/inputLimits';
 import { isUnfinishedMaterial } from '@/domain/material';
-import { reportNumber } from '@/domain/numbering';
 import { isSigned } from '@/domain/report';
 import {
   COLLECTION_NAMES,
@@ -111,7 +110,9 @@ export function checkWhole(setup: Setup, reports: Report[], collections: Collect
     if (index >= 0)
       throw new BackupError({ kind: 'duplicate', path: [list, index, 'id'], record: records[index] });
   }
-  const twin = findRepeat(reports, (report) => report.companyId + reportNumber(report));
+  const twin = findRepeat(reports, ({ companyId, number, numberPrefix }) =>
+    [companyId, number, numberPrefix].join(),
+  );
   if (twin >= 0)
     throw new BackupError({ kind: 'duplicate', path: ['reports', twin, 'number'], record: reports[twin] });
 

@@ -1,6 +1,9 @@
-import { isSigned } from '@/domain/report';
-import type { Report, Setup } from '@/domain/schemas';
+import differenceBy from 'lodash/differenceBy';
 
+import { isSigned } from '@/domain/report';
+import type { Absence, Report, Setup } from '@/domain/schemas';
+
+import { logError } from '../errorLog';
 import type { Generation } from '../storage/generation';
 
 export interface Counts {
@@ -16,8 +19,8 @@ export interface Comparison {
   incoming: Counts;
   /** Undefined before onboarding. */
   current?: Counts;
-  /** Reports on the phone that the incoming data lacks, or has in an older state. */
-  lost: { signed: number; unsigned: number };
+  /** What is on the phone that the incoming data lacks, or has in an older state. */
+  lost: { signed: number; unsigned: number; absences: number };
 }
 
 /** How far a report has come. The clock counts last, since it may have been wrong. */
@@ -38,13 +41,23 @@ const countsOf = ({ companies, technicians }: Setup, reports: number): Counts =>
 
 export async function compareData(
   current: Generation | undefined,
-  incoming: { setup: Setup; pages: AsyncIterable<Report[]> | Report[][]; date?: string },
+  incoming: {
+    setup: Setup;
+    pages: AsyncIterable<Report[]> | Report[][];
+    absences?: Absence[];
+    date?: string;
+  },
 ): Promise<Comparison> {
   const known = new Map<string, number[]>();
   for await (const page of incoming.pages)
     for (const report of page) known.set(report.id, progressOf(report));
 
-  const lost = { signed: 0, unsigned: 0 };
+  const absences = await current?.collections.list('absences').catch(logError);
+  const lost = {
+    signed: 0,
+    unsigned: 0,
+    absences: differenceBy(absences, incoming.absences ?? [], JSON.stringify).length,
+  };
   for await (const page of current?.reports.pageByPage() ?? []) {
     for (const report of page) {
       const theirs = known.get(report.id) ?? [];

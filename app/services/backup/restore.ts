@@ -63,7 +63,16 @@ export const restoreBackup = (
         onProgress,
       });
       const current = repository.setup && repository.live;
-      if (!(await confirm(await compareData(current, { setup, pages: [reports], date: exportedAt }))))
+      if (
+        !(await confirm(
+          await compareData(current, {
+            setup,
+            pages: [reports],
+            absences: collections.absences,
+            date: exportedAt,
+          }),
+        ))
+      )
         return false;
       for (const png of logoPngs) await logos.save(png);
       const ownSetup = {
@@ -81,11 +90,11 @@ export const restoreBackup = (
 
 /** Takes the last import back. What it had brought is kept in turn. */
 export const restoreReplaced = (repository: Repository, confirm: Confirm) =>
-  repository.returnToReplaced(async ({ setup, reports }) =>
-    confirm(
-      await compareData(repository.live, { setup, pages: reports.pageByPage(), date: repository.replacedAt }),
-    ),
-  );
+  repository.returnToReplaced(async ({ setup, reports, collections }) => {
+    const absences = await collections.list('absences').catch(logError);
+    const replaced = { setup, pages: reports.pageByPage(), absences, date: repository.replacedAt };
+    return confirm(await compareData(repository.live, replaced));
+  });
 
 export const removeReplaced = (repository: Repository, logos: LogoStore) =>
   dropWithLogos(repository, logos, () => repository.deleteReplaced().then(() => true));

@@ -13,20 +13,20 @@ export const TASKS = {
 const id = z.guid();
 const instant = z.iso.datetime({ offset: true });
 const day = z.iso.date().regex(/^(19|20|21)/);
-const text = (maxLength: number) => z.string().max(maxLength);
-const name = text(200).regex(/\S/);
+const textUpTo = (maxLength: number) => z.string().max(maxLength);
+const name = textUpTo(200).regex(/\S/);
 const language = z.enum(['de', 'en', 'fr', 'it']);
 
 const company = z.object({
   id,
   name,
-  address: text(1000),
-  uid: text(200).optional(),
-  logoUri: text(1000).optional(),
+  address: textUpTo(1000),
+  uid: textUpTo(200).optional(),
+  logoUri: textUpTo(1000).optional(),
   createdAt: instant,
 });
 
-const technician = z.object({ id, name, label: text(200).optional(), active: z.boolean() });
+const technician = z.object({ id, name, label: textUpTo(200).optional(), active: z.boolean() });
 
 const slot = z.object({
   id,
@@ -38,8 +38,8 @@ const slot = z.object({
 });
 
 const template = z.object({
-  headerText: text(500),
-  footerText: text(500),
+  headerText: textUpTo(500),
+  footerText: textUpTo(500),
   accentColor: z.string().regex(/^#[0-9a-f]{6}$/i),
   layout: z
     .object({
@@ -64,14 +64,14 @@ export const reportSchema = z.object({
   companyId: id,
   type: z.enum(['site', 'day']),
   date: day,
-  clientName: text(200),
-  siteAddress: text(1000).default(''),
-  notes: text(20_000),
+  clientName: textUpTo(200),
+  siteAddress: textUpTo(1000).default(''),
+  notes: textUpTo(20_000),
   status: z.enum(['draft', 'signed', 'exported']),
   language: language.optional(),
   revision: z.int().min(1).default(1),
   signerName: name.optional(),
-  signaturePng: text(2_000_000).optional(),
+  signaturePng: textUpTo(2_000_000).optional(),
   signedAt: instant.optional(),
   frozen: z
     .object({
@@ -91,15 +91,22 @@ export const reportSchema = z.object({
       z.object({
         id,
         technicianId: id,
-        start: text(16),
-        end: text(16),
-        breakMin: z.union([z.int().min(0), text(16)]),
+        start: textUpTo(16),
+        end: textUpTo(16),
+        breakMin: z.union([z.int().min(0), textUpTo(16)]),
         rate: z.literal([100, 150, 200]),
       }),
     )
     .max(1000),
   materials: z
-    .array(z.object({ id, name: text(200), qty: z.union([z.number().min(0), text(16)]), unit: text(20) }))
+    .array(
+      z.object({
+        id,
+        name: textUpTo(200),
+        qty: z.union([z.number().min(0), textUpTo(16)]),
+        unit: textUpTo(20),
+      }),
+    )
     .max(1000),
   checks: z.array(z.object({ slotId: id, checked: z.boolean() })).max(1000),
 });

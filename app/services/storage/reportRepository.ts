@@ -111,7 +111,8 @@ export class ReportRepository {
         page.reports.filter((other) => other !== report),
         releaseNumber ? releaseNumberOf(report, this.counters) : this.counters,
       );
-      for (const { revision } of signedVersions(report)) await this.images.discard(id, revision);
+      // Also a draft's own revision: a signing that failed may have left its image.
+      for (const { revision } of [...report.earlierVersions, report]) await this.images.discard(id, revision);
     });
   }
 
