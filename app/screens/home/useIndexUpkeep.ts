@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { logError } from '@/services/errorLog';
@@ -30,8 +30,7 @@ function prepareWhenIdle() {
  */
 export function useIndexUpkeep(generation?: number): void {
   const [generationAtLaunch] = useState(generation);
-  const isFocused = useIsFocused();
-  useEffect(() => (isFocused ? prepareWhenIdle() : undefined), [isFocused]);
+  useFocusEffect(prepareWhenIdle);
   useEffect(
     () => (generation === generationAtLaunch ? undefined : prepareWhenIdle()),
     [generation, generationAtLaunch],
