@@ -60,3 +60,12 @@ test('a tap below a field counts although leaving the field brings up a hint', a
   await control(page, 'add-material').click({ delay: 100 });
   await expect(control(page, 'material-row')).toHaveCount(3);
 });
+
+test('a tap below the e-mail counts although leaving it brings up its hint', async ({ page }) => {
+  await openCallOut(page);
+  await tap(page, 'more-details');
+  await fill(page, { 'client-email': 'info@keller' });
+  await control(page, 'add-time').click({ delay: 100 });
+  await expect(control(page, 'email-hint')).toHaveCount(1);
+  await expect(control(page, 'time-end')).toHaveCount(1);
+});

@@ -28,7 +28,3 @@ export function fillClientDetails(report: Report, details: ClientDetails): Repor
     autoFilled: replaceable.filter((field) => details[field]),
   };
 }
-
-/** Several addresses may stand in the field. A doubtful one is still kept, and only gets a hint. */
-export const isDoubtfulEmail = (typed: string) =>
-  typed.split(/[\s,;]+/).some((address) => address !== '' && !/^[^@]+@[^@.]+(\.[^@.]+)+$/.test(address));

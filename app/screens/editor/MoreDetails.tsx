@@ -5,8 +5,9 @@ import { Notice } from '@/components/Card';
 import { AddRow } from '@/components/Rows';
 import { TextField } from '@/components/TextField';
 import { SPACE } from '@/constants/tokens';
-import { isDoubtfulEmail } from '@/domain/clientDetails';
 import { isBlank } from '@/domain/formats';
+import { isDoubtfulEmail } from '@/domain/mail';
+import { useFieldFocus } from '@/hooks/useFieldFocus';
 import { useOnceTrue } from '@/hooks/useOnceTrue';
 import { makeStyles } from '@/hooks/usePalette';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -23,7 +24,7 @@ function DetailFields() {
   const orderReference = useReportSelector((report) => report.orderReference);
   const clientEmail = useReportSelector((report) => report.clientEmail);
   const emailInput = useRef<TextInput>(null);
-  const [typingEmail, setTypingEmail] = useState(false);
+  const [typingEmail, emailFocus] = useFieldFocus();
   return (
     <>
       <TextField
@@ -44,8 +45,7 @@ function DetailFields() {
         label={t('editor.clientEmail')}
         value={clientEmail}
         onChangeText={(text) => setDetails(reportId, { clientEmail: text })}
-        onFocus={() => setTypingEmail(true)}
-        onBlur={() => setTypingEmail(false)}
+        {...emailFocus}
       />
       {!typingEmail && isDoubtfulEmail(clientEmail) && (
         <Notice testID="email-hint" text={t('editor.badEmail')} />
