@@ -219,9 +219,9 @@ export const commitReport = (id: string, step: (report: Report) => Report): Prom
   });
 
 /** An open report stays on show while its editor slides away, but is never saved again. */
-export const deleteReport = (id: string): Promise<void> =>
+export const deleteReport = (id: string, options?: { releaseNumber: boolean }): Promise<void> =>
   turns.runExclusive(async () => {
-    if (findDraft(id)?.report.number !== UNNUMBERED) await repository().reports.remove(id);
+    if (findDraft(id)?.report.number !== UNNUMBERED) await repository().reports.remove(id, options);
     updateDraft(id, { dirty: false, saveFailed: false, removed: true });
     refreshIndex();
     invalidateStored();
