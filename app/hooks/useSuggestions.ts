@@ -20,6 +20,8 @@ export function useSuggestions(openReportId: string): Suggestions {
     queryKey: [SUGGESTIONS, 'older', openReportId],
     queryFn: () => loadOlderSuggestions(openReportId),
     enabled: !!recent,
+    // A short history has none, which is no reason to render again.
+    select: (found) => found ?? undefined,
     gcTime: 0,
   });
   return useMemo(

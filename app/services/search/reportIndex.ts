@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import compact from 'lodash/compact';
+import findLast from 'lodash/findLast';
 import groupBy from 'lodash/groupBy';
 import once from 'lodash/once';
 import range from 'lodash/range';
@@ -68,7 +69,8 @@ export class ReportIndex {
 
   async pageOf(reportId: string): Promise<number | undefined> {
     await this.catchUp();
-    return this.pages.find((indexed) => indexed?.sortKeys.join().includes(reportId))?.page;
+    // From the end, since the reports that are opened are mostly recent.
+    return findLast(this.pages, (indexed) => !!indexed?.sortKeys.join().includes(reportId))?.page;
   }
 
   catchUp(): Promise<void> {
