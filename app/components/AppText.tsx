@@ -9,7 +9,7 @@ import { TYPOGRAPHY } from './typography';
 const variants = StyleSheet.create(
   mapValues(TYPOGRAPHY, ({ style }) => ({ ...style, flexShrink: 1, minWidth: 0 })),
 );
-const useTones = makeStyles((palette) => mapValues(palette, (color) => ({ color })));
+export const useTones = makeStyles((palette) => mapValues(palette, (color) => ({ color })));
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },

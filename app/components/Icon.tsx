@@ -1,8 +1,13 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { StyleSheet, View } from 'react-native';
+import memoize from 'lodash/memoize';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { iconTint, RADIUS, TARGET, type Palette } from '@/constants/tokens';
 import { usePalette } from '@/hooks/usePalette';
+
+import { useTones } from './AppText';
+
+export const ICON_FONT = Ionicons.font;
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 interface IconProps {
@@ -11,13 +16,26 @@ interface IconProps {
   size?: number;
 }
 
-const styles = StyleSheet.create({
-  icon: { flexShrink: 0 },
-  circle: { borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
-});
+const stylesAt = memoize((size: number) =>
+  StyleSheet.create({
+    icon: { fontFamily: Ionicons.getFontFamily(), fontSize: size, flexShrink: 0, userSelect: 'none' },
+    circle: {
+      width: size,
+      height: size,
+      borderRadius: RADIUS.pill,
+      alignItems: 'center',
+      justifyContent: 'center',
+    },
+  }),
+);
 
+/** A letter of the font that the root loads. The library's component would look for that font at every mount. */
 export function Icon({ name, color = 'primary', size = 24 }: IconProps) {
-  return <Ionicons aria-hidden name={name} size={size} color={usePalette()[color]} style={styles.icon} />;
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[stylesAt(size).icon, useTones()[color]]}>
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
 }
 
 export function IconCircle({ name, color = 'primary', size = TARGET.min }: IconProps) {
@@ -25,7 +43,7 @@ export function IconCircle({ name, color = 'primary', size = TARGET.min }: IconP
   const gold = color === 'pro';
   const backgroundColor = gold ? palette.pro : iconTint(palette[color], palette);
   return (
-    <View style={[styles.circle, { width: size, height: size, backgroundColor }]}>
+    <View style={[stylesAt(size).circle, { backgroundColor }]}>
       <Icon name={name} color={gold ? 'onPro' : color} size={Math.max(18, size / 2)} />
     </View>
   );

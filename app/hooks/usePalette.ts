@@ -1,9 +1,13 @@
 import memoize from 'lodash/memoize';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { PALETTES, type Palette } from '@/constants/tokens';
 
-export const usePalette = (): Palette => PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+/** The root follows the system's scheme, so that no text or icon needs a subscription of its own. */
+export const PaletteContext = createContext<Palette>(PALETTES.light);
+
+export const usePalette = () => useContext(PaletteContext);
 
 /** A hook for a component's styles, which are built once for each palette. */
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(

@@ -7,15 +7,16 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { AppState } from 'react-native';
+import { AppState, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { ICON_FONT } from '@/components/Icon';
 import { ConfirmDialog } from '@/components/Overlays';
 import { ToastBar } from '@/components/ToastBar';
-import { FONTS } from '@/constants/tokens';
-import { usePalette } from '@/hooks/usePalette';
+import { FONTS, PALETTES } from '@/constants/tokens';
+import { PaletteContext } from '@/hooks/usePalette';
 import { ErrorScreen } from '@/screens/ErrorScreen';
 import { MigrationScreen } from '@/screens/MigrationScreen';
 import { logError } from '@/services/errorLog';
@@ -30,6 +31,7 @@ const FONT_FILES = {
   [FONTS.regular]: Inter_400Regular,
   [FONTS.semibold]: Inter_600SemiBold,
   [FONTS.bold]: Inter_700Bold,
+  ...ICON_FONT,
 };
 const MIDNIGHT_CHECK_MS = 30_000;
 
@@ -50,7 +52,8 @@ function useAppLifetime() {
 export function AppRoot() {
   useAppLifetime();
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
-  const backgroundColor = usePalette().background;
+  const palette = PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  const backgroundColor = palette.background;
   const repository = useSession((session) => session.repository);
   const failure = useSession((session) => session.failure);
   useEffect(() => void setBackgroundColorAsync(backgroundColor), [backgroundColor]);
@@ -58,22 +61,24 @@ export function AppRoot() {
     <GestureHandlerRootView style={{ flex: 1, backgroundColor }}>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <StatusBar style="auto" />
-          <MigrationScreen />
-          {failure && <ErrorScreen onRetry={startApp} />}
-          {repository && (fontsLoaded || fontError) && (
-            <ErrorBoundary
-              onError={logError}
-              resetKeys={[repository]}
-              fallback={<ErrorScreen onRetry={restartApp} />}
-            >
-              <QueryClientProvider client={queryClient}>
-                <MainStack />
-              </QueryClientProvider>
-            </ErrorBoundary>
-          )}
-          <ConfirmDialog />
-          <ToastBar />
+          <PaletteContext value={palette}>
+            <StatusBar style="auto" />
+            <MigrationScreen />
+            {failure && <ErrorScreen onRetry={startApp} />}
+            {repository && (fontsLoaded || fontError) && (
+              <ErrorBoundary
+                onError={logError}
+                resetKeys={[repository]}
+                fallback={<ErrorScreen onRetry={restartApp} />}
+              >
+                <QueryClientProvider client={queryClient}>
+                  <MainStack />
+                </QueryClientProvider>
+              </ErrorBoundary>
+            )}
+            <ConfirmDialog />
+            <ToastBar />
+          </PaletteContext>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

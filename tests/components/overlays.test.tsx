@@ -1,4 +1,3 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Keyboard, Modal, ScrollView, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -13,7 +12,6 @@ import { ask, askToChoose, dismissToast, showToast, useFeedback } from '@/stores
 const QUESTION = { title: 'Change the time?', message: 'Three share it.', confirm: 'For all' };
 const press = (id) => act(async () => fireEvent.press(screen.getByTestId(id)));
 
-beforeAll(() => Ionicons.loadFont());
 beforeEach(() => useFeedback.setState({}, true));
 
 describe('dialogs and sheets', () => {

@@ -1,4 +1,3 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,8 +9,6 @@ const field = (props) => (
   <TextField testID="field" label="End" value="2500" onChangeText={jest.fn()} {...props} />
 );
 const input = () => screen.getByTestId('field');
-
-beforeAll(() => Ionicons.loadFont());
 
 test('the text is selected once, at focus, and not by the prop that Android applies again at a later layout', () => {
   const ref = createRef();

@@ -1,4 +1,3 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions, Platform } from 'react-native';
@@ -8,7 +7,6 @@ import { useSession } from '@/stores/session';
 
 import { setUpPhone } from '../stores/phone';
 
-beforeAll(() => Ionicons.loadFont());
 beforeEach(() => setUpPhone());
 afterEach(() => jest.restoreAllMocks());
 

@@ -1,4 +1,3 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
@@ -14,7 +13,6 @@ jest.mock('@react-native-picker/picker/dist/commonjs/PickerAndroid', () =>
 const onPick = jest.fn();
 const spinner = () => screen.getByTestId('time-rate');
 
-beforeAll(() => Ionicons.loadFont());
 beforeEach(async () => {
   await setUpPhone();
   jest.replaceProperty(Platform, 'OS', 'android');
