@@ -6,6 +6,7 @@ import { SHEET_WIDTH } from '@/constants/tokens';
 import { dayOf, noonOf } from '@/domain/calendar';
 import { useDayCaption } from '@/hooks/useDayCaption';
 import { useDisplayLanguage } from '@/hooks/useTranslate';
+import { runAction } from '@/stores/runAction';
 
 import { FieldButton, type FieldState } from './FieldFrame';
 import { BottomSheet } from './Overlays';
@@ -17,6 +18,9 @@ export interface DayPickerProps {
   testID?: string;
   onPick: (day: string) => void;
 }
+
+/** The years that `daySchema` takes. Android's dialog stays within them by itself. */
+const IOS_RANGE = { minimumDate: noonOf('1900-01-01'), maximumDate: noonOf('2199-12-31') };
 
 const styles = StyleSheet.create({ calendar: { alignSelf: 'center' } });
 
@@ -37,7 +41,7 @@ export function DayPicker({ label, day, error, testID = 'report-date', onPick }:
   const picker = {
     mode: 'date',
     value: noonOf(day),
-    onValueChange: (_event: unknown, date: Date) => onPick(dayOf(date)),
+    onValueChange: (_event: unknown, date: Date) => void runAction(() => onPick(dayOf(date))),
   } as const;
   // On Android the component would reopen its dialog at each render, losing the day tapped in it.
   const show = () => (Platform.OS === 'android' ? DateTimePickerAndroid.open(picker) : setOpen(true));
@@ -53,7 +57,14 @@ export function DayPicker({ label, day, error, testID = 'report-date', onPick }:
       />
       {open && (
         <BottomSheet title={label} onClose={() => setOpen(false)}>
-          <DateTimePicker {...picker} {...fit} testID="calendar" display="inline" locale={`${language}-CH`} />
+          <DateTimePicker
+            {...picker}
+            {...IOS_RANGE}
+            {...fit}
+            testID="calendar"
+            display="inline"
+            locale={`${language}-CH`}
+          />
         </BottomSheet>
       )}
     </>

@@ -2,6 +2,7 @@ import { useState, type CSSProperties } from 'react';
 
 import { daySchema } from '@/domain/schemas';
 import { useDayCaption } from '@/hooks/useDayCaption';
+import { runAction } from '@/stores/runAction';
 
 import type { DayPickerProps } from './DayPicker';
 import { FieldFrame, FieldValue, INVISIBLE_COVER } from './FieldFrame';
@@ -25,7 +26,7 @@ export function DayPicker({ label, day, error, testID = 'report-date', onPick }:
         onClick={({ currentTarget }) => currentTarget.showPicker()}
         onChange={({ target }) => {
           setTyped(target.value);
-          if (daySchema.safeParse(target.value).success) onPick(target.value);
+          if (daySchema.safeParse(target.value).success) void runAction(() => onPick(target.value));
         }}
         style={INPUT_STYLE}
       />

@@ -6,6 +6,7 @@ import { RATES, type Rate } from '@/domain/enums';
 import { formatRate } from '@/domain/formats';
 import { makeStyles } from '@/hooks/usePalette';
 import { useTranslate } from '@/hooks/useTranslate';
+import { runAction } from '@/stores/runAction';
 
 import { FieldButton, FieldFrame, FieldValue, INVISIBLE_COVER } from './FieldFrame';
 import { BottomSheet } from './Overlays';
@@ -20,7 +21,8 @@ export function RatePicker({ rate, onPick }: { rate: Rate; onPick: (rate: Rate) 
     // The library drops aria-label on phones.
     accessibilityLabel: label,
     selectedValue: String(rate),
-    onValueChange: (value: string) => onPick(RATES.find((known) => String(known) === value) ?? rate),
+    onValueChange: (value: string) =>
+      void runAction(() => onPick(RATES.find((known) => String(known) === value) ?? rate)),
     children: RATES.map((known) => (
       <Picker.Item key={known} label={formatRate(known)} value={String(known)} />
     )),

@@ -6,6 +6,7 @@ import { SPACE, TARGET } from '@/constants/tokens';
 import { makeStyles, usePalette } from '@/hooks/usePalette';
 import { useTranslate } from '@/hooks/useTranslate';
 import { doubleTapGuard } from '@/platform/doubleTap';
+import { runAction } from '@/stores/runAction';
 
 import { FieldFrame, FieldLabel, type FieldState } from './FieldFrame';
 import { Fill } from './Stack';
@@ -87,7 +88,8 @@ export function TextField({
           placeholderTextColor={usePalette().secondary}
           inputAccessoryViewButtonLabel={numberPad ? t(onNext ? 'common.next' : 'common.done') : undefined}
           // Android would select all again at the next layout, in the middle of typing.
-          selectTextOnFocus={web && selectTextOnFocus}
+          // The browser selects a moment late, which would catch the first key in an empty field.
+          selectTextOnFocus={web && selectTextOnFocus && !!input.value}
           {...(onNext && {
             enterKeyHint: 'next',
             submitBehavior: 'submit',
@@ -111,7 +113,7 @@ export function TextField({
           }}
           onChangeText={(text) => {
             setOverflowed(text.length > maxLength);
-            if (text.length <= maxLength) onChangeText(text);
+            if (text.length <= maxLength) void runAction(() => onChangeText(text), undefined, t);
           }}
           style={[
             styles.input,

@@ -3,7 +3,10 @@ import { createRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TextField } from '@/components/TextField';
+import { RuleError } from '@/domain/ruleError';
 import { LanguageOverride } from '@/hooks/useTranslate';
+import { translator } from '@/locales';
+import { useFeedback } from '@/stores/feedback';
 
 const field = (props) => (
   <TextField testID="field" label="End" value="2500" onChangeText={jest.fn()} {...props} />
@@ -49,4 +52,13 @@ test('text that is too long is refused in the language on show', () => {
   fireEvent.changeText(input(), '12345');
   expect(screen.getByText(/4 caractères/)).toBeVisible();
   expect(onChangeText).not.toHaveBeenCalled();
+});
+
+test('a change that is refused shows its reason and does not crash the app', () => {
+  function onChangeText() {
+    throw new RuleError('notFound');
+  }
+  render(<LanguageOverride value="fr">{field({ onChangeText })}</LanguageOverride>);
+  fireEvent.changeText(input(), '1700');
+  expect(useFeedback.getState().toast).toMatchObject({ message: translator('fr')('rule.notFound') });
 });
