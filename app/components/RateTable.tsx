@@ -34,8 +34,8 @@ export function RateTable({ totals }: { totals: Totals }) {
   const rows = totals.byRate.map(({ rate, minutes, raw, weighted }) => [
     formatRate(rate),
     formatDuration(minutes),
-    formatDecimalHours(raw, language),
-    formatDecimalHours(weighted, language),
+    // With the unit, so that 0.50 is not read as 50 minutes.
+    ...[raw, weighted].map((hours) => `${formatDecimalHours(hours, language)} h`),
   ]);
   return (
     <View testID="rate-table" style={styles.table}>

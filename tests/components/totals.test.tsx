@@ -19,9 +19,9 @@ describe.each([
   });
 
   test.each([
-    [1, 'Rateh:mmHours workedWeighted hours150%4:304.506.75'],
-    [2, '150% · 4:30Hours worked 4.50Weighted hours 6.75'],
-  ])('at text size %i every decimal of a higher rate has its heading', (fontScale, text) => {
+    [1, 'Rateh:mmHours workedWeighted hours150%4:304.50 h6.75 h'],
+    [2, '150% · 4:30Hours worked 4.50 hWeighted hours 6.75 h'],
+  ])('at text size %i every decimal of a higher rate has its heading and unit', (fontScale, text) => {
     setFontScale(fontScale);
     render(<Total totals={totalsAt(150)} />);
     expect(screen.getByTestId('total-weighted')).toHaveTextContent('6.75 h');
