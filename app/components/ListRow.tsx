@@ -6,14 +6,14 @@ import { makeStyles } from '@/hooks/usePalette';
 
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
+import { useCardStyles } from './Card';
 import { Icon, type IconName } from './Icon';
 import { FlexItem, HStack } from './Stack';
 import { Tag, type TagProps } from './Tag';
 
-const useStyles = makeStyles((palette) => ({
+const useStyles = makeStyles(() => ({
   row: { minHeight: TARGET.min, justifyContent: 'center', paddingVertical: 6, gap: SPACE.xs },
   dense: { paddingVertical: 3 },
-  hairline: { borderTopWidth: 1, borderColor: palette.hairline },
   fill: { flex: 1 },
   line: {
     flex: 1,
@@ -47,7 +47,6 @@ interface ListRowProps {
   testID?: string;
   'aria-label'?: string;
   onPress?: () => unknown;
-  onLongPress?: () => unknown;
 }
 
 /** One line of a `flush` card. Nothing is cut: a long title wraps, and tag and figure move below it if they must. */
@@ -60,7 +59,6 @@ export function ListRow({
   figure,
   figureTone,
   onPress,
-  onLongPress,
   icon = onPress && 'chevron-forward',
   before,
   dense,
@@ -69,7 +67,8 @@ export function ListRow({
   ...view
 }: ListRowProps) {
   const styles = useStyles();
-  const hairline = divided && styles.hairline;
+  const cardStyles = useCardStyles();
+  const hairline = divided && cardStyles.hairline;
   const style = [styles.row, dense && styles.dense, before ? styles.fill : hairline];
   const content = (
     <>
@@ -104,7 +103,7 @@ export function ListRow({
     </>
   );
   const row = onPress ? (
-    <AppPressable {...view} style={style} onPress={onPress} onLongPress={onLongPress}>
+    <AppPressable {...view} style={style} onPress={onPress}>
       {content}
     </AppPressable>
   ) : (

@@ -8,13 +8,14 @@ import { useTranslate } from '@/hooks/useTranslate';
 import { IconButton } from './ActionButton';
 import { AppPressable, type AppPressableProps } from './AppPressable';
 import { AppText } from './AppText';
+import { useCardStyles } from './Card';
 import { FieldButton, type FieldState } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
 import { BottomSheet } from './Overlays';
 import { ProBadge, type Lock } from './ProBadge';
 import { Fill } from './Stack';
 
-const useStyles = makeStyles((palette) => ({
+const useStyles = makeStyles(() => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -22,7 +23,6 @@ const useStyles = makeStyles((palette) => ({
     minHeight: TARGET.main,
     paddingVertical: 6,
   },
-  hairline: { borderTopWidth: 1, borderColor: palette.hairline },
 }));
 
 interface SheetEntry {
@@ -32,16 +32,17 @@ interface SheetEntry {
   lock?: Lock;
   testID?: string;
 }
-export type MenuItem = SheetEntry & { destructive?: boolean; onPress: () => unknown };
+type MenuItem = SheetEntry & { destructive?: boolean; onPress: () => unknown };
 export type SelectOption<Value> = SheetEntry & { value: Value };
 
 type SheetRowProps = MenuItem & AppPressableProps & { divided: boolean };
 
 function SheetRow({ label, detail, icon, lock, destructive, divided, ...pressable }: SheetRowProps) {
   const styles = useStyles();
+  const { hairline } = useCardStyles();
   const checked = pressable['aria-checked'];
   return (
-    <AppPressable {...pressable} style={[styles.row, divided && styles.hairline]}>
+    <AppPressable {...pressable} style={[styles.row, divided && hairline]}>
       {icon && <Icon name={icon} color={destructive ? 'error' : 'primary'} />}
       <Fill>
         <AppText variant={checked ? 'strong' : 'body'} tone={destructive ? 'error' : 'text'}>

@@ -7,6 +7,7 @@ import { haptics } from '@/platform/haptics';
 
 import { AppPressable, type AppPressableProps } from './AppPressable';
 import { AppText } from './AppText';
+import { useCardStyles } from './Card';
 import { Icon, IconCircle, type IconName } from './Icon';
 import { ProBadge, type Lock } from './ProBadge';
 import { Fill } from './Stack';
@@ -17,10 +18,9 @@ const BOX_GAP = 6;
 const LETTER_WIDTH = 8.2;
 const MAX_TWO_COLUMN_SCALE = 1.5;
 
-const useStyles = makeStyles((palette) => ({
+const useStyles = makeStyles(() => ({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: SPACE.sm },
   link: { gap: SPACE.gutter, paddingVertical: 2 },
-  hairline: { borderTopWidth: 1, borderColor: palette.hairline },
   check: { gap: BOX_GAP },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   halfLine: { width: '50%' },
@@ -58,9 +58,10 @@ export function AddRow({
   style,
   ...pressable
 }: AddRowProps) {
+  const { hairline } = useCardStyles();
   const styles = useStyles();
   return (
-    <AppPressable {...pressable} style={[styles.row, divided && styles.hairline, style]}>
+    <AppPressable {...pressable} style={[styles.row, divided && hairline, style]}>
       <Icon name={icon} size={22} />
       <AppText variant="strong" tone="primary">
         {label}

@@ -20,6 +20,4 @@ export function StatusLabel({ testID, ...view }: StatusView & { testID?: string 
   );
 }
 
-export const StatusTag = ({ report, testID }: { report: Report; testID?: string }) => (
-  <StatusLabel {...statusOf(report)} testID={testID} />
-);
+export const StatusTag = ({ report }: { report: Report }) => <StatusLabel {...statusOf(report)} />;

@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
   },
 });
 
-export interface Figure {
+interface Figure {
   value: string;
   label: string;
   tone?: Tone;
@@ -35,7 +35,7 @@ export interface Figure {
 }
 
 /** Large figures over small labels. */
-export function FigureRow({ figures }: { figures: (Figure | false | undefined)[] }) {
+function FigureRow({ figures }: { figures: (Figure | false | undefined)[] }) {
   const shown = figures.filter((figure) => !!figure);
   return (
     <View style={styles.row}>
