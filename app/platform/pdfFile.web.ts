@@ -33,7 +33,8 @@ export const makePdf: MakePdf = async (html, fileName) => {
     share,
     async mail(draft) {
       await share();
-      return openURL(mailtoLink(draft));
+      await openURL(mailtoLink(draft));
+      return true;
     },
   };
 };
