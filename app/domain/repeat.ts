@@ -3,6 +3,7 @@ import uniq from 'lodash/uniq';
 import { CLIENT_FIELDS } from './enums';
 import { blankReport, withoutEmptyRows } from './report';
 import type { Report } from './schemas';
+import { isOpenEnded } from './timeEntry';
 
 interface RepeatOptions {
   date: string;
@@ -22,8 +23,10 @@ export interface Repetition {
 
 /** A new draft with the client, hours and material of `source`, and nothing that belonged to that day alone. */
 export function repeatReport(source: Report, { date, now, activeIds, newId }: RepeatOptions): Repetition {
-  const { companyId, type, clientName, siteAddress, clientEmail, language, timeEntries, materials } =
-    withoutEmptyRows(source);
+  const { companyId, type, clientName, siteAddress, clientEmail, language } = source;
+  const { timeEntries: rows, materials } = withoutEmptyRows(source);
+  // A start without an end would be a second running job.
+  const timeEntries = rows.filter((entry) => !isOpenEnded(entry));
   const remaining = source.technicianIds.filter((id) => activeIds.includes(id));
   const from = timeEntries[0]?.technicianId;
   const [to] = activeIds;

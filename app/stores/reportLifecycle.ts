@@ -8,6 +8,7 @@ import { RuleError } from '@/domain/ruleError';
 import type { Report } from '@/domain/schemas';
 import { activeTechnicians, layoutInEffect, technicianName } from '@/domain/setup';
 import { contextOf, withoutSignature, withSignature, type Signature } from '@/domain/signing';
+import { isOpenEnded } from '@/domain/timeEntry';
 import { newId } from '@/platform/ids';
 
 import { addDraft, commitReport, flushDraft, getReport, loadReport, updateDraft, useDrafts } from './draft';
@@ -108,9 +109,11 @@ export const readyToIssue = (id: string) => saveUnless(id, issueOf(getReport(id)
 /** Done on a daily timesheet stops at a faulty row, but not at an empty form or a job that is still running. */
 export function readyToClose(id: string): Promise<boolean> {
   const report = getReport(id);
-  const issue = issueOf(report);
-  const isRunning = report.timeEntries.some((entry) => entry.id === issue?.rowId && isBlank(entry.end));
-  return saveUnless(id, issue?.rowId && !isRunning ? issue : undefined);
+  const issue = issueOf({
+    ...report,
+    timeEntries: report.timeEntries.filter((entry) => !isOpenEnded(entry)),
+  });
+  return saveUnless(id, issue?.rowId ? issue : undefined);
 }
 
 export const signReport = (id: string, signature: Signature) =>
