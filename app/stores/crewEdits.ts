@@ -7,8 +7,8 @@ import { isAllowed } from '@/domain/limits';
 import { technicianName } from '@/domain/setup';
 import { isEmptyEntry } from '@/domain/timeEntry';
 
-import { editReport, getReport } from './draft';
-import { askToChoose, showToast } from './feedback';
+import { editReport, getDraft, getReport, updateDraft } from './draft';
+import { askToChoose, showToast, useFeedback } from './feedback';
 import { currentSetup, currentTranslator, isPro } from './session';
 import { withinLimit } from './upgrade';
 
@@ -95,7 +95,10 @@ function removeTechnician(reportId: string, id: string): void {
       technicianIds: report.technicianIds.filter((other) => other !== id),
       timeEntries: report.timeEntries.filter((entry) => entry.technicianId !== id),
     }),
-    () => notify(reportId, message, undo),
+    () => {
+      updateDraft(reportId, { takenOff: { id, undo } });
+      notify(reportId, message, undo);
+    },
   );
 }
 
@@ -105,8 +108,12 @@ function inFormerOrder<Item>(items: Item[], former: Item[], idOf: (item: Item) =
   return sortBy(items, (item) => positions.get(idOf(item)) ?? former.length);
 }
 
-/** Adds a person, or takes one off along with their hours. The last one stays. */
+/** Adds a person, or takes one off along with their hours. The last one stays. Tapping them again is Undo. */
 export async function toggleTechnician(reportId: string, id: string): Promise<void> {
-  if (getReport(reportId).technicianIds.includes(id)) removeTechnician(reportId, id);
-  else await addTechnician(reportId, id);
+  const { report, takenOff } = getDraft(reportId);
+  if (report.technicianIds.includes(id)) return removeTechnician(reportId, id);
+  if (takenOff?.id !== id || takenOff.undo !== useFeedback.getState().toast?.undo)
+    return addTechnician(reportId, id);
+  showToast(undefined);
+  takenOff.undo();
 }

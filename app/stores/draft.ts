@@ -40,6 +40,8 @@ export interface Draft {
   filledFor?: ReadonlyMap<string, ClientDetails>;
   /** Ticks taken off in this visit. Their boxes stay, also beyond the free limit. */
   untickedIds?: string[];
+  /** The person who was last taken off, and how to bring them back with their hours. */
+  takenOff?: { id: string; undo: () => void };
   /** The report that Repeat made it from. */
   repeatedFrom?: Report;
   /** Set by Sign or Create PDF; from then on untouched fields show their errors too. */
@@ -190,7 +192,8 @@ export function editReport(
   onApplied?: () => void,
 ): void {
   const { report, committing, removed } = getDraft(id);
-  if (isSigned(report) || committing) throw new RuleError('signed');
+  if (isSigned(report)) throw new RuleError('signed');
+  if (committing) throw new RuleError('saving');
   repository().queue.assertUnlocked();
   if (removed) return;
   const changed = withChanges(report, change(report), new Date());

@@ -147,7 +147,7 @@ test('nothing can be edited while the signature is being stored', async () => {
   await settled();
   const edit = (async () => setDetails(id, { notes: 'Slipped in' }))();
   release();
-  await expect(edit).rejects.toMatchObject({ reason: 'signed' });
+  await expect(edit).rejects.toMatchObject({ reason: 'saving' });
   await signing;
   expect(report()).toMatchObject({ status: 'signed', notes: '' });
 });
