@@ -7,6 +7,7 @@ import { summaryOf } from '@/domain/reportSummary';
 import { matchesQuery, type SearchQuery } from '@/domain/search';
 import { surroundingDays } from '@/domain/timeHints';
 
+import { loadReport } from './draft';
 import { reportIndex } from './searchIndex';
 import { isPro, repository } from './session';
 
@@ -14,6 +15,12 @@ import { isPro, repository } from './session';
 export async function freeHistory() {
   const maxReports = limitFor('history', isPro());
   return maxReports === Infinity ? undefined : repository().reports.lastCreated(maxReports);
+}
+
+/** Null for a report that the free tier hides. */
+export async function loadIfVisible(id: string) {
+  const visible = await freeHistory();
+  return !visible || visible.some((report) => report.id === id) ? loadReport(id) : null;
 }
 
 export function historyOverview() {

@@ -5,12 +5,13 @@ import { Chip } from '@/components/Chips';
 import { SPACE } from '@/constants/tokens';
 import { clientKey } from '@/domain/clientKey';
 import { tickedSlotIds } from '@/domain/slots';
-import { findClient, type Suggestions } from '@/domain/suggestions';
+import { lastReportFor, type Suggestions } from '@/domain/suggestions';
 import { useOnceTrue } from '@/hooks/useOnceTrue';
 import { makeStyles } from '@/hooks/usePalette';
 import { useTranslate } from '@/hooks/useTranslate';
-import { loadReport } from '@/stores/draft';
+import { loadIfVisible } from '@/stores/history';
 import { fillAsLastTime, missingFromLastTime } from '@/stores/reportEdits';
+import { useSession } from '@/stores/session';
 
 import { useDraftSelector, useReportId, useReportSelector } from './editorState';
 import { HiddenBlockTag } from './HiddenBlockTag';
@@ -22,16 +23,17 @@ const useStyles = makeStyles(() => ({
   endsInRows: { paddingBottom: SPACE.xs },
 }));
 
-/** The report that this one repeats while its client is the same, or else the client's last one. */
+/** The report that this one repeats while its client is the same, or else the last visit. */
 function useLastVisit(suggestions: Suggestions) {
   const { repeated, lastId } = useDraftSelector(({ report, repeatedFrom }) =>
     repeatedFrom && clientKey(repeatedFrom.clientName) === clientKey(report.clientName)
       ? { repeated: repeatedFrom }
-      : { lastId: findClient(suggestions, report.clientName)?.lastReportId },
+      : { lastId: lastReportFor(suggestions, report.clientName, report.siteAddress) },
   );
+  const pro = useSession((session) => session.pro);
   const { data } = useQuery({
-    queryKey: ['lastVisit', lastId],
-    queryFn: lastId ? () => loadReport(lastId) : skipToken,
+    queryKey: ['lastVisit', lastId, pro],
+    queryFn: lastId ? () => loadIfVisible(lastId) : skipToken,
     gcTime: 0,
   });
   return repeated ?? data;
