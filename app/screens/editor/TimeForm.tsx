@@ -1,4 +1,5 @@
 import isMatch from 'lodash/isMatch';
+import partition from 'lodash/partition';
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
@@ -84,7 +85,11 @@ export function TimeForm({ entry, settledEntries, typing, hints, crew }: TimeFor
     if (!isBlank(String(settled[field]))) return true;
     return blocked || (visited.includes(field) && !hints?.running);
   });
-  const messages = timeMessages({ t, reportId, entry: settled, change }, faulty, hints);
+  // Each stands right under its field, where the keyboard does not cover it.
+  const [breakMessages, clockMessages] = partition(
+    timeMessages({ t, reportId, entry: settled, change }, faulty, hints),
+    'aboutBreak',
+  );
   const span = spanOf(entry);
 
   const input = (field: TimeField) => ({
@@ -150,6 +155,8 @@ export function TimeForm({ entry, settledEntries, typing, hints, crew }: TimeFor
           </FlexItem>
         ))}
       </HStack>
+      <MessageTexts messages={clockMessages} />
+      <MessageOffers messages={clockMessages} />
       <HStack wrap>
         <FlexItem minWidth={120}>
           <TextField ref={breakField} label={t('field.breakMinutes')} {...input('breakMin')} />
@@ -158,6 +165,8 @@ export function TimeForm({ entry, settledEntries, typing, hints, crew }: TimeFor
           <RatePicker rate={entry.rate} onPick={(rate) => change({ rate })} />
         </FlexItem>
       </HStack>
+      <MessageTexts messages={breakMessages} />
+      <MessageOffers messages={breakMessages} />
       <HStack>
         <Fill>
           <BreakChips minutes={parseBreak(entry.breakMin)} onPick={(breakMin) => change({ breakMin })} />
@@ -170,8 +179,6 @@ export function TimeForm({ entry, settledEntries, typing, hints, crew }: TimeFor
           onPress={() => removeTimeEntry(reportId, entry.id)}
         />
       </HStack>
-      <MessageTexts messages={messages} />
-      <MessageOffers messages={messages} />
       {followers[0] && (spanOf(settled) || isOpenEnded(settled)) && (
         <Chip
           grow

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import uniqBy from 'lodash/uniqBy';
 
 import { formatClock, formatDay } from '@/domain/formats';
@@ -22,14 +23,17 @@ interface RowContext {
   change: (patch: Partial<TimeEntry>) => void;
 }
 
-function errorsAt(fields: readonly TimeField[], { t, entry, change }: RowContext): RowMessage[] {
+/** An open row shows it under the clock times, unless it is about the break. */
+type TimeMessage = RowMessage & { aboutBreak?: boolean };
+
+function errorsAt(fields: readonly TimeField[], { t, entry, change }: RowContext): TimeMessage[] {
   const { problems } = validateEntry(entry);
   const offer = (label: string, patch: Partial<TimeEntry>) => ({
     label,
     testID: 'time-reading',
     onPress: () => change(patch),
   });
-  const errors = fields.flatMap((field) => {
+  const errors = fields.flatMap<TimeMessage>((field) => {
     const problem = problems[field];
     if (!problem) return [];
     const text = t(`problem.${problem}`);
@@ -40,7 +44,8 @@ function errorsAt(fields: readonly TimeField[], { t, entry, change }: RowContext
     }
     const readings = problem === 'badBreak' ? breakReadings(entry.breakMin) : [];
     const offers = readings.map((minutes) => offer(t('rows.minutes', { minutes }), { breakMin: minutes }));
-    return rowError('time-error', askEither(t, [readings[0], offers[1]?.label]) ?? text, offers);
+    const question = askEither(t, [readings[0], offers[1]?.label]);
+    return { ...rowError('time-error', question ?? text, offers), aboutBreak: true };
   });
   return uniqBy(errors, 'text');
 }
@@ -53,37 +58,35 @@ function overlapText(t: Translate, overlap: NonNullable<TimeHints['overlap']>): 
   return company ? t('hint.overlapCompany', { number, company }) : t('hint.overlapOther', { number });
 }
 
-function hintMessages(hints: TimeHints, { t, reportId, entry, change }: RowContext): RowMessage[] {
-  const { long, tinyBreak, yesterday, clockChange, overlap } = hints;
-  const messages: RowMessage[] = [];
-  const add = (text: string, ...offers: Omit<Offer, 'testID'>[]) =>
-    messages.push({
-      testID: 'time-hint',
-      text,
-      offers: offers.map((offer) => ({ ...offer, testID: 'accept-hint' })),
-    });
+const rowHint = (text: string, ...offers: Omit<Offer, 'testID'>[]): RowMessage => ({
+  testID: 'time-hint',
+  text,
+  offers: offers.map((offer) => ({ ...offer, testID: 'accept-hint' })),
+});
 
-  if (long) {
-    add(
-      t('hint.long'),
-      ...long.map((range) => ({ label: formatRange(range), onPress: () => change(range) })),
-    );
-  }
-  if (tinyBreak) {
-    add(t('hint.shortBreak', { minutes: normalizeTimes(entry).breakMin }), {
-      label: t('rows.break', { minutes: tinyBreak }),
-      onPress: () => change({ breakMin: tinyBreak }),
-    });
-  }
-  if (yesterday) {
-    add(t('hint.notYet'), {
-      label: t('rows.yesterday', { day: formatDay(yesterday) }),
-      onPress: () => setDetails(reportId, { date: yesterday }),
-    });
-  }
-  if (clockChange) add(t('hint.clockChange'));
-  if (overlap) add(overlapText(t, overlap));
-  return messages;
+function hintMessages(hints: TimeHints, { t, reportId, entry, change }: RowContext): TimeMessage[] {
+  const { long, tinyBreak, yesterday, clockChange, overlap } = hints;
+  return compact([
+    long &&
+      rowHint(
+        t('hint.long'),
+        ...long.map((range) => ({ label: formatRange(range), onPress: () => change(range) })),
+      ),
+    tinyBreak && {
+      ...rowHint(t('hint.shortBreak', { minutes: normalizeTimes(entry).breakMin }), {
+        label: t('rows.break', { minutes: tinyBreak }),
+        onPress: () => change({ breakMin: tinyBreak }),
+      }),
+      aboutBreak: true,
+    },
+    yesterday &&
+      rowHint(t('hint.notYet'), {
+        label: t('rows.yesterday', { day: formatDay(yesterday) }),
+        onPress: () => setDetails(reportId, { date: yesterday }),
+      }),
+    clockChange && rowHint(t('hint.clockChange')),
+    overlap && rowHint(overlapText(t, overlap)),
+  ]);
 }
 
 /** The errors of `fields`, then the hints. */
