@@ -3,22 +3,17 @@ import { memo, useState } from 'react';
 
 import { AppText } from '@/components/AppText';
 import { Chip, ChipStrip } from '@/components/Chips';
-import { withSharedLabels } from '@/domain/signing';
 import { useTranslate } from '@/hooks/useTranslate';
 import { toggleTechnician } from '@/stores/crewEdits';
-import { setupOf, useSession } from '@/stores/session';
 
-import { useReportId, useReportSelector } from './editorState';
+import { useReportId, useReportSelector, useTechnicians } from './editorState';
 
 /** Shows nothing to someone who works alone. */
 export const CrewChips = memo(function CrewChips() {
   const t = useTranslate();
   const reportId = useReportId();
-  const { technicians } = useSession(setupOf);
-  const { crewIds, shared } = useReportSelector((report) => ({
-    crewIds: report.technicianIds,
-    shared: report.sharedLabels?.technicians,
-  }));
+  const technicians = useTechnicians();
+  const crewIds = useReportSelector((report) => report.technicianIds);
   // The crew comes first, but no chip moves while the report is open.
   const [firstIds] = useState(crewIds);
   const people = technicians.filter(({ id, active }) => active || crewIds.includes(id));
@@ -26,7 +21,7 @@ export const CrewChips = memo(function CrewChips() {
   return (
     <>
       <ChipStrip>
-        {sortBy(withSharedLabels(people, shared), ({ id }) => !firstIds.includes(id)).map(({ id, name }) => (
+        {sortBy(people, ({ id }) => !firstIds.includes(id)).map(({ id, name }) => (
           <Chip
             key={id}
             role="checkbox"

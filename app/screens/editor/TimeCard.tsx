@@ -14,13 +14,12 @@ import { sumEntries } from '@/domain/totals';
 import { useTranslate } from '@/hooks/useTranslate';
 import { loadNeighbours } from '@/stores/history';
 import { addTimeEntry, copyTimesToCrew } from '@/stores/rowEdits';
-import { setupOf, useSession } from '@/stores/session';
 
 import { RowList, wantsSuggestions } from './RowList';
 import { TimeForm } from './TimeForm';
 import { TimeRow } from './TimeRow';
 import { TimeSuggestions } from './TimeSuggestions';
-import { useDraftSelector, useReportId } from './editorState';
+import { useDraftSelector, useReportId, useTechnicians } from './editorState';
 import { useTypingPause } from './useTypingPause';
 
 const LiveTotal = memo(function LiveTotal({ entries }: { entries: TimeEntry[] }) {
@@ -30,7 +29,7 @@ const LiveTotal = memo(function LiveTotal({ entries }: { entries: TimeEntry[] })
 export function TimeCard({ suggestions }: { suggestions: Suggestions }) {
   const t = useTranslate();
   const reportId = useReportId();
-  const { technicians } = useSession(setupOf);
+  const technicians = useTechnicians();
   const { date, entries, technicianIds, openId } = useDraftSelector(({ report, activeRowId }) => ({
     date: report.date,
     entries: report.timeEntries,

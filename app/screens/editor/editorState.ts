@@ -4,6 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import type { Report } from '@/domain/schemas';
 import { layoutInEffect } from '@/domain/setup';
+import { withSharedLabels } from '@/domain/signing';
 import { getDraft, useDrafts, type Draft } from '@/stores/draft';
 import { setupOf, useSession } from '@/stores/session';
 
@@ -19,6 +20,13 @@ export function useDraftSelector<Part>(select: (draft: Draft) => Part) {
 
 export const useReportSelector = <Part>(select: (report: Report) => Part) =>
   useDraftSelector((draft) => select(draft.report));
+
+/** All technicians, under the names that this report prints. */
+export const useTechnicians = () =>
+  withSharedLabels(
+    useSession(setupOf).technicians,
+    useReportSelector((report) => report.sharedLabels?.technicians),
+  );
 
 export const useFieldLayout = () =>
   useSession((session) => layoutInEffect(setupOf(session).template, session.pro));
