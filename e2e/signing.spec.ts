@@ -159,4 +159,6 @@ test('Smart Share after buying prints the pages without the watermark, and addre
   const printed = await page.evaluate(() => window.printed);
   expect(printed).toEqual([expect.stringContaining('Füllventil')]);
   expect(printed[0]).not.toContain('Free version');
+  await tap(page, 'back');
+  await expect(control(page, 'report-status')).toContainText('Exported');
 });

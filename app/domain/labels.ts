@@ -6,6 +6,7 @@ import type { Translate } from '@/locales';
 import { clockOf, dayOf, weekdayOf } from './calendar';
 import { formatDay } from './formats';
 import type { MonthSheet } from './month';
+import { reportNumber } from './numbering';
 import { statusOf, type StatusView } from './report';
 import type { Report, Setup, SignedVersion } from './schemas';
 
@@ -22,6 +23,14 @@ export const dayTitle = (day: string, t: Translate) =>
 
 export const reportTitle = (report: Pick<Report, 'clientName' | 'type'>, t: Translate) =>
   report.clientName.trim() || t(`reportType.${report.type}`);
+
+export function reportReference(
+  report: Pick<Report, 'number' | 'numberPrefix' | 'revision'>,
+  t: Translate,
+): string {
+  const number = t('report.number', { number: reportNumber(report) });
+  return report.revision > 1 ? `${number} · ${t('report.revision', { number: report.revision })}` : number;
+}
 
 export function statusText({ status, signed }: StatusView, t: Translate): string {
   if (status !== 'exported') return t(`status.${status}`);

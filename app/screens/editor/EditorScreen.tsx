@@ -8,12 +8,12 @@ import { ScreenLayout, ScrollBody } from '@/components/ScreenLayout';
 import { longColumn } from '@/components/Stack';
 import { StatusLabel } from '@/components/StatusTag';
 import { SPACE } from '@/constants/tokens';
+import { reportReference } from '@/domain/labels';
 import { UNNUMBERED } from '@/domain/numbering';
 import { isSigned, statusOf } from '@/domain/report';
 import { useOpenReport } from '@/hooks/useOpenReport';
 import { makeStyles } from '@/hooks/usePalette';
 import { useTranslate } from '@/hooks/useTranslate';
-import { reportReference } from '@/services/pdf/reportDocument';
 import { getDraft } from '@/stores/draft';
 import { showToast } from '@/stores/feedback';
 import { readyToClose, readyToIssue } from '@/stores/reportLifecycle';
@@ -38,7 +38,7 @@ function StatusLine() {
     report.billedAt && t('billed.yes'),
     saveFailed
       ? t('editor.notSaved')
-      : report.status === 'draft' && report.number !== UNNUMBERED && t('editor.saved'),
+      : report.status === 'draft' && !report.billedAt && report.number !== UNNUMBERED && t('editor.saved'),
   ]);
   return (
     <AppText testID="report-state" variant="small" tone="secondary">

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { LANGUAGE_OPTIONS } from '@/components/languageOptions';
 import { HeaderMenu, OptionSheet } from '@/components/Menus';
 import { LANGUAGE_NAMES } from '@/constants/languages';
-import { isBlank } from '@/domain/formats';
+import { hasClient } from '@/domain/clients';
 import { UNNUMBERED, wasIssued } from '@/domain/numbering';
 import { customerLanguage, isSigned } from '@/domain/report';
 import { useTranslate } from '@/hooks/useTranslate';
@@ -32,13 +32,13 @@ export function ReportMenu({ title, onRepeated, onDeleted }: ReportMenuProps) {
   const setup = useSession(setupOf);
   const [sheet, setSheet] = useState<'language' | 'company' | 'technician'>();
   const closeSheet = () => setSheet(undefined);
-  const { stored, signed, issued, billed, hasClient, language, companyId, soloId } = useReportSelector(
+  const { stored, signed, issued, billed, billable, language, companyId, soloId } = useReportSelector(
     (report) => ({
       stored: report.number !== UNNUMBERED,
       signed: isSigned(report),
       issued: wasIssued(report),
       billed: !!report.billedAt,
-      hasClient: !isBlank(report.clientName),
+      billable: hasClient(report),
       language: customerLanguage(report, setup),
       companyId: report.companyId,
       soloId: report.technicianIds.length === 1 ? report.technicianIds[0] : undefined,
@@ -83,7 +83,7 @@ export function ReportMenu({ title, onRepeated, onDeleted }: ReportMenuProps) {
               onPress: () => setSheet('technician'),
             },
           stored &&
-            (billed || hasClient) && {
+            (billed || billable) && {
               testID: 'mark-billed',
               icon: 'receipt-outline',
               label: t(billed ? 'billed.unmark' : 'billed.mark'),

@@ -19,6 +19,10 @@ export function SignedReport() {
   const report = useDraftSelector((draft) => draft.report);
   if (!isSigned(report)) return null;
   const { frozen, signaturePng } = report;
+  // The totals stand under the signature already.
+  const blocks = confirmedBlocks(report, frozen, language).filter(
+    (block) => block.kind !== 'table' || !block.summary,
+  );
   const hidden = hiddenBlocks(report, frozen, language);
   return (
     <>
@@ -31,7 +35,7 @@ export function SignedReport() {
         )}
         <TotalFigures totals={sumEntries(report.timeEntries)} />
       </Card>
-      <BlockCards blocks={confirmedBlocks(report, frozen, language)} />
+      <BlockCards blocks={blocks} />
       {hidden.length > 0 && (
         <AppText variant="tag" tone="secondary">
           {t('editor.notSignedFor')}

@@ -10,10 +10,10 @@ import { Fill, FlexItem, HStack } from '@/components/Stack';
 import { STATUS_TONES, StatusLabel } from '@/components/StatusTag';
 import { Tag } from '@/components/Tag';
 import { SPACE } from '@/constants/tokens';
+import { siteLine } from '@/domain/clients';
 import { formatShortHours } from '@/domain/formats';
-import { dayTitle, reportTitle } from '@/domain/labels';
+import { dayTitle, reportReference, reportTitle } from '@/domain/labels';
 import type { MatchReason } from '@/domain/matchReasons';
-import { reportNumber } from '@/domain/numbering';
 import { makeStyles, usePalette } from '@/hooks/usePalette';
 import { useAppLanguage, useTranslate } from '@/hooks/useTranslate';
 import type { ListedReport } from '@/stores/reportList';
@@ -70,12 +70,7 @@ export const ReportCard = memo(function ReportCard({
   const styles = useStyles();
   const companies = useSession((session) => session.setup?.companies) ?? [];
   const company = companies.length > 1 && companies.find(({ id }) => id === report.companyId);
-  const site = report.siteAddress.trim().replace(/,?\s*\n\s*/g, ', ');
-  const facts = [
-    t('report.number', { number: reportNumber(report) }),
-    report.revision > 1 && t('report.revision', { number: report.revision }),
-    dayTitle(report.date, t),
-  ];
+  const site = siteLine(report);
   return (
     <AppPressable
       testID="report-row"
@@ -94,24 +89,26 @@ export const ReportCard = memo(function ReportCard({
           {formatShortHours(report.hours, useAppLanguage())}
         </AppText>
       </HStack>
-      {(site !== '' || report.billed) && (
+      {(site !== '' || company || report.billed) && (
         <HStack wrap style={styles.line}>
           <FlexItem minWidth={140}>
-            <AppText variant="detail" tone="secondary">
-              {site}
-            </AppText>
+            {site !== '' && (
+              <AppText variant="detail" tone="secondary">
+                {site}
+              </AppText>
+            )}
+            {company && (
+              <AppText variant="small" tone="secondary">
+                {company.name}
+              </AppText>
+            )}
           </FlexItem>
           {report.billed && <Tag label={t('billed.yes')} tone="secondary" />}
         </HStack>
       )}
-      {company && (
-        <AppText variant="small" tone="secondary">
-          {company.name}
-        </AppText>
-      )}
       <HStack wrap style={styles.line}>
         <AppText variant="small" tone="secondary">
-          {facts.filter(Boolean).join(' · ')}
+          {`${reportReference(report, t)} · ${dayTitle(report.date, t)}`}
         </AppText>
         <View style={styles.status}>
           <StatusLabel status={report.status} signed={report.signed} />

@@ -6,7 +6,9 @@ import { Icon, type IconName } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { Fill, FlexItem, HStack } from '@/components/Stack';
 import { FONTS, SPACE, TARGET, TYPE_SCALE } from '@/constants/tokens';
+import { siteLine } from '@/domain/clients';
 import { formatDay, formatShortHours, oneLine } from '@/domain/formats';
+import { reportTitle } from '@/domain/labels';
 import type { Report } from '@/domain/schemas';
 import { sumEntries } from '@/domain/totals';
 import { useMeasured } from '@/hooks/useMeasured';
@@ -63,8 +65,8 @@ function SummaryHead({ report }: { report: Report }) {
   const language = useDisplayLanguage();
   const styles = useStyles();
   const { minutes, raw, weighted } = sumEntries(report.timeEntries);
-  const client = oneLine(report.clientName) || t(`reportType.${report.type}`);
-  const site = report.siteAddress.split('\n').map(oneLine).filter(Boolean).join(', ');
+  const client = oneLine(reportTitle(report, t));
+  const site = siteLine(report);
   return (
     <>
       <HStack wrap style={styles.headLine}>

@@ -6,9 +6,9 @@ import { ReportLanguage } from '@/components/ReportLanguage';
 import { Fill, HStack, VStack } from '@/components/Stack';
 import { SPACE } from '@/constants/tokens';
 import { oneLine } from '@/domain/formats';
+import { reportReference } from '@/domain/labels';
 import type { Company, Report } from '@/domain/schemas';
 import { useDisplayLanguage, useTranslate } from '@/hooks/useTranslate';
-import { reportReference } from '@/services/pdf/reportDocument';
 
 import { shorten } from './briefs';
 import { useLargeText } from './useLargeText';

@@ -7,11 +7,11 @@ import { Card } from '@/components/Card';
 import { PaperImage } from '@/components/PaperImage';
 import { FullScreenModal, ScrollBody } from '@/components/ScreenLayout';
 import { isBlank } from '@/domain/formats';
+import { reportReference } from '@/domain/labels';
 import type { Report, ReportContext } from '@/domain/schemas';
 import { useTranslate } from '@/hooks/useTranslate';
 import { loadLogo } from '@/services/logos';
 import type { Block } from '@/services/pdf/document';
-import { reportReference } from '@/services/pdf/reportDocument';
 
 function Letterhead({ company, template }: ReportContext) {
   const t = useTranslate();

@@ -85,15 +85,15 @@ function headerLines({ headerText }: Template, width: number): PageBox[] {
 /** Beside the logo, or under it where it is so long that it may have to run over pages. */
 function letterhead(source: HeadSource): PageBox[] {
   const { company, logoPng } = source.sheet;
-  const lines = (width: number) => [
+  const letterheadLines = (width: number) => [
     ...(company ? senderLines(company, width, source) : []),
     ...headerLines(source.template, width),
   ];
-  if (!company || !logoPng) return lines(BODY_WIDTH);
+  if (!company || !logoPng) return letterheadLines(BODY_WIDTH);
   const logo = source.logoCell(logoPng, LOGO);
   const width = BODY_WIDTH - GUTTER - logo.width;
-  const beside = row([{ lines: lines(width), width }, spacer(GUTTER), logo]);
-  return isTooTall(beside) ? [...logo.lines, gap(6), ...lines(BODY_WIDTH)] : [beside];
+  const beside = row([{ lines: letterheadLines(width), width }, spacer(GUTTER), logo]);
+  return isTooTall(beside) ? [...logo.lines, gap(6), ...letterheadLines(BODY_WIDTH)] : [beside];
 }
 
 /** Title, subtitle and reference on the left, and the letterhead on the right. */

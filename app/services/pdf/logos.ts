@@ -1,12 +1,9 @@
 import { toByteArray } from 'base64-js';
 
+import type { Size } from '@/domain/ink';
+
 import type { Sheet } from './document';
 import { pngUrl, type RowCell } from './markup';
-
-interface Size {
-  width: number;
-  height: number;
-}
 
 /** The logo, as large as fits `limit`. */
 export type LogoCell = (png: string, limit: Size) => RowCell;

@@ -3,9 +3,8 @@ import partition from 'lodash/partition';
 import type { Language } from '@/constants/languages';
 import type { LayoutBlock } from '@/domain/enums';
 import { formatQuantity, isBlank, oneLine } from '@/domain/formats';
-import { dayTitle } from '@/domain/labels';
+import { dayTitle, reportReference } from '@/domain/labels';
 import { dayOffsets, inTimeOrder } from '@/domain/night';
-import { reportNumber } from '@/domain/numbering';
 import { parseQuantity } from '@/domain/parsing';
 import { withoutEmptyRows } from '@/domain/report';
 import type { Report, ReportContext } from '@/domain/schemas';
@@ -24,11 +23,6 @@ interface ReportSource {
   context: ReportContext;
   language: Language;
   t: Translate;
-}
-
-export function reportReference(report: Report, t: Translate): string {
-  const number = t('report.number', { number: reportNumber(report) });
-  return report.revision > 1 ? `${number} · ${t('report.revision', { number: report.revision })}` : number;
 }
 
 const filled = (facts: Fact[]) => facts.filter(({ value }) => !isBlank(value));

@@ -1,12 +1,13 @@
 import type { Language } from '@/constants/languages';
 import { formatDay, oneLine } from '@/domain/formats';
+import { reportReference } from '@/domain/labels';
 import { reportNumber } from '@/domain/numbering';
 import { isSigned } from '@/domain/report';
 import type { Report, ReportContext } from '@/domain/schemas';
 import { translator, type Translate } from '@/locales';
 
 import type { Block, PrintDocument, Sheet, SignatureLine } from './document';
-import { reportBlocks, reportReference } from './reportBlocks';
+import { reportBlocks } from './reportBlocks';
 import { pdfName } from './sharedBlocks';
 
 export { reportReference };

@@ -82,4 +82,5 @@ ${FURTHER_PAGES}{break-before:page;page-break-before:always}
 .watermark{position:absolute;left:0;top:480px;width:100%;text-align:center;font-size:88px;font-weight:700;
   color:#000;opacity:.09;transform:rotate(-40deg)}
 @media screen{body{background:#d1d1d6}${FURTHER_PAGES}{margin-top:16px}}
+@media screen and (prefers-color-scheme:dark){body{background:#2c2c2e}}
 `;
