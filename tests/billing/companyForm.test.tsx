@@ -118,6 +118,8 @@ test('a wrong UID is saved and gets its hint, also when Save follows at once', a
   await tap('save');
   expect(company().uid).toBe('CHE-123.456.789');
   expect(byId('toast')).toHaveTextContent(/CHE-123.456.789 does not look like a valid UID/);
+  await tap('company-row');
+  expect(allById('toast')).toHaveLength(0);
 });
 
 test.each([
@@ -130,4 +132,17 @@ test.each([
   expect(screen.queryAllByText(/gets the new name too/)).toHaveLength(name === expected ? 0 : 1);
   await tap('save');
   expect(currentSetup().technicians[0].name).toBe(expected);
+});
+
+test('a slip that was put right leaves without a question', async () => {
+  await openForm();
+  await type('company-uid', 'x');
+  await type('company-uid', '');
+  await tap('back');
+  expect(isFormOpen()).toBe(false);
+  await tap('back', 'settings-technicians', 'technician-row');
+  await type('technician-label', 'x');
+  await type('technician-label', '');
+  await tap('back');
+  expect(allById('technician-label')).toHaveLength(0);
 });

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
 import { Notice } from '@/components/Card';
@@ -6,9 +6,10 @@ import { TextField } from '@/components/TextField';
 import { INPUT_LIMITS } from '@/constants/inputLimits';
 import type { Company } from '@/domain/schemas';
 import { isValidUid } from '@/domain/uid';
+import { useFieldFocus } from '@/hooks/useFieldFocus';
 import { useTranslate } from '@/hooks/useTranslate';
 import { newId } from '@/platform/ids';
-import { showToast } from '@/stores/feedback';
+import { dismissToast, showToast } from '@/stores/feedback';
 import { currentSetup } from '@/stores/session';
 import { checkCompanyIsUnused, deleteCompany, saveCompany } from '@/stores/settings';
 
@@ -16,6 +17,8 @@ import type { RouteProps } from '../routes';
 import { RecordForm } from './RecordForm';
 import { useCompanyLogo } from './useCompanyLogo';
 import { useCompanyNumbering } from './useCompanyNumbering';
+
+const ODD_UID = 'oddUid';
 
 export function CompanyForm({ navigation, route }: RouteProps<'Company'>) {
   const t = useTranslate();
@@ -29,22 +32,25 @@ export function CompanyForm({ navigation, route }: RouteProps<'Company'>) {
       },
   );
   const [company, setCompany] = useState(original);
-  const [typingUid, setTypingUid] = useState(false);
+  const [typingUid, uidFocus] = useFieldFocus();
   const addressField = useRef<TextInput>(null);
   const logo = useCompanyLogo(original);
   const numbering = useCompanyNumbering(original);
   const name = company.name.trim();
   const uid = company.uid?.trim() || undefined;
+  const isEdited =
+    name !== original.name || company.address !== original.address || uid !== (original.uid || undefined);
   const isOddUid = !!uid && !isValidUid(uid);
   const renamesTechnician =
     name !== original.name && currentSetup().technicians.some((person) => person.name === original.name);
+  useEffect(() => dismissToast(ODD_UID), []);
 
   async function save() {
     await saveCompany({ ...company, name, uid, numberPrefix: numbering.numberPrefix }, await logo.finalPng());
     await numbering.saveNumber();
     // Save can close the form before the hint under the field has shown.
     if (isOddUid && uid !== original.uid)
-      showToast({ message: t('company.savedOddUid', { uid }), tone: 'secondary' });
+      showToast({ message: t('company.savedOddUid', { uid }), tone: 'secondary', subject: ODD_UID });
   }
 
   return (
@@ -52,7 +58,7 @@ export function CompanyForm({ navigation, route }: RouteProps<'Company'>) {
       navigation={navigation}
       kind="company"
       name={company.name}
-      changed={company !== original || logo.changed || numbering.changed}
+      changed={isEdited || logo.changed || numbering.changed}
       extra={
         <>
           {logo.card}
@@ -88,8 +94,7 @@ export function CompanyForm({ navigation, route }: RouteProps<'Company'>) {
         autoCapitalize="characters"
         label={t('common.optional', { label: t('field.uid') })}
         value={company.uid ?? ''}
-        onFocus={() => setTypingUid(true)}
-        onBlur={() => setTypingUid(false)}
+        {...uidFocus}
         onChangeText={(text) => setCompany({ ...company, uid: text })}
       />
       {isOddUid && !typingUid && <Notice testID="uid-hint" text={t('company.uidHint')} />}

@@ -14,7 +14,7 @@ export function SettingsMenu({ navigation: { navigate, goBack } }: RouteProps<'S
   const t = useTranslate();
   const setup = useSession(setupOf);
   const pro = useSession((session) => session.pro);
-  const names = (items: { name: string }[]) => items.map(({ name }) => name).join(', ');
+  const joinNames = (items: { name: string }[]) => items.map(({ name }) => name).join(', ');
   return (
     <ScreenLayout title={t('settings.title')} onBack={goBack}>
       <ScrollBody>
@@ -23,14 +23,14 @@ export function SettingsMenu({ navigation: { navigate, goBack } }: RouteProps<'S
             testID="settings-companies"
             icon="business"
             title={t('settings.companies')}
-            detail={names(setup.companies)}
+            detail={joinNames(setup.companies)}
             onPress={() => navigate('Companies')}
           />
           <LinkRow
             testID="settings-technicians"
             icon="people"
             title={t('settings.technicians')}
-            detail={names(activeTechnicians(setup))}
+            detail={joinNames(activeTechnicians(setup))}
             onPress={() => navigate('Technicians')}
           />
           <LinkRow

@@ -50,6 +50,7 @@ export function TechnicianForm({ navigation, route }: RouteProps<'Technician'>) 
   const takesOver = useRef(false);
   const labelField = useRef<TextInput>(null);
   const name = person.name.trim();
+  const label = person.label?.trim() || undefined;
   const targets = targetsOf(targetsState);
 
   async function canSave() {
@@ -72,11 +73,7 @@ export function TechnicianForm({ navigation, route }: RouteProps<'Technician'>) 
   }
 
   function save() {
-    const details = {
-      name,
-      label: person.label?.trim() || undefined,
-      targets: targets?.length ? targets : undefined,
-    };
+    const details = { name, label, targets: targets?.length ? targets : undefined };
     return takesOver.current
       ? replaceTechnician(original, details)
       : saveTechnician({ ...original, ...details });
@@ -87,7 +84,9 @@ export function TechnicianForm({ navigation, route }: RouteProps<'Technician'>) 
       navigation={navigation}
       kind="technician"
       name={person.name}
-      changed={person !== original || !isEqual(targets, storedTargets)}
+      changed={
+        name !== original.name || label !== (original.label || undefined) || !isEqual(targets, storedTargets)
+      }
       onRename={(typed) => setPerson({ ...person, name: typed })}
       nextField={labelField}
       canSave={canSave}
@@ -100,7 +99,7 @@ export function TechnicianForm({ navigation, route }: RouteProps<'Technician'>) 
         testID="technician-label"
         label={t('common.optional', { label: t('field.function') })}
         value={person.label ?? ''}
-        onChangeText={(label) => setPerson({ ...person, label })}
+        onChangeText={(typed) => setPerson({ ...person, label: typed })}
       />
     </RecordForm>
   );

@@ -1,11 +1,10 @@
-import { useState } from 'react';
-
 import { Chip } from '@/components/Chips';
 import { HStack, VStack } from '@/components/Stack';
 import { TextField } from '@/components/TextField';
 import { INPUT_LIMITS } from '@/constants/inputLimits';
 import { formatDuration } from '@/domain/formats';
 import { hourReadings } from '@/domain/targetInput';
+import { useFieldFocus } from '@/hooks/useFieldFocus';
 import { useTranslate } from '@/hooks/useTranslate';
 
 interface HoursFieldProps {
@@ -21,7 +20,7 @@ interface HoursFieldProps {
 /** Takes 42, 42.5, 8,4 and 8:24, and offers both readings of 8.30. */
 export function TechnicianHoursField({ maxMinutes, tried, onChange, ...field }: HoursFieldProps) {
   const t = useTranslate();
-  const [focused, setFocused] = useState(false);
+  const [focused, focus] = useFieldFocus();
   const readings = hourReadings(field.value);
   const isAmbiguous = readings.length > 1;
   const error =
@@ -38,8 +37,7 @@ export function TechnicianHoursField({ maxMinutes, tried, onChange, ...field }: 
         maxLength={INPUT_LIMITS.typedNumber}
         error={(tried || !focused) && error}
         onChangeText={onChange}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
+        {...focus}
       />
       {isAmbiguous && (
         <HStack wrap>

@@ -10,6 +10,7 @@ import { reportNumber } from '@/domain/numbering';
 import { isSuspectSkip, readNumbering, type Numbering } from '@/domain/numberingInput';
 import type { Company } from '@/domain/schemas';
 import { useDisplayLanguage, useTranslate } from '@/hooks/useTranslate';
+import { afterPress } from '@/platform/afterPress';
 import { ask } from '@/stores/feedback';
 import { nextNumberOf, setNextNumber } from '@/stores/numbering';
 import { describeError } from '@/stores/runAction';
@@ -40,7 +41,7 @@ export function useCompanyNumbering(company: Company) {
       setTyped({ ...typed, [field]: text });
     },
     onBlur() {
-      setTyping(false);
+      afterPress(() => setTyping(false));
       if (numbering) setTyped(asTyped(numbering));
     },
   });

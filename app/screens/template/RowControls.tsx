@@ -60,7 +60,7 @@ type ShowSwitchProps = ControlProps & {
 export function ShowSwitch({ name, on, locked, onPress, ...pressable }: ShowSwitchProps) {
   const t = useTranslate();
   const styles = useRowStyles();
-  function toggle() {
+  function flip() {
     haptics.tick();
     return onPress();
   }
@@ -70,7 +70,7 @@ export function ShowSwitch({ name, on, locked, onPress, ...pressable }: ShowSwit
       aria-checked={on}
       aria-label={t(locked ? 'template.showWithPro' : 'template.show', { name })}
       style={styles.icon}
-      onPress={toggle}
+      onPress={flip}
       {...pressable}
     >
       <View style={[styles.track, on && styles.trackOn, locked && styles.trackLocked]}>

@@ -16,6 +16,7 @@ import { slotLabel } from '@/domain/setup';
 import { renamedSlot, withSlot } from '@/domain/templateEdits';
 import { makeStyles } from '@/hooks/usePalette';
 import { useAppLanguage, useTranslate } from '@/hooks/useTranslate';
+import { afterPress } from '@/platform/afterPress';
 
 import { MoveButton, ShowSwitch, useRowStyles } from './RowControls';
 import type { GripPan } from './useGripPan';
@@ -75,7 +76,7 @@ function SlotName({ name, enabled, onFocus, onRename }: SlotNameProps) {
       style={[styles.name, !enabled && styles.switchedOff]}
       onFocus={onFocus}
       onChangeText={rename}
-      onBlur={() => setTyping(undefined)}
+      onBlur={() => afterPress(() => setTyping(undefined))}
     />
   );
 }

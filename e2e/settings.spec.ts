@@ -1,0 +1,21 @@
+import { expect, test } from '@playwright/test';
+
+import { control, onboard, openSetting, tap, taps, type } from './support/app';
+
+test.beforeEach(({ page }) => onboard(page));
+
+test('the hint for a wrong UID does not swallow the click on the logo button below it', async ({ page }) => {
+  await openSetting(page, 'companies');
+  await tap(page, 'company-row');
+  await type(page, 'company-uid', 'CHE-123.456.789');
+  await Promise.all([page.waitForEvent('filechooser'), control(page, 'choose-logo').click({ delay: 80 })]);
+  await expect(control(page, 'uid-hint')).toBeVisible();
+});
+
+test('a reading of ambiguous target hours is taken at the first click', async ({ page }) => {
+  await openSetting(page, 'technicians');
+  await taps(page, 'technician-row', 'add-target');
+  await type(page, 'target-hours', '42.30');
+  await control(page, 'target-reading').first().click({ delay: 80 });
+  await expect(control(page, 'target-hours')).toHaveValue('42:30');
+});
