@@ -6,7 +6,7 @@ import { isBlank, oneLine } from './formats';
 import { entriesOf } from './month';
 import { groupByName } from './namedGroups';
 import { findValidationIssue, isSigned } from './report';
-import type { Report } from './schemas';
+import type { Report, ReportContext } from './schemas';
 import { sumEntries, type Totals } from './totals';
 
 export interface ClientSummary {
@@ -21,7 +21,8 @@ export interface ClientSummary {
 export const hasClient = (report: Report) => !isBlank(report.clientName);
 
 /** Whether the report could be printed on its own. */
-export const isComplete = (report: Report) => isSigned(report) || !findValidationIssue(report);
+export const isComplete = (report: Report, { template }: ReportContext) =>
+  isSigned(report) || !findValidationIssue(report, template.layout?.hidden);
 
 /** The most hours first. Each company bills for itself, so a client of two companies is listed twice. */
 export function summariseClients(reports: Report[]): ClientSummary[] {
@@ -50,7 +51,7 @@ export const siteLine = (report: Pick<Report, 'siteAddress'>) =>
 export const groupBySite = (reports: Report[]) => groupByName(reports, siteLine);
 
 /** What someone about to bill the report should know. A daily timesheet needs no signature. */
-export function shortcomingOf(report: Report) {
-  if (!isComplete(report)) return 'month.incompleteShort';
+export function shortcomingOf(report: Report, context: ReportContext) {
+  if (!isComplete(report, context)) return 'month.incompleteShort';
   return report.type === 'site' && !isSigned(report) ? 'status.unsigned' : undefined;
 }

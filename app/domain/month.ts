@@ -165,15 +165,17 @@ export function summariseMonth(choice: MonthChoice, source: MonthSource): MonthS
   const chosen = narrowReports(reports, choice);
 
   function personSheet(technicianId: string): PersonSheet {
-    const targets = technicians.find(({ id }) => id === technicianId)?.targets;
+    const { targets, active = true } = technicians.find(({ id }) => id === technicianId) ?? {};
     const [here, elsewhere] = partition(
       narrowReports(reports, { technicianId }),
       ({ companyId }) => companyId === (choice.companyId ?? companyId),
     );
+    const away = countAbsences(absences, { id: technicianId, targets }, days);
+    // Public holidays are entered ahead, and must not bring back someone who has left.
+    const hasLeft = !active && away.every(({ kind }) => kind === 'publicHoliday');
     // Absences belong to no company, so they go where the person works.
-    const isStranger = !choice.technicianId && here.length === 0 && elsewhere.length > 0;
-    const away = isStranger ? [] : countAbsences(absences, { id: technicianId, targets }, days);
-    const sheet = buildTimesheet(calendar, [technicianId], here, away, source);
+    const isStranger = !choice.technicianId && here.length === 0 && (hasLeft || elsewhere.length > 0);
+    const sheet = buildTimesheet(calendar, [technicianId], here, isStranger ? [] : away, source);
     const isWhole = !hasGaps(sheet.gaps) && entriesOf(elsewhere).length === 0;
     return {
       ...sheet,

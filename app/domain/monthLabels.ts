@@ -3,13 +3,16 @@ import { translator, type Translate } from '@/locales';
 
 import { sumByKind, type AbsenceDay } from './absences';
 import { endDayOf, monthOf, placeInWeek, startDayOf } from './calendar';
-import { formatDay, formatDuration, formatQuantity, formatShortDay } from './formats';
+import { formatDay, formatDuration, formatQuantity, formatShortDay, oneLine } from './formats';
 import { monthName } from './labels';
 import { hasGaps, type PersonSheet, type SheetWeek } from './month';
-import type { Absence } from './schemas';
+import type { Absence, Company } from './schemas';
 import type { TimeAccount } from './timeAccount';
 
 // Phrases that the Monthly screen and its PDF share.
+
+export const nameOfCompany = (companies: Company[], companyId: string | undefined) =>
+  oneLine(companies.find(({ id }) => id === companyId)?.name ?? '');
 
 /** `place` 0 is Monday. */
 export const weekdayAt = (place: number, t: Translate) =>
@@ -62,8 +65,13 @@ export const accountLines = (account: TimeAccount, t: Translate) =>
 export const accountTitle = (account: TimeAccount, t: Translate) =>
   `${t('target.title')} ${accountSpan(account) ?? ''}`.trim();
 
-/** Why a person with a target has no balance. */
-export const noBalanceReason = ({ account, gaps }: PersonSheet, t: Translate) =>
-  account && account.balance === undefined
-    ? t(hasGaps(gaps) ? 'month.noBalanceGaps' : 'month.noBalanceElsewhere')
-    : undefined;
+/** Why a person with a target has no balance, or one that leaves out some of the month's hours. Empty otherwise. */
+export function accountNotes({ account, gaps }: PersonSheet, t: Translate): string {
+  if (!account) return '';
+  if (account.balance === undefined)
+    return t(hasGaps(gaps) ? 'month.noBalanceGaps' : 'month.noBalanceElsewhere');
+  return (['withoutTarget', 'upcoming'] as const)
+    .filter((part) => account[part] > 0)
+    .map((part) => t(`month.${part}`, { hours: formatDuration(account[part]) }))
+    .join(' ');
+}

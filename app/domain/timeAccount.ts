@@ -1,3 +1,4 @@
+import partition from 'lodash/partition';
 import sumBy from 'lodash/sumBy';
 
 import type { AbsenceDay } from './absences';
@@ -11,6 +12,9 @@ export interface TimeAccount {
   worked: number;
   credited: number;
   target: number;
+  /** Hours of the month that it leaves out: on days without a target, and on days to come. */
+  withoutTarget: number;
+  upcoming: number;
   /** Absent where the sheet lacks some of the person's hours. */
   balance?: number;
 }
@@ -30,12 +34,16 @@ export function timeAccountOf(
 ): TimeAccount | undefined {
   const isDue = ({ day, minutes, absences }: CountedDay) =>
     !today || day < today || (day === today && minutes + absences.length > 0);
-  const counted = days.filter((entry) => isDue(entry) && periodOn(targets, entry.day));
+  // A sheet handed in on the last working day is the whole month's.
+  const isOver = days.every((entry) => isDue(entry) || entry.minutes + targetOn(targets, entry.day) === 0);
+  const [covered, uncovered] = partition(days, ({ day }) => periodOn(targets, day));
+  const [counted, ahead] = partition(covered, (entry) => isOver || isDue(entry));
   const [first, last] = [counted[0], counted.at(-1)];
   if (!first || !last) return undefined;
   const worked = sumBy(counted, 'minutes');
   const credited = sumBy(counted, ({ absences }) => sumBy(absences, 'minutes'));
   const target = sumBy(counted, ({ day }) => targetOn(targets, day));
   const balance = isWhole ? worked + credited - target : undefined;
-  return { from: first.day, to: last.day, worked, credited, target, balance };
+  const leftOut = { withoutTarget: sumBy(uncovered, 'minutes'), upcoming: sumBy(ahead, 'minutes') };
+  return { from: first.day, to: last.day, worked, credited, target, balance, ...leftOut };
 }

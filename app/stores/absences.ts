@@ -7,6 +7,7 @@ import { logError } from '@/services/errorLog';
 
 import { loadCollection, updateCollection } from './collections';
 import { showToast } from './feedback';
+import { MONTH_CHANGE } from './month';
 import { currentSetup, currentTranslator } from './session';
 
 const READ_AHEAD_DELAY = 2000;
@@ -46,6 +47,7 @@ async function changeAbsences(
   showToast({
     message: t(message, { absence: absenceCaption(first, t) }),
     tone: 'success',
+    subject: MONTH_CHANGE,
     undo: () => updateCollection('absences', restore),
   });
 }

@@ -12,7 +12,7 @@ const changeMarks = (ids: string[], markOf: (report: Report) => Mark) =>
   commitReports(ids, (report) => ({ ...report, billedAt: markOf(report) }));
 
 /** The user's own mark, outside the signature lock. Says what changed, and offers to undo just that. */
-export async function setBilled(ids: string[], billed: boolean): Promise<void> {
+export async function setBilled(ids: string[], billed: boolean, subject = ids[0]): Promise<void> {
   const now = new Date().toISOString();
   const earlier = new Map<string, Mark>();
   await changeMarks(ids, (report) => {
@@ -25,7 +25,7 @@ export async function setBilled(ids: string[], billed: boolean): Promise<void> {
   showToast({
     message: currentTranslator()(billed ? 'billed.marked' : 'billed.unmarked', { count: earlier.size }),
     tone: 'success',
-    subject: ids.length === 1 ? ids[0] : undefined,
+    subject,
     undo: () => changeMarks([...earlier.keys()], ({ id }) => earlier.get(id)),
   });
 }

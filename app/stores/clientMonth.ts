@@ -1,17 +1,16 @@
 import sortBy from 'lodash/sortBy';
 
-import { monthOf } from '@/domain/calendar';
 import { clientKey } from '@/domain/clientKey';
 import type { MissingReports } from '@/domain/clientSums';
-import { isAllowed } from '@/domain/limits';
 import { narrowReports, type MonthChoice } from '@/domain/month';
 import { usualSpelling } from '@/domain/namedGroups';
 import { sortKey } from '@/domain/reportOrder';
-import { RuleError } from '@/domain/ruleError';
 import type { Report } from '@/domain/schemas';
+import { contextOf } from '@/domain/signing';
 
 import { freeHistory } from './history';
-import { isPro, refreshToday, repository } from './session';
+import { assertMonthOpen } from './month';
+import { currentSetup, isPro, repository } from './session';
 
 export interface ClientChoice {
   choice: MonthChoice;
@@ -25,9 +24,10 @@ export interface ClientMonth {
   missing: MissingReports;
 }
 
+export const contextFor = (report: Report) => contextOf(report, currentSetup(), isPro());
+
 export async function loadClientMonth({ choice, clientKey: key }: ClientChoice): Promise<ClientMonth> {
-  if (choice.month !== monthOf(refreshToday()) && !isAllowed('otherMonths', isPro()))
-    throw new RuleError('monthLocked');
+  assertMonthOpen(choice.month);
   const stored = repository().reports;
   const all = (await stored.inMonth(choice.month)).filter(
     (report) => clientKey(report.clientName) === key && narrowReports([report], choice).length > 0,

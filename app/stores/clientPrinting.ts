@@ -2,15 +2,14 @@ import uniq from 'lodash/uniq';
 
 import { isComplete } from '@/domain/clients';
 import { RuleError } from '@/domain/ruleError';
-import type { Report } from '@/domain/schemas';
-import { afterSharing, contextOf } from '@/domain/signing';
+import { afterSharing } from '@/domain/signing';
 import { loadLogo } from '@/services/logos';
 import { clientDocument } from '@/services/pdf/clientDocument';
 
 import { commitReports } from './bulkEdits';
-import { loadClientMonth, type ClientChoice } from './clientMonth';
+import { contextFor, loadClientMonth, type ClientChoice } from './clientMonth';
 import { flushDrafts } from './draft';
-import { currentSetup, isPro, repository } from './session';
+import { currentSetup, repository } from './session';
 
 export interface ClientTarget extends ClientChoice {
   kind: 'client';
@@ -21,8 +20,6 @@ export interface ClientTarget extends ClientChoice {
 export async function loadClientPrintable(target: ClientTarget) {
   if (!(await flushDrafts())) throw new RuleError('notSaved');
   const setup = currentSetup();
-  const pro = isPro();
-  const contextFor = (report: Report) => contextOf(report, setup, pro);
   const client = await loadClientMonth(target);
   const ids = new Set(target.reportIds);
   const ticked = client.reports.filter(({ id }) => ids.has(id));
@@ -37,7 +34,8 @@ export async function loadClientPrintable(target: ClientTarget) {
   const logoNames = uniq([company.logoUri, ...reports.map((report) => contextFor(report).company.logoUri)]);
   const logos = new Map(await Promise.all(logoNames.map(async (uri) => [uri, await loadLogo(uri)] as const)));
   // An incomplete draft prints as such and cannot be signed on paper, so it stays a draft.
-  const issued = new Map(reports.filter(isComplete).map((report) => [report.id, report]));
+  const complete = reports.filter((report) => isComplete(report, contextFor(report)));
+  const issued = new Map(complete.map((report) => [report.id, report]));
   return {
     document: clientDocument(
       { ...client, month: target.choice.month, company, reports, contextFor, logos },

@@ -13,16 +13,13 @@ import { logError } from '@/services/errorLog';
 import { deleteReport, loadReport } from './draft';
 import { showToast } from './feedback';
 import { freeHistory } from './history';
-import { loadMonth } from './month';
+import { loadMonth, MONTH_CHANGE } from './month';
 import { invalidateStored } from './queryClient';
 import { startReport } from './reportLifecycle';
 import { currentSetup, currentTranslator, isPro, repository } from './session';
 import { withinLimit } from './upgrade';
 
 // The two ways to fill an empty day of the month.
-
-/** The subject of the toast that offers Undo. */
-export const FILLED_DAY = 'filledDay';
 
 const activeIds = () => activeTechnicians(currentSetup()).map(({ id }) => id);
 
@@ -45,8 +42,9 @@ async function takeBack(copies: Report[]): Promise<void> {
   for (const copy of copies) {
     const { updatedAt, status } = await loadReport(copy.id);
     if (updatedAt !== copy.updatedAt || status !== copy.status) throw new RuleError('changedSince');
-    await deleteReport(copy.id);
   }
+  // Only the number given last can be given back.
+  for (const { id } of [...copies].reverse()) await deleteReport(id, { releaseNumber: true });
 }
 
 /** All or none, since half a day would pass for a whole one. */
@@ -83,7 +81,7 @@ export async function fillLikeLastDay(choice: MonthChoice, date: string): Promis
     showToast({
       message: hidesOne ? `${filled} ${t('month.filledHides')}` : filled,
       tone: 'success',
-      subject: FILLED_DAY,
+      subject: MONTH_CHANGE,
       undo: () => takeBack(copies),
     });
   });

@@ -1,12 +1,18 @@
 import { monthOf } from '@/domain/calendar';
+import { isAllowed } from '@/domain/limits';
 import { summariseMonth, type MonthChoice, type MonthSheet } from '@/domain/month';
+import { RuleError } from '@/domain/ruleError';
 import { loadLogo } from '@/services/logos';
 import { monthDocument } from '@/services/pdf/monthDocument';
 
 import { loadCollection } from './collections';
+import { flushDrafts } from './draft';
 import { freeHistory } from './history';
-import { createViewStore, currentSetup, refreshToday, repository, useSession } from './session';
+import { createViewStore, currentSetup, isPro, refreshToday, repository, useSession } from './session';
 import { withinLimit } from './upgrade';
+
+/** The subject of the toasts whose Undo ends when Monthly is left. */
+export const MONTH_CHANGE = 'monthChange';
 
 /** Without a month, Monthly follows the calendar. */
 export const useMonthChoice = createViewStore<Partial<MonthChoice>>({});
@@ -18,6 +24,11 @@ export function chooseMonth(month: string): void {
   withinLimit('otherMonths', isCurrent ? 0 : 1, () =>
     useMonthChoice.setState({ month: isCurrent ? undefined : month }),
   );
+}
+
+export function assertMonthOpen(month: string): void {
+  if (month !== monthOf(refreshToday()) && !isAllowed('otherMonths', isPro()))
+    throw new RuleError('monthLocked');
 }
 
 export const setMonthFilter = (filter: Omit<MonthChoice, 'month'>) => useMonthChoice.setState(filter);
@@ -44,6 +55,8 @@ export async function loadMonth(choice: MonthChoice): Promise<MonthSheet> {
 }
 
 export async function loadMonthDocument(choice: MonthChoice) {
+  assertMonthOpen(choice.month);
+  if (!(await flushDrafts())) throw new RuleError('notSaved');
   const setup = currentSetup();
   const logos = await Promise.all(
     setup.companies.map(async ({ id, logoUri }) => [id, await loadLogo(logoUri)] as const),

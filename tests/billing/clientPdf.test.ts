@@ -1,5 +1,6 @@
 import { shareAsync } from 'expo-sharing';
 
+import { STANDARD_LAYOUT } from '@/domain/setup';
 import { flushDrafts, openReport } from '@/stores/draft';
 import { buildPages } from '@/stores/printing';
 import { setDetails } from '@/stores/reportEdits';
@@ -97,7 +98,9 @@ test('sharing exports the enclosed reports but an incomplete one, and a later ch
 
   await sharePdf(target([2, 4, 5]));
   expect(await statuses()).toEqual(['signed', 'exported', 'exported', 'draft']);
-  expect(shareAsync.mock.lastCall[0]).toMatch(/Reports_2027-01_Verwaltung-Beispiel-AG\.pdf$/);
+  expect(decodeURI(shareAsync.mock.lastCall[0])).toMatch(
+    /Reports_2027-01_Verwaltung-Beispiel-AG_Muster-Sanitär\.pdf$/,
+  );
 
   const [id] = sample.ids(4);
   expect((await stored([id]))[0].sharedLabels.technicians).toMatchObject([{ name: 'Mia Frei' }]);
@@ -114,4 +117,15 @@ test("material that a report's layout hides is not given away by the summary", a
   const html = await htmlOf([1, 2]);
   expect(html).toContain('Füllventil');
   expect(html).not.toContain('Kupferrohr');
+});
+
+test('a draft whose only content the layout hides has no line to sign on, and stays a draft', async () => {
+  sample = await restoreSampleMonth(({ setup, reports }) => {
+    setup.template.layout = { ...STANDARD_LAYOUT, hidden: ['materials'] };
+    Object.assign(reports[3], { timeEntries: [], checks: [], notes: '' });
+  });
+  unlockPro();
+  expect(await htmlOf([4])).not.toContain('I confirm');
+  await sharePdf(target([4]));
+  expect(await stored(sample.ids(4))).toMatchObject([{ status: 'draft' }]);
 });

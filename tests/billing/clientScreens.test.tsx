@@ -87,3 +87,12 @@ test("on free a client's screen says how many of its reports are hidden", async 
   expect(ticks()).toHaveLength(3);
   expect(byId('client-incomplete')).toHaveTextContent(/2 hidden reports are left out/);
 });
+
+test('Undo of a marking goes along back to the clients, and nowhere else', async () => {
+  await tap(allById('client-row')[1], 'mark-billed', 'back');
+  expect(byId('undo')).toBeOnTheScreen();
+  await tap(allById('client-row')[3]);
+  expect(allById('undo')).toHaveLength(0);
+  await tap('mark-billed', 'client-report');
+  expect(allById('undo')).toHaveLength(0);
+});

@@ -100,3 +100,11 @@ test('on free, days in a locked month are kept and show when that month comes', 
   await tap('tab-monthly');
   expect(byId('month-absence-total')).toHaveTextContent('Holiday3 days');
 });
+
+test('Undo does not follow into the form of the next absence', async () => {
+  await openMonthly(firm());
+  await tap('add-absence', 'save');
+  expect(byId('undo')).toBeOnTheScreen();
+  await tap('add-absence');
+  expect(allById('undo')).toHaveLength(0);
+});

@@ -3,9 +3,10 @@ import { screen, within } from '@testing-library/react-native';
 import { LANGUAGES } from '@/constants/languages';
 import { translator } from '@/locales';
 import { fillLikeLastDay } from '@/stores/emptyDays';
+import { loadMonthDocument } from '@/stores/month';
 import { repository } from '@/stores/session';
 
-import { allById, byId, doubleTap, tap, type, wait } from '../screens/user';
+import { allById, byId, doubleTap, previewHtml, tap, type, wait } from '../screens/user';
 import { currentReport } from '../stores/phone';
 import { crewJanuary, firm, FULL_DAY, ordinaryJanuary, weekdaysOf, weekly } from './samples';
 import { dayCell, onDay, openMonthly } from './steps';
@@ -34,10 +35,24 @@ test('without absences or a target neither shows, and no day is called missing',
   const own = firm();
   own.work('2027-01-04');
   await openMonthly(own);
-  expect(['month-balance', 'month-account', 'month-absence-total', 'day-missed'].flatMap(allById)).toEqual(
-    [],
-  );
+  expect(
+    ['month-balance', 'month-target', 'month-account', 'month-absence-total', 'day-missed'].flatMap(allById),
+  ).toEqual([]);
   expect(dayCell(4)).toHaveTextContent(/07:00–12:00, 13:00–16:15Recorded/);
+});
+
+test('the balance names its target, and the hours that it leaves out, on screen and on paper', async () => {
+  const own = firm({ targets: [weekly(40, '2027-01-18')] });
+  for (const day of ['14', '15', '18', '22']) own.work(`2027-01-${day}`);
+  own.away('sickness', '2027-01-19');
+  await openMonthly(own, { today: '2027-01-20' });
+  expect(byId('month-total-raw')).toHaveTextContent('32 h');
+  expect(byId('month-balance')).toHaveTextContent('0:00');
+  expect(byId('month-target')).toHaveTextContent(
+    /^18.01.–19.01. · Target 16:00 · Credited 8:00.*16:00 on days without a target.*8:00 on days to come/,
+  );
+  await tap('month-export');
+  expect(previewHtml()).toContain('Not in the balance: 16:00');
 });
 
 test('an empty day opens a daily timesheet for its date, person and company', async () => {
@@ -78,7 +93,7 @@ test('an unfinished row marks its day, and the notice leads to it', async () => 
 });
 
 describe('"Same as"', () => {
-  test('fills a day in one tap with the clients and hours alone, and Undo empties it', async () => {
+  test('fills a day in one tap with the clients and hours alone, and Undo empties it and frees its numbers', async () => {
     const own = firm();
     own.work('2027-01-05', [FULL_DAY[0]], {
       notes: 'Rain',
@@ -98,6 +113,8 @@ describe('"Same as"', () => {
     await undo();
     expect(await reportsOn('2027-01-07')).toEqual([]);
     expect(byId('month-total-raw')).toHaveTextContent('16 h');
+    await tap(onDay(8, 'day-repeat'));
+    expect(await reportsOn('2027-01-08')).toMatchObject([{ number: 4 }, { number: 5 }]);
   });
 
   test('reaches back into last month, and fills once however often it is tapped', async () => {
@@ -151,7 +168,7 @@ describe('on free', () => {
     for (const day of weekdaysOf('2027-01').slice(0, 10)) own.work(day);
     await openMonthly(own, { pro: false, today: '2027-01-15' });
     await tap('day-repeat');
-    expect(byId('toast')).toHaveTextContent(/an older one is now hidden/);
+    expect(byId('toast')).toHaveTextContent(/Free now hides an older report/);
     expect(onDay(1, 'day-hidden')).toHaveTextContent(/1 hidden report/);
     expect(['day-missed', 'day-repeat', 'month-balance'].flatMap(allById)).toHaveLength(0);
     await undo();
@@ -170,6 +187,11 @@ describe('on free', () => {
     expect(byId('upgrade-screen')).toHaveTextContent(/your last 10 reports/);
     await tap('upgrade-buy');
     expect(byId('month-total-raw')).toHaveTextContent('24 h');
+  });
+
+  test("last month's PDF is refused by the store too", async () => {
+    await openMonthly(ordinaryJanuary(), { pro: false, today: '2027-02-01' });
+    await expect(loadMonthDocument({ month: '2027-01' })).rejects.toThrow('monthLocked');
   });
 
   test('the other months wear the Pro badge, and the current one does not', async () => {

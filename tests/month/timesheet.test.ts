@@ -162,6 +162,27 @@ describe('targets', () => {
     });
   });
 
+  test('a sheet handed in on the last working day covers the whole month', () => {
+    const own = ordinaryJanuary();
+    const lastDay = (today) => own.sheet({}, { today }).person.account.to;
+    expect(['2027-01-28', '2027-01-29', '2027-01-31'].map(lastDay)).toEqual([
+      '2027-01-28',
+      '2027-01-31',
+      '2027-01-31',
+    ]);
+  });
+
+  test('a public holiday does not bring back someone who has left, but sick leave keeps their sheet', () => {
+    const own = firm({ people: ['Stays', 'Left'], targets: [weekly(40)] });
+    const [stays, left] = own.setup.technicians;
+    left.active = false;
+    for (const person of [0, 1]) own.away('publicHoliday', '2027-01-01', '2027-01-01', { person });
+    expect(own.sheet().person.technicianId).toBe(stays.id);
+    expect(own.sheet({ technicianId: left.id }).absences).toHaveLength(1);
+    own.away('sickness', '2027-01-04', '2027-01-29', { person: 1 });
+    expect(own.sheet().people).toHaveLength(2);
+  });
+
   test('hours from before the first target are no overtime', () => {
     const own = firm({ targets: [weekly(40, '2027-01-29')] });
     own.work('2027-01-28');

@@ -10,6 +10,7 @@ import { SelectField } from '@/components/Menus';
 import { ScreenLayout, ScrollBody } from '@/components/ScreenLayout';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { FlexItem, HStack } from '@/components/Stack';
+import { SPACE } from '@/constants/tokens';
 import { absenceEffect } from '@/domain/absences';
 import { monthOf } from '@/domain/calendar';
 import { ABSENCE_KINDS } from '@/domain/enums';
@@ -32,7 +33,7 @@ import type { RouteProps } from '../routes';
 const NOBODY = '';
 const EVERYONE = 'everyone';
 
-const useStyles = makeStyles(() => ({ kind: { paddingHorizontal: 0 } }));
+const useStyles = makeStyles(() => ({ kind: { paddingHorizontal: SPACE.sm } }));
 
 export function AbsenceForm({ navigation, route: { params } }: RouteProps<'Absence'>) {
   const t = useTranslate();

@@ -3,6 +3,7 @@ import { isComplete } from '@/domain/clients';
 import { reportNumber } from '@/domain/numbering';
 import type { Report } from '@/domain/schemas';
 import { useTranslate } from '@/hooks/useTranslate';
+import { contextFor } from '@/stores/clientMonth';
 import { askToChoose } from '@/stores/feedback';
 
 import { openInEditor } from '../openInEditor';
@@ -18,7 +19,7 @@ export function ClientActions({ navigation, route, ticked, onMark }: ClientActio
 
   /** Hours in an unfinished row would never reach the invoice, so the report is offered first. */
   async function afterOfferingToFinish(action: () => unknown) {
-    const incomplete = ticked.filter((report) => !isComplete(report));
+    const incomplete = ticked.filter((report) => !isComplete(report, contextFor(report)));
     const [first] = incomplete;
     if (!first) return action();
     const answer = await askToChoose({

@@ -12,6 +12,7 @@ import type { Report } from '@/domain/schemas';
 import { sumMinutes } from '@/domain/totals';
 import { makeStyles } from '@/hooks/usePalette';
 import { useTranslate } from '@/hooks/useTranslate';
+import { contextFor } from '@/stores/clientMonth';
 
 import { openInEditor } from '../openInEditor';
 import type { TabProps } from '../routes';
@@ -38,7 +39,7 @@ export const ClientReportRow = memo(function ClientReportRow({
   const styles = useStyles();
   const number = t('report.number', { number: reportNumber(report) });
   const day = dayTitle(report.date, t);
-  const shortcoming = shortcomingOf(report);
+  const shortcoming = shortcomingOf(report, contextFor(report));
   return (
     <ListRow
       testID="client-report"

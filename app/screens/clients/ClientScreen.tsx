@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { SectionList, View } from 'react-native';
 
 import { TextButton } from '@/components/ActionButton';
@@ -21,6 +21,8 @@ import { useStoredQuery } from '@/hooks/useStoredQuery';
 import { useTranslate } from '@/hooks/useTranslate';
 import { setBilled } from '@/stores/billed';
 import { loadClientMonth } from '@/stores/clientMonth';
+import { dismissToast } from '@/stores/feedback';
+import { MONTH_CHANGE } from '@/stores/month';
 import { setupOf, useSession } from '@/stores/session';
 
 import type { RouteProps } from '../routes';
@@ -68,6 +70,8 @@ export function ClientScreen({ navigation, route }: RouteProps<'Client'>) {
   const allTicked = ticked.length === reports.length;
   const summed = ticked.length > 0 ? ticked : reports;
   const company = companies.length > 1 && companies.find(({ id }) => id === companyId)?.name;
+  // Undo goes along back to Monthly, but not into a report or a PDF.
+  useEffect(() => navigation.addListener('blur', () => dismissToast(MONTH_CHANGE)), [navigation]);
 
   function mark(billed: boolean) {
     // They stay ticked, so that their PDF can follow.
@@ -75,6 +79,7 @@ export function ClientScreen({ navigation, route }: RouteProps<'Client'>) {
     return setBilled(
       ticked.map(({ id }) => id),
       billed,
+      MONTH_CHANGE,
     );
   }
 

@@ -6,11 +6,9 @@ import { leftOutNotice, sumByFunction, sumMaterials } from '@/domain/clientSums'
 import { formatQuantity, formatRate, formatShortHours } from '@/domain/formats';
 import { entriesOf } from '@/domain/month';
 import type { Report } from '@/domain/schemas';
-import { contextOf } from '@/domain/signing';
 import { sumEntries, type Totals } from '@/domain/totals';
 import { useDisplayLanguage, useTranslate } from '@/hooks/useTranslate';
-import type { ClientMonth } from '@/stores/clientMonth';
-import { isPro, setupOf, useSession } from '@/stores/session';
+import { contextFor, type ClientMonth } from '@/stores/clientMonth';
 
 interface SumProps {
   reports: Report[];
@@ -45,9 +43,8 @@ export function HoursSum({ reports, client }: SumProps & { client: ClientMonth }
 export function FunctionSums({ reports }: SumProps) {
   const t = useTranslate();
   const language = useDisplayLanguage();
-  const setup = useSession(setupOf);
-  const sums = sumByFunction(reports, (report) => contextOf(report, setup, isPro()));
-  const rates = ({ byRate }: Totals) =>
+  const sums = sumByFunction(reports, contextFor);
+  const ratesText = ({ byRate }: Totals) =>
     byRate
       .map(({ rate, raw }) =>
         t('month.atRate', { hours: formatShortHours(raw, language), rate: formatRate(rate) }),
@@ -61,7 +58,7 @@ export function FunctionSums({ reports }: SumProps) {
           key={name}
           testID="client-function"
           title={name || t('clients.noFunction')}
-          detail={totals.weighted === totals.raw ? undefined : rates(totals)}
+          detail={totals.weighted === totals.raw ? undefined : ratesText(totals)}
           figure={formatShortHours(totals.raw, language)}
         />
       ))}

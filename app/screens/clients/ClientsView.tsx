@@ -104,7 +104,7 @@ export function ClientsView({ sheet, header, navigation }: ClientsViewProps) {
           {
             testID: 'month-unbilled',
             value: String(unbilled),
-            label: t('billed.no'),
+            label: t('clients.unbilled'),
             tone: unbilled > 0 ? 'warning' : 'success',
           },
         ]}

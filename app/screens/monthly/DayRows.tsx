@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppPressable } from '@/components/AppPressable';
 import { AppText } from '@/components/AppText';
+import { useCardStyles } from '@/components/Card';
 import { Chip } from '@/components/Chips';
 import { Icon } from '@/components/Icon';
 import { ProBadge } from '@/components/ProBadge';
@@ -33,7 +34,7 @@ export interface DayActions {
   repeatHours: (day: string) => unknown;
 }
 
-const useStyles = makeStyles((palette) => ({
+const useStyles = makeStyles(() => ({
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -43,7 +44,6 @@ const useStyles = makeStyles((palette) => ({
     columnGap: SPACE.sm,
     paddingVertical: 6,
   },
-  hairline: { borderTopWidth: 1, borderColor: palette.hairline },
   absence: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
   plus: { alignItems: 'flex-end' },
@@ -112,9 +112,10 @@ interface AbsenceLineProps {
 function AbsenceLine({ absence, named, opensDay, actions }: AbsenceLineProps) {
   const t = useTranslate();
   const styles = useStyles();
+  const { hairline } = useCardStyles();
   const { technicians } = useSession(setupOf);
   return (
-    <View style={[styles.absence, !opensDay && styles.hairline]}>
+    <View style={[styles.absence, !opensDay && hairline]}>
       <AppPressable
         testID="month-absence"
         style={[styles.line, styles.fill]}
@@ -154,6 +155,7 @@ export function FilledDayRows({
 }) {
   const t = useTranslate();
   const styles = useStyles();
+  const { hairline } = useCardStyles();
   const { reports, absences, hidden, minutes } = entry;
   return (
     <>
@@ -167,7 +169,7 @@ export function FilledDayRows({
         />
       ))}
       {reports.length > 1 && (
-        <View testID="day-total" style={[styles.line, styles.hairline]}>
+        <View testID="day-total" style={[styles.line, hairline]}>
           <AppText variant="label" tone="secondary">
             {t('field.total')}
           </AppText>
@@ -177,7 +179,7 @@ export function FilledDayRows({
       {hidden > 0 && (
         <AppPressable
           testID="day-hidden"
-          style={[styles.line, reports.length > 0 && styles.hairline]}
+          style={[styles.line, reports.length > 0 && hairline]}
           onPress={() => promptUpgrade('history')}
         >
           <AppText variant="detail" tone="secondary">

@@ -8,11 +8,13 @@ import { TotalFigures } from '@/components/TotalFigures';
 import { SPACE, type Tone } from '@/constants/tokens';
 import { formatBalance, formatDuration } from '@/domain/formats';
 import { hasGaps, type MonthSheet, type PersonSheet } from '@/domain/month';
-import { absenceLines, accountLines, accountTitle, noBalanceReason } from '@/domain/monthLabels';
+import { absenceLines, accountLines, accountNotes, accountSpan, accountTitle } from '@/domain/monthLabels';
 import { technicianName } from '@/domain/setup';
+import type { TimeAccount } from '@/domain/timeAccount';
 import { hasSurcharge } from '@/domain/totals';
 import { makeStyles } from '@/hooks/usePalette';
 import { useDisplayLanguage, useTranslate } from '@/hooks/useTranslate';
+import type { Translate } from '@/locales';
 import { setMonthFilter } from '@/stores/month';
 import { setupOf, useSession } from '@/stores/session';
 
@@ -23,9 +25,18 @@ const useStyles = makeStyles((palette) => ({
 
 const balanceTone = (minutes: number): Tone => (minutes < 0 ? 'warning' : 'success');
 
+/** What the balance is measured against, so that it can be followed without scrolling to the month's end. */
+function targetCaption(account: TimeAccount, t: Translate): string {
+  const parts = (['target', 'credited'] as const)
+    .filter((part) => part === 'target' || account[part] > 0)
+    .map((part) => `${t(`month.${part}`)}\u00a0${formatDuration(account[part])}`);
+  return [accountSpan(account), ...parts].filter(Boolean).join(' · ');
+}
+
 export function MonthTotals({ sheet }: { sheet: MonthSheet }) {
   const t = useTranslate();
-  const balance = sheet.person?.account?.balance;
+  const { person } = sheet;
+  const balance = person?.account?.balance;
   const more =
     balance === undefined
       ? []
@@ -41,6 +52,11 @@ export function MonthTotals({ sheet }: { sheet: MonthSheet }) {
     <Card>
       <TotalFigures hideRates idPrefix="month-" totals={sheet.totals} more={more} />
       {hasGaps(sheet.gaps) && <Notice text={t('month.incompleteShort')} />}
+      {person?.account && !hasGaps(sheet.gaps) && (
+        <AppText centered testID="month-target" variant="small" tone="secondary">
+          {`${targetCaption(person.account, t)}\n${accountNotes(person, t)}`.trim()}
+        </AppText>
+      )}
     </Card>
   );
 }
@@ -52,7 +68,7 @@ export function MonthBreakdown({ sheet: { totals, absences, person, gaps } }: { 
   const language = useDisplayLanguage();
   const account = person?.account;
   if (!account && absences.length === 0 && !hasSurcharge(totals)) return null;
-  const noBalance = person && noBalanceReason(person, t);
+  const notes = person && accountNotes(person, t);
   const figureLine = (label: string, figure: string, testID?: string) => (
     <View key={label} testID={testID} style={styles.line}>
       <AppText variant="detail" tone="secondary">
@@ -62,7 +78,10 @@ export function MonthBreakdown({ sheet: { totals, absences, person, gaps } }: { 
     </View>
   );
   return (
-    <Card title={t(hasGaps(gaps) ? 'month.partialTotal' : 'field.total')}>
+    <Card
+      title={t(hasGaps(gaps) ? 'month.partialTotal' : 'field.total')}
+      aside={<AppText variant="strong">{formatDuration(totals.minutes)}</AppText>}
+    >
       <RateTable totals={totals} />
       {absences.length > 0 && (
         <View style={styles.part}>
@@ -76,7 +95,7 @@ export function MonthBreakdown({ sheet: { totals, absences, person, gaps } }: { 
           <AppText variant="tag">{accountTitle(account, t)}</AppText>
           {accountLines(account, t).map(({ label, hours }) => figureLine(label, hours))}
           {account.balance !== undefined && figureLine(t('month.balance'), formatBalance(account.balance))}
-          {noBalance && <Notice tone="secondary" text={noBalance} />}
+          {!!notes && <Notice tone="secondary" text={notes} />}
         </View>
       )}
     </Card>

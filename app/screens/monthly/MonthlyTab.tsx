@@ -8,9 +8,9 @@ import { monthOf, startDayOf } from '@/domain/calendar';
 import { hasHoursOrAbsences, type MonthChoice } from '@/domain/month';
 import { useStoredQuery } from '@/hooks/useStoredQuery';
 import { useTranslate } from '@/hooks/useTranslate';
-import { FILLED_DAY, loadRepeatable } from '@/stores/emptyDays';
+import { loadRepeatable } from '@/stores/emptyDays';
 import { dismissToast } from '@/stores/feedback';
-import { loadMonth, useMonthChoice, useMonthView } from '@/stores/month';
+import { loadMonth, MONTH_CHANGE, useMonthChoice, useMonthView } from '@/stores/month';
 import { useSession } from '@/stores/session';
 
 import { ClientsView } from '../clients/ClientsView';
@@ -30,7 +30,7 @@ async function loadSheetAndSources(choice: MonthChoice) {
   return { sheet, repeatable: await loadRepeatable(sheet) };
 }
 
-const endUndoOnLeaving = () => () => dismissToast(FILLED_DAY);
+const endUndoOnLeaving = () => () => dismissToast(MONTH_CHANGE);
 
 export function MonthlyTab({ navigation }: TabProps) {
   const t = useTranslate();

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppPressable } from '@/components/AppPressable';
 import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
+import { Card, useCardStyles } from '@/components/Card';
 import { Fill } from '@/components/Stack';
 import { RADIUS, SPACE, TARGET, tint, type Tone } from '@/constants/tokens';
 import { isWeekendDay } from '@/domain/calendar';
@@ -35,7 +35,6 @@ const useStyles = makeStyles((palette) => ({
   sum: { flexShrink: 0 },
   card: { paddingHorizontal: 0 },
   day: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.xs, paddingRight: SPACE.gutter },
-  hairline: { borderTopWidth: 1, borderColor: palette.hairline },
   strip: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%' },
   dateCell: { padding: SPACE.xs },
   date: { borderRadius: RADIUS.control },
@@ -107,6 +106,7 @@ interface WeekCardProps {
 export function WeekCard({ week, sheet, repeatable, actions }: WeekCardProps) {
   const t = useTranslate();
   const styles = useStyles();
+  const { hairline } = useCardStyles();
   const today = useSession((session) => session.today);
   const targets = useSession(setupOf).technicians.find(
     ({ id }) => id === sheet.person?.technicianId,
@@ -149,7 +149,7 @@ export function WeekCard({ week, sheet, repeatable, actions }: WeekCardProps) {
       </View>
       <Card flush style={styles.card}>
         {inLines(week.days, isQuiet).map((line, index) => (
-          <View key={Array.isArray(line) ? line[0] : line.day} style={index > 0 && styles.hairline}>
+          <View key={Array.isArray(line) ? line[0] : line.day} style={index > 0 && hairline}>
             {Array.isArray(line) ? <QuietDays days={line} onPick={actions.addHours} /> : dayLine(line)}
           </View>
         ))}

@@ -4,6 +4,7 @@ import { countedMaterials, functionOf, leftOutNotice } from '@/domain/clientSums
 import { oneLine } from '@/domain/formats';
 import { incompleteNotice, statusTitle } from '@/domain/labels';
 import type { MonthSheet } from '@/domain/month';
+import { nameOfCompany } from '@/domain/monthLabels';
 import { groupByName } from '@/domain/namedGroups';
 import { dayOffsets, inTimeOrder } from '@/domain/night';
 import { reportNumber } from '@/domain/numbering';
@@ -19,9 +20,6 @@ import { fileStem } from '../pdf/sharedBlocks';
 import { tableOf, writeWorkbook, type TableColumn } from './workbook';
 
 type ReportColumns = Record<'before' | 'after', TableColumn<{ report: Report }>[]>;
-
-const nameOfCompany = (setup: Setup, id?: string) =>
-  setup.companies.find((company) => company.id === id)?.name ?? '';
 
 /** Every row repeats its report, so that it can be filtered and sorted on its own. */
 function reportColumns(reports: Report[], setup: Setup, t: Translate): ReportColumns {
@@ -44,7 +42,7 @@ function reportColumns(reports: Report[], setup: Setup, t: Translate): ReportCol
       {
         label: t('field.company'),
         kind: 'text',
-        value: ({ report }) => nameOfCompany(setup, report.companyId),
+        value: ({ report }) => nameOfCompany(setup.companies, report.companyId),
       },
       { label: t('excel.status'), kind: 'text', value: ({ report }) => statusTitle(report, t) },
       {
@@ -144,7 +142,7 @@ export async function monthWorkbook(sheet: MonthSheet, setup: Setup) {
   const stem = fileStem(
     t('month.title'),
     sheet.month,
-    nameOfCompany(setup, sheet.companyId),
+    nameOfCompany(setup.companies, sheet.companyId),
     technicianName(setup.technicians, sheet.technicianId ?? ''),
     notice ? t('month.incompleteShort') : '',
   );

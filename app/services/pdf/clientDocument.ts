@@ -24,7 +24,7 @@ interface ClientSource extends ClientReports {
 function enclosedSheet(report: Report, { contextFor, logos }: ClientSource, language: Language): Sheet {
   const context = contextFor(report);
   const logoPng = logos.get(context.company.logoUri);
-  if (isComplete(report)) return reportSheet(report, context, language, logoPng);
+  if (isComplete(report, context)) return reportSheet(report, context, language, logoPng);
   const t = translator(language);
   const materials = report.materials.filter((line) => !isUnfinishedMaterial(line));
   const sheet = reportSheet({ ...report, materials }, context, language, logoPng);
@@ -60,7 +60,7 @@ export function clientDocument(source: ClientSource, setup: Setup): PrintDocumen
       summary,
       ...reports.map((report) => enclosedSheet(report, source, customerLanguage(report, setup))),
     ],
-    fileName: pdfName(t('home.reports'), month, name),
+    fileName: pdfName(t('home.reports'), month, name, setup.companies.length > 1 ? company.name : ''),
     subject: `${t('home.reports')} ${monthTitle(month, t)} – ${name}`,
   };
 }

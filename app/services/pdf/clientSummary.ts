@@ -19,7 +19,7 @@ export interface ClientReports {
 }
 
 /** A line a report, by site. With several rates, each has a column. */
-function reportTable(reports: Report[], totals: Totals, t: Translate): SheetTable {
+function reportTable({ reports, contextFor }: ClientReports, totals: Totals, t: Translate): SheetTable {
   const rates = totals.byRate.length > 1 ? totals.byRate.map(({ rate }) => rate) : [];
   const hasOrders = reports.some((report) => !isBlank(report.orderReference));
   const textColumns: Column[] = [
@@ -34,7 +34,7 @@ function reportTable(reports: Report[], totals: Totals, t: Translate): SheetTabl
     return [...atRates.map((own) => (own ? formatDuration(own) : '')), formatDuration(minutes)];
   }
   function reportRow(report: Report): StyledRow {
-    const shortcoming = shortcomingOf(report);
+    const shortcoming = shortcomingOf(report, contextFor(report));
     return {
       cells: [
         dayTitle(report.date, t),
@@ -126,7 +126,7 @@ export function clientSummaryBlocks(
   const warning: SheetBlock[] = notice ? [{ kind: 'notice', text: notice }] : [];
   return [
     ...warning,
-    reportTable(client.reports, totals, t),
+    reportTable(client, totals, t),
     totalsTable(totals, language, t(notice ? 'month.partialTotal' : 'field.total')),
     ...[functionTable(client, language), materialTable(client, language)].filter(
       ({ rows }) => rows.length > 0,

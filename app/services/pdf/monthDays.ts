@@ -11,7 +11,7 @@ import {
   type SheetWeek,
   type Timesheet,
 } from '@/domain/month';
-import { absenceDayTitle, shortDayTitle, weekTitle } from '@/domain/monthLabels';
+import { absenceDayTitle, nameOfCompany, shortDayTitle, weekTitle } from '@/domain/monthLabels';
 import { dayOffsets, inTimeOrder } from '@/domain/night';
 import { reportNumber } from '@/domain/numbering';
 import { shownStatus } from '@/domain/report';
@@ -28,8 +28,6 @@ export const isDraft = (report: Report) => shownStatus(report) === 'draft';
 
 export const durationOrBlank = (minutes: number) => (minutes > 0 ? formatDuration(minutes) : '');
 export const figureColumn = (label: string): Column => ({ label, align: 'right' });
-export const nameOfCompany = (companies: Company[], companyId: string) =>
-  oneLine(companies.find(({ id }) => id === companyId)?.name ?? '');
 
 /** One report's finished rows in time order, such as "22:00–02:00 +1". */
 export function clockTimes(entries: TimeEntry[]): string[] {

@@ -8,10 +8,11 @@ import { hasGaps, type MonthSheet, type PersonSheet, type Timesheet } from '@/do
 import {
   absenceLines,
   accountLines,
+  accountNotes,
   accountSpan,
   accountTitle,
   dayCount,
-  noBalanceReason,
+  nameOfCompany,
   weekdayAt,
   weekTitle,
 } from '@/domain/monthLabels';
@@ -20,7 +21,7 @@ import { technicianName } from '@/domain/setup';
 import { translator, type Translate } from '@/locales';
 
 import type { Column, SheetBlock, SheetTable } from './document';
-import { durationOrBlank, figureColumn, nameOfCompany } from './monthDays';
+import { durationOrBlank, figureColumn } from './monthDays';
 import { hoursCells, hoursColumns, totalsTable } from './sharedBlocks';
 
 // The sums of the monthly PDF. What does not apply to a sheet comes as an empty list.
@@ -69,8 +70,8 @@ export function accountBlocks(person: PersonSheet, t: Translate): SheetBlock[] {
     rows: accountLines(account, t).map(({ label, hours }) => [label, hours]),
     total: account.balance === undefined ? undefined : [t('month.balance'), formatBalance(account.balance)],
   };
-  const reason = noBalanceReason(person, t);
-  return reason ? [table, { kind: 'text', small: true, text: reason }] : [table];
+  const text = accountNotes(person, t);
+  return text ? [table, { kind: 'text', small: true, text }] : [table];
 }
 
 /** A row for each person, and the grand total. */
