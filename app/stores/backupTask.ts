@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import { showToast } from './feedback';
 import { runAction } from './runAction';
 
 const FAILURES = {
@@ -19,6 +20,8 @@ export const showProgress = (share: number) =>
 export async function runBackupTask(task: Task, work: () => Promise<void>): Promise<void> {
   if (useBackupTask.getState().task) return;
   useBackupTask.setState({ task });
+  // The last file's refusal must not stand over the next one's dialog.
+  showToast(undefined);
   await runAction(work, FAILURES[task]);
   useBackupTask.setState({}, true);
 }

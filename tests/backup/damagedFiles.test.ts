@@ -146,6 +146,11 @@ describe.each([1, 2])('a backup of format %i', (format) => {
 });
 
 test.each([
+  [
+    'a damaged name in the list of lists',
+    { 'lists.0': 'absenses', absenses: [] },
+    /^Table of contents, entry 1/,
+  ],
   ['a damaged absences key', { absences: undefined }, /^Absence: missing/],
   [
     'an absence of nobody',

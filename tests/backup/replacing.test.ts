@@ -138,6 +138,7 @@ describe('an import', () => {
   test('can still be taken back after a refused and a declined one, but not after the next', async () => {
     await importFile('{"half');
     await importFile(fixture('backup-v1'), false);
+    expect(useFeedback.getState().toast).toBeUndefined();
     await answering(true, undoImport);
     expect(await numbers()).toEqual([1, 2]);
     await importFile(fixture('backup-v1'));

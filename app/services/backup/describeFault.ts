@@ -22,6 +22,7 @@ const FIELD_NAMES: [MessageKey, ...string[]][] = [
   ['template.accent', 'accentColor'],
   ['template.layout', 'layout'],
   ['backupField.version', 'version'],
+  ['backupField.contents', 'lists'],
   ['backupField.number', 'number', 'nextNumber', 'numberPrefix'],
   ['backupField.status', 'status', 'revision', 'billedAt'],
   ['backupField.type', 'type', 'kind'],

@@ -19,7 +19,7 @@ import { signedVersions } from '../storage/signatures';
 import type { Contents, OnProgress, Staging } from '../storage/staging';
 import { checkLogo, renameLogos, takeImages } from './checkImages';
 import { checkReport, checkShape, checkWhole } from './checkRecords';
-import { BackupError, SETUP_FIELDS, type ListName, type LogoStore } from './format';
+import { BackupError, LISTS, SETUP_FIELDS, type ListName, type LogoStore } from './format';
 import { scanJson, type ScannedPiece } from './scanJson';
 
 interface ReadOptions {
@@ -32,7 +32,7 @@ const envelopeSchema = z.object({
   // Only shown, so a file without a readable date loses nothing.
   exportedAt: instantSchema.optional().catch(undefined),
   /** So that a list whose key is damaged does not pass for an empty one. */
-  lists: z.array(z.string()).default([]),
+  lists: z.array(z.enum(LISTS)).default([]),
   companies: z.array(z.object({ id: z.string(), nextNumber: nextNumberSchema.default(1) })),
 });
 
