@@ -24,11 +24,14 @@ test('a working week, on free and then on Pro', async ({ page, context, browser 
   async function taps(...ids) {
     for (const id of ids) await control(page, id).first().click();
   }
-  async function work(start, end, rate = '100') {
+  async function enterTime(start, end, rate = '100') {
     await tap(page, 'add-time');
     await type(page, 'time-start', start);
     await type(page, 'time-end', end);
     await control(page, 'time-rate').selectOption(rate);
+  }
+  async function work(...time) {
+    await enterTime(...time);
     await taps('task');
   }
   async function confirmAs(name) {
@@ -56,7 +59,9 @@ test('a working week, on free and then on Pro', async ({ page, context, browser 
     for (const [call, site] of ['Seeweg 1', 'Bergweg 2', 'Talweg 3'].entries()) {
       await tap(page, 'new-report');
       if (call === 0) await type(page, 'client-name', MANAGER);
-      await taps(...(call === 0 ? ['site-address'] : ['client-suggestion', 'new-site']));
+      else await taps('client-suggestion');
+      // A site is filled in only while the client has just one.
+      await taps(call === 1 ? 'new-site' : 'site-address');
       await page.keyboard.type(site);
       await expect(control(page, 'site-address')).toHaveValue(site);
       await work(`${8 + 2 * call}`, `${9 + 2 * call}.30`);
@@ -116,8 +121,8 @@ test('a working week, on free and then on Pro', async ({ page, context, browser 
     await at('01-29T17:00');
     for (let hour = 8; hour < 13; hour++) {
       await taps('new-report', 'type-day');
-      await work(`${hour}`, `${hour + 1}`);
-      await tap(page, 'back');
+      await enterTime(`${hour}`, `${hour + 1}`);
+      await tap(page, 'day-done');
     }
     await expect(control(page, 'history-banner')).toContainText('1 report is hidden');
     await look('eleventh');
@@ -156,6 +161,6 @@ test('a working week, on free and then on Pro', async ({ page, context, browser 
     await expect(control(newPhone, 'report-row')).toHaveCount(11);
     await control(newPhone, 'report-row').last().click();
     await tap(newPhone, 'create-pdf');
-    expect(await printed('new-phone', newPhone)).toMatch(/No\. 0001.*Seeweg 1.*R\. Keller/);
+    expect(await printed('new-phone', newPhone)).toMatch(/Seeweg 1.*No\. 0001.*R\. Keller/);
   });
 });
