@@ -79,7 +79,7 @@ const issueOf = (report: Report) =>
     : findValidationIssue(report, layoutInEffect(currentSetup().template, isPro()).hidden);
 
 /** The editor scrolls to the issue. Its toast ends once it is put right or the report is left. */
-function showIssue(id: string, validationIssue: ValidationIssue): void {
+function showIssue(id: string, validationIssue: ValidationIssue, findIssue: typeof issueOf): void {
   const toast: Toast = {
     message: currentTranslator()(`validation.${validationIssue.kind}`),
     tone: 'error',
@@ -89,13 +89,14 @@ function showIssue(id: string, validationIssue: ValidationIssue): void {
   showToast(toast);
   const unsubscribe = useDrafts.subscribe(({ [id]: draft }) => {
     if (useFeedback.getState().toast !== toast) unsubscribe();
-    else if (!draft || !isEqual(issueOf(draft.report), validationIssue)) showToast(undefined);
+    else if (!draft || !isEqual(findIssue(draft.report), validationIssue)) showToast(undefined);
   });
 }
 
-async function saveUnless(id: string, issue: ValidationIssue | undefined): Promise<boolean> {
+async function saveUnless(id: string, findIssue: typeof issueOf): Promise<boolean> {
+  const issue = findIssue(getReport(id));
   if (issue) {
-    showIssue(id, issue);
+    showIssue(id, issue, findIssue);
     return false;
   }
   updateDraft(id, { validationIssue: undefined });
@@ -104,17 +105,15 @@ async function saveUnless(id: string, issue: ValidationIssue | undefined): Promi
 }
 
 /** Whether the report is complete and stored, as signing and printing need. If not, the editor shows why. */
-export const readyToIssue = (id: string) => saveUnless(id, issueOf(getReport(id)));
+export const readyToIssue = (id: string) => saveUnless(id, issueOf);
 
 /** Done on a daily timesheet stops at a faulty row, but not at an empty form or a job that is still running. */
-export function readyToClose(id: string): Promise<boolean> {
-  const report = getReport(id);
-  const issue = issueOf({
-    ...report,
-    timeEntries: report.timeEntries.filter((entry) => !isOpenEnded(entry)),
+export const readyToClose = (id: string) =>
+  saveUnless(id, (report) => {
+    const timeEntries = report.timeEntries.filter((entry) => !isOpenEnded(entry));
+    const issue = issueOf({ ...report, timeEntries });
+    return issue?.rowId ? issue : undefined;
   });
-  return saveUnless(id, issue?.rowId ? issue : undefined);
-}
 
 export const signReport = (id: string, signature: Signature) =>
   commitReport(id, (report) => {
