@@ -1,9 +1,11 @@
 import maxBy from 'lodash/maxBy';
 import {
   createContext,
+  useCallback,
   useContext,
   useEffect,
   useImperativeHandle,
+  useMemo,
   useRef,
   useState,
   type ReactNode,
@@ -29,7 +31,7 @@ const useStyles = makeStyles((palette) => ({
 type ViewRef = RefObject<View | null>;
 
 /** The month of each mounted run of cards. */
-const Sections = createContext(new Map<ViewRef, string>());
+const Sections = createContext({ sections: new Map<ViewRef, string>(), remeasure() {} });
 
 export function MonthHeading({ month }: { month?: string }) {
   const t = useTranslate();
@@ -43,14 +45,15 @@ export function MonthHeading({ month }: { month?: string }) {
 }
 
 export function MonthSection({ month, children }: { month: string; children: ReactNode }) {
-  const sections = useContext(Sections);
+  const { sections, remeasure } = useContext(Sections);
   const ref = useRef<View>(null);
   useEffect(() => {
     sections.set(ref, month);
     return () => void sections.delete(ref);
   }, [sections, month]);
+  // Cards that load into the room held for them move nothing, so the list does not notice them.
   return (
-    <View ref={ref} collapsable={false}>
+    <View ref={ref} collapsable={false} onLayout={remeasure}>
       {children}
     </View>
   );
@@ -77,7 +80,7 @@ export function PinnedMonth({ ref, children }: { ref: Ref<PinnedMonthHandle>; ch
   const [sections] = useState(() => new Map<ViewRef, string>());
   const [month, setMonth] = useState<string>();
 
-  async function remeasure() {
+  const remeasure = useCallback(async () => {
     const [list, heading, ...boxes] = await Promise.all([
       boxOf(frame),
       boxOf(pinned),
@@ -87,12 +90,13 @@ export function PinnedMonth({ ref, children }: { ref: Ref<PinnedMonthHandle>; ch
     if (list.height === 0) return;
     const passed = boxes.filter(({ top }) => top < list.top + heading.height - 1);
     setMonth(maxBy(passed, 'top')?.name);
-  }
+  }, [sections]);
   useImperativeHandle(ref, () => ({ remeasure }));
+  const context = useMemo(() => ({ sections, remeasure }), [sections, remeasure]);
 
   return (
     <View ref={frame} collapsable={false} style={styles.frame}>
-      <Sections value={sections}>{children}</Sections>
+      <Sections value={context}>{children}</Sections>
       {month && (
         <View ref={pinned} aria-hidden testID="pinned-month" style={styles.pinned}>
           <View style={styles.pinnedContent}>
