@@ -22,8 +22,9 @@ type AppTextProps = TextProps & {
 };
 
 export function AppText({ variant = 'body', tone = 'text', centered, style, ...text }: AppTextProps) {
-  // Inter's tabular set also widens hyphens, so words go without it.
-  const hasFigures = typeof text.children === 'string' && /\d/.test(text.children);
+  // Inter's tabular set also widens hyphens, so texts with one go without it.
+  const hasFigures =
+    typeof text.children === 'string' && /\d/.test(text.children) && !text.children.includes('-');
   return (
     <Text
       maxFontSizeMultiplier={TYPOGRAPHY[variant].maxFontSizeMultiplier}
