@@ -1,4 +1,5 @@
 import mapValues from 'lodash/mapValues';
+import { memo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { Palette } from '@/constants/tokens';
@@ -21,7 +22,13 @@ type AppTextProps = TextProps & {
   centered?: boolean;
 };
 
-export function AppText({ variant = 'body', tone = 'text', centered, style, ...text }: AppTextProps) {
+export const AppText = memo(function AppText({
+  variant = 'body',
+  tone = 'text',
+  centered,
+  style,
+  ...text
+}: AppTextProps) {
   // Inter's tabular set also widens hyphens, so texts with one go without it.
   const hasFigures =
     typeof text.children === 'string' && /\d/.test(text.children) && !text.children.includes('-');
@@ -38,4 +45,4 @@ export function AppText({ variant = 'body', tone = 'text', centered, style, ...t
       ]}
     />
   );
-}
+});

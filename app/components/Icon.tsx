@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import memoize from 'lodash/memoize';
+import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { iconTint, RADIUS, TARGET, type Palette } from '@/constants/tokens';
@@ -30,15 +31,19 @@ const stylesAt = memoize((size: number) =>
 );
 
 /** A letter of the font that the root loads. The library's component would look for that font at every mount. */
-export function Icon({ name, color = 'primary', size = 24 }: IconProps) {
+export const Icon = memo(function Icon({ name, color = 'primary', size = 24 }: IconProps) {
   return (
     <Text aria-hidden allowFontScaling={false} style={[stylesAt(size).icon, useTones()[color]]}>
       {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
     </Text>
   );
-}
+});
 
-export function IconCircle({ name, color = 'primary', size = TARGET.min }: IconProps) {
+export const IconCircle = memo(function IconCircle({
+  name,
+  color = 'primary',
+  size = TARGET.min,
+}: IconProps) {
   const palette = usePalette();
   const gold = color === 'pro';
   const backgroundColor = gold ? palette.pro : iconTint(palette[color], palette);
@@ -47,4 +52,4 @@ export function IconCircle({ name, color = 'primary', size = TARGET.min }: IconP
       <Icon name={name} color={gold ? 'onPro' : color} size={Math.max(18, size / 2)} />
     </View>
   );
-}
+});
