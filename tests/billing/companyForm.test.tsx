@@ -38,6 +38,7 @@ test.each(['company-prefix', 'company-next-number'])(
     await openForm();
     fireEvent.changeText(byId(field), 'MM-1543');
     expect(byId('next-number-preview')).toHaveTextContent('The next report is No. MM-1543.');
+    expect(screen.getByText(/Numbers only go up/)).toBeOnTheScreen();
     await tap('save');
     screen.unmount();
     await writeReports(2);

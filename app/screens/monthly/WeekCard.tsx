@@ -36,6 +36,8 @@ const useStyles = makeStyles((palette) => ({
   card: { paddingHorizontal: 0 },
   day: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.xs, paddingRight: SPACE.gutter },
   strip: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%' },
+  // Seven targets are a little wider than the card on a 360 pt phone.
+  wholeWeek: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACE.xs },
   dateCell: { padding: SPACE.xs },
   date: { borderRadius: RADIUS.control },
   today: { backgroundColor: tint(palette.primary) },
@@ -64,8 +66,9 @@ function DateLabel({ day, tone }: { day: string; tone: Tone }) {
 function QuietDays({ days, onPick }: { days: string[]; onPick: (day: string) => unknown }) {
   const t = useTranslate();
   const styles = useStyles();
+  const isTight = useTextScale() <= 1 && days.length === 7;
   return (
-    <View style={styles.strip}>
+    <View style={isTight ? styles.wholeWeek : styles.strip}>
       {partition(days, (day) => !isWeekendDay(day)).map((part, index) => (
         <View key={index} style={styles.strip}>
           {part.map((day) => (

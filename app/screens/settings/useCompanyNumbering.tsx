@@ -3,7 +3,7 @@ import type { TextInput } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
+import { Card, Notice } from '@/components/Card';
 import { TextField } from '@/components/TextField';
 import { formatQuantity } from '@/domain/formats';
 import { reportNumber } from '@/domain/numbering';
@@ -93,6 +93,7 @@ export function useCompanyNumbering(company: Company) {
           {t('numbering.preview', { number: reportNumber(numbering) })}
         </AppText>
       )}
+      {numbering && numbering.number > current.number && <Notice text={t('numbering.leapMessage')} />}
     </Card>
   );
   return {

@@ -2,14 +2,13 @@ import type { Language } from '@/constants/languages';
 import { groupBySite, shortcomingOf } from '@/domain/clients';
 import { sumByFunction, sumMaterials, type MissingReports } from '@/domain/clientSums';
 import { formatDuration, formatQuantity, formatRate, isBlank, oneLine } from '@/domain/formats';
-import { dayTitle } from '@/domain/labels';
+import { dayTitle, reportReference } from '@/domain/labels';
 import { entriesOf } from '@/domain/month';
 import type { Report, ReportContext } from '@/domain/schemas';
 import { sumEntries, type Totals } from '@/domain/totals';
 import { translator, type Translate } from '@/locales';
 
 import type { Column, SheetBlock, SheetTable, StyledRow } from './document';
-import { reportReference } from './reportDocument';
 import { hoursCells, hoursColumns, totalsTable } from './sharedBlocks';
 
 export interface ClientReports {
