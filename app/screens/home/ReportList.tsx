@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
-import { FlatList, Keyboard, View } from 'react-native';
+import { FlatList, Keyboard, ScrollView, View, type ScrollViewProps } from 'react-native';
 
 import { contentWidth } from '@/components/Stack';
 import { SPACE } from '@/constants/tokens';
@@ -14,7 +14,6 @@ import { ItemLayouts } from './itemLayouts';
 import { PinnedMonth, type PinnedMonthHandle } from './MonthHeadings';
 import { ReportBatch } from './ReportBatch';
 import type { CardActions } from './ReportCard';
-import { useKeptPlace } from './useKeptPlace';
 
 const ESTIMATED_CARD_HEIGHT = 96;
 /** In screen heights, of which one is in view. */
@@ -29,6 +28,17 @@ const useStyles = makeStyles(() => ({
   // No `gap` or vertical padding: at an offset that lies in no item, the list mounts from its first and goes blank.
   content: { ...contentWidth, paddingHorizontal: SPACE.md },
 }));
+
+/**
+ * A browser reports the end of a scroll late. If another screen covers the list by then, the report says
+ * offset 0, which the list must not hear: it would drop the rows at its real place.
+ */
+const renderScroller = ({ onScroll, ...props }: ScrollViewProps) => (
+  <ScrollView
+    {...props}
+    onScroll={(event) => event.nativeEvent.layoutMeasurement.height > 0 && onScroll?.(event)}
+  />
+);
 
 type ReportListProps = CardActions & {
   query?: SearchQuery;
@@ -49,7 +59,6 @@ export function ReportList({ query, additions, header, onOverview, ...actions }:
   if (reached.query !== query) setReached({ query, cursors: FIRST_BATCH });
   const { cursors } = reached;
 
-  const keepPlace = useKeptPlace(list);
   useScrollToTop(list);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query, additions]);
 
@@ -81,10 +90,8 @@ export function ReportList({ query, additions, header, onOverview, ...actions }:
         // In a browser `keyboardDismissMode` would also end typing when the list returns to its top.
         onScrollBeginDrag={Keyboard.dismiss}
         scrollEventThrottle={SCROLL_EVENT_MS}
-        onScroll={({ nativeEvent }) => {
-          keepPlace(nativeEvent);
-          updateMonth();
-        }}
+        renderScrollComponent={renderScroller}
+        onScroll={updateMonth}
         onMomentumScrollEnd={updateMonth}
         onContentSizeChange={updateMonth}
         contentContainerStyle={styles.content}
