@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { ReportSummary } from '@/domain/reportSummary';
 import { facetsOf, matchesText, searchText, type SearchQuery } from '@/domain/search';
-import { holdsWord } from '@/domain/textMatch';
+import type { Spellings } from '@/domain/textMatch';
 
 import { mayHoldWords, trigramFilter } from './trigramFilter';
 
@@ -53,11 +53,26 @@ export interface Hit {
 
 export const newestKey = ({ sortKeys }: IndexedPage) => sortKeys[0] ?? '';
 
+/** Leaps to the next line that holds each word in turn, since common words are on every page but seldom meet. */
+function hasLineWithAll(text: string, words: Spellings[], start = 0): boolean {
+  let lineStart = start;
+  for (const word of words) {
+    let nearest = Infinity;
+    for (const spelling of word) {
+      const at = text.indexOf(spelling, lineStart);
+      if (at >= 0 && at < nearest) nearest = at;
+    }
+    if (nearest === Infinity) return false;
+    lineStart = text.lastIndexOf('\n', nearest) + 1;
+  }
+  return lineStart === start || hasLineWithAll(text, words, lineStart);
+}
+
 function hitsOn(indexed: IndexedPage, query: SearchQuery, cursor?: string): Hit[] {
   const { sortKeys, text, facets } = indexed;
   if (cursor && (sortKeys.at(-1) ?? '') >= cursor) return [];
   if (!query.facets.every((facet) => facets[facet])) return [];
-  if (!query.words.every((word) => holdsWord(text, word))) return [];
+  if (!hasLineWithAll(text, query.words)) return [];
   return text.split('\n').flatMap((lineText, line) => {
     const sortKey = sortKeys[line] ?? '';
     const isHit =
