@@ -10,8 +10,6 @@ import type { Block, PrintDocument, Sheet, SignatureLine } from './document';
 import { reportBlocks } from './reportBlocks';
 import { pdfName } from './sharedBlocks';
 
-export { reportReference };
-
 export interface ReportPrintOptions {
   /** An earlier signed version, which a later revision has replaced. */
   superseded?: boolean;
