@@ -1,6 +1,5 @@
 import { I18n } from 'i18n-js';
 import memoize from 'lodash/memoize';
-import merge from 'lodash/merge';
 
 import type { Language } from '@/constants/languages';
 
@@ -8,17 +7,15 @@ import de from './de.json';
 import en from './en.json';
 import fr from './fr.json';
 import it from './it.json';
-import employee from './pending/employee.json';
-import plumber from './pending/plumber.json';
 
-type Messages = typeof en & (typeof employee)['en'] & (typeof plumber)['en'];
+type Messages = typeof en;
 export type MessageKey = {
   [Group in keyof Messages]: `${Group}.${keyof Messages[Group] & string}`;
 }[keyof Messages];
 export type Translate = (key: MessageKey, values?: Record<string, string | number>) => string;
 
 // This type makes a key that one language lacks fail the type check.
-export const messages: Record<Language, Messages> = merge({ de, en, fr, it }, ...[employee, plumber]);
+export const messages: Record<Language, Messages> = { de, en, fr, it };
 
 const i18n = new I18n(messages);
 
