@@ -19,7 +19,7 @@ import { FONTS, PALETTES } from '@/constants/tokens';
 import { PaletteContext } from '@/hooks/usePalette';
 import { ErrorScreen } from '@/screens/ErrorScreen';
 import { MigrationScreen } from '@/screens/MigrationScreen';
-import { logError } from '@/services/errorLog';
+import { recordError } from '@/services/errorLog';
 import { flushDrafts } from '@/stores/draft';
 import { queryClient } from '@/stores/queryClient';
 import { refreshToday, useSession } from '@/stores/session';
@@ -67,7 +67,7 @@ export function AppRoot() {
             {failure && <ErrorScreen onRetry={startApp} />}
             {repository && (fontsLoaded || fontError) && (
               <ErrorBoundary
-                onError={logError}
+                onError={recordError}
                 resetKeys={[repository]}
                 fallback={<ErrorScreen onRetry={restartApp} />}
               >

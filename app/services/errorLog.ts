@@ -40,7 +40,7 @@ function describe(error: unknown, depth = 0): string[] {
 }
 
 /** Keeps the kind, place and causes of a failure, never what the user entered. Fits into `.catch`. */
-export function logError(error: unknown): undefined {
+export function recordError(error: unknown): undefined {
   const text = describe(error).join('\n');
   // A failing autosave or a damaged page comes again and again.
   if (entries.at(-1)?.text === text) return;
@@ -57,7 +57,7 @@ export async function persistErrorLog(store: KeyValueStore | undefined): Promise
   const stored = await store
     ?.get(KEY)
     .then((text) => entriesSchema.parse(JSON.parse(text ?? '[]')))
-    .catch(logError);
+    .catch(recordError);
   const earlier = stored?.filter(({ text }) => !entries.some((entry) => entry.text === text)) ?? [];
   entries = [...earlier, ...entries].slice(-MAX_ENTRIES);
   storage = store;

@@ -3,7 +3,7 @@ import { sha256 } from '@/platform/ids';
 import { logoFolder } from '@/platform/logoFolder';
 
 import type { LogoStore } from './backup/format';
-import { logError } from './errorLog';
+import { recordError } from './errorLog';
 
 /** Named after its bytes, so that a logo that a signed report uses is never overwritten. */
 const logoName = async (png: string) => `${await sha256(png)}.png`;
@@ -16,7 +16,7 @@ export async function saveLogo(png: string): Promise<string> {
 
 /** Undefined where there is none or it is damaged; the PDF then has the company's name alone. */
 export async function loadLogo(name: string | undefined): Promise<string | undefined> {
-  return name ? pngSchema.safeParse(await logoFolder.read(name).catch(logError)).data : undefined;
+  return name ? pngSchema.safeParse(await logoFolder.read(name).catch(recordError)).data : undefined;
 }
 
 export const logoStore: LogoStore = {

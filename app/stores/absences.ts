@@ -3,7 +3,7 @@ import { absenceCaption } from '@/domain/monthLabels';
 import { RuleError } from '@/domain/ruleError';
 import type { Absence } from '@/domain/schemas';
 import { upsert } from '@/domain/setup';
-import { logError } from '@/services/errorLog';
+import { recordError } from '@/services/errorLog';
 
 import { loadCollection, updateCollection } from './collections';
 import { showToast } from './feedback';
@@ -14,7 +14,7 @@ const READ_AHEAD_DELAY = 2000;
 
 /** Years of absences take a moment to read, so that is done once Home stands. Returns a function that cancels it. */
 export function readAbsencesAhead(): () => void {
-  const timer = setTimeout(() => loadCollection('absences').catch(logError), READ_AHEAD_DELAY);
+  const timer = setTimeout(() => loadCollection('absences').catch(recordError), READ_AHEAD_DELAY);
   return () => clearTimeout(timer);
 }
 

@@ -9,7 +9,7 @@ import { hasContent, isSigned, withoutEmptyRows, type ValidationIssue } from '@/
 import { RuleError } from '@/domain/ruleError';
 import type { Report, ReportPatch, UnsignedReport } from '@/domain/schemas';
 import { withChanges } from '@/domain/signing';
-import { logError } from '@/services/errorLog';
+import { recordError } from '@/services/errorLog';
 
 import { askToChangeBilled, changesBilledContent } from './billedChange';
 import { dismissToast } from './feedback';
@@ -133,7 +133,7 @@ export const flushDraft = (id: string): Promise<boolean> =>
       closeLeftDrafts();
       return true;
     } catch (error) {
-      logError(error);
+      recordError(error);
       updateDraft(id, { saveFailed: true });
       return false;
     }

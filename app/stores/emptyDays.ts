@@ -8,7 +8,7 @@ import { repeatableTimesheets, timesheetsToRepeat } from '@/domain/sameDay';
 import type { Report } from '@/domain/schemas';
 import { activeTechnicians } from '@/domain/setup';
 import { newId } from '@/platform/ids';
-import { logError } from '@/services/errorLog';
+import { recordError } from '@/services/errorLog';
 
 import { deleteReport, loadReport } from './draft';
 import { showToast } from './feedback';
@@ -53,7 +53,7 @@ async function storeCopies(copies: Report[]): Promise<void> {
   try {
     for (const copy of copies) stored.push(await repository().reports.create(copy));
   } catch (error) {
-    await takeBack(stored).catch(logError);
+    await takeBack(stored).catch(recordError);
     throw error;
   } finally {
     invalidateStored();

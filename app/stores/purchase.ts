@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { billing } from '@/platform/billing';
 import type { BillingFailure, Owned, PurchaseResult } from '@/platform/billing/contract';
 import { haptics } from '@/platform/haptics';
-import { logError } from '@/services/errorLog';
+import { recordError } from '@/services/errorLog';
 
 import { runAction } from './runAction';
 import { showToast } from './feedback';
@@ -45,7 +45,7 @@ async function grant(owned: Owned): Promise<void> {
     showToast({ message: currentTranslator()('upgrade.active'), tone: 'success' });
   }
   // Where finishing fails, the purchase stays open and the next launch tries again.
-  await owned.finish().then(closePurchase, logError);
+  await owned.finish().then(closePurchase, recordError);
 }
 
 const tryGrant = (owned: Owned) => runAction(() => grant(owned), 'upgrade.notSaved');

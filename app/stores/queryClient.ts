@@ -1,12 +1,12 @@
 import { QueryCache, QueryClient } from '@tanstack/react-query';
 
-import { logError } from '@/services/errorLog';
+import { recordError } from '@/services/errorLog';
 
 /** The first part of the key of every query that must follow the stored data. */
 export const STORED = 'stored';
 
 export const queryClient = new QueryClient({
-  queryCache: new QueryCache({ onError: logError }),
+  queryCache: new QueryCache({ onError: recordError }),
   defaultOptions: {
     // The data is local and changes only through the app, so nothing waits for a network or ages.
     queries: { networkMode: 'always', retry: false, staleTime: Infinity, structuralSharing: false },

@@ -2,7 +2,7 @@ import { RuleError } from '@/domain/ruleError';
 import type { MessageKey, Translate } from '@/locales';
 import { describeFault } from '@/services/backup/describeFault';
 import { BackupError } from '@/services/backup/format';
-import { logError } from '@/services/errorLog';
+import { recordError } from '@/services/errorLog';
 
 import { showToast } from './feedback';
 import { currentTranslator } from './session';
@@ -24,7 +24,7 @@ export async function runAction(
     await action();
     return true;
   } catch (error) {
-    if (!(error instanceof RuleError || error instanceof BackupError)) logError(error);
+    if (!(error instanceof RuleError || error instanceof BackupError)) recordError(error);
     showToast({ message: describeError(error, fallback, t ?? currentTranslator()), tone: 'error' });
     return false;
   }

@@ -1,4 +1,4 @@
-import { logError } from '@/services/errorLog';
+import { recordError } from '@/services/errorLog';
 import { ReportIndex } from '@/services/search/reportIndex';
 
 import { createViewStore, repository, useSession } from './session';
@@ -26,5 +26,5 @@ export function reportIndex(): ReportIndex {
 
 /** Nobody waits for it. After a delete, it takes the report's text out of the stored index. */
 export function refreshIndex(): void {
-  reportIndex().catchUp().catch(logError);
+  reportIndex().catchUp().catch(recordError);
 }

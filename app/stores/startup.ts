@@ -1,7 +1,7 @@
 import { initialSetup, type OnboardingAnswers } from '@/domain/setup';
 import { newId } from '@/platform/ids';
 import { keyValueStore } from '@/platform/keyValueStore';
-import { logError, persistErrorLog } from '@/services/errorLog';
+import { recordError, persistErrorLog } from '@/services/errorLog';
 import { Repository, StoreUnavailableError } from '@/services/storage/repository';
 
 import { expireReplacedData } from './backupImport';
@@ -45,7 +45,7 @@ export async function startApp(): Promise<void> {
     });
     resumeApp();
   } catch (error) {
-    logError(error);
+    recordError(error);
     useSession.setState({ failure: error instanceof StoreUnavailableError ? error.reason : 'unreadable' });
   }
   useSession.setState({ migrationPercent: undefined });
@@ -59,8 +59,8 @@ export function resumeApp(): void {
   refreshToday();
   if (!useSession.getState().repository) return;
   // Nobody asked for these, and the next resume repeats them.
-  settleOpenPurchase().catch(logError);
-  expireReplacedData().catch(logError);
+  settleOpenPurchase().catch(recordError);
+  expireReplacedData().catch(recordError);
 }
 
 export async function finishOnboarding(answers: OnboardingAnswers): Promise<void> {

@@ -1,4 +1,4 @@
-import { loggedErrors, logError } from '@/services/errorLog';
+import { loggedErrors, recordError } from '@/services/errorLog';
 import { runAction } from '@/stores/runAction';
 import { useFeedback } from '@/stores/feedback';
 import { startApp } from '@/stores/startup';
@@ -41,10 +41,10 @@ test('a damaged page and a failed start leave their causes, and no content', asy
     Object.assign(new Error('Cannot move Report_Keller.pdf'), { code: 'E_BUSY' }),
   );
   await startApp();
-  logError(new TypeError("Cannot read properties of undefined (reading 'Keller AG')"));
-  logError(new Error('Notes:\n    at Keller AG'));
-  logError('Keller AG');
-  logError(Object.assign(new Error('Failed to write value.Keller AG'), { key: 'g1:page:0' }));
+  recordError(new TypeError("Cannot read properties of undefined (reading 'Keller AG')"));
+  recordError(new Error('Notes:\n    at Keller AG'));
+  recordError('Keller AG');
+  recordError(Object.assign(new Error('Failed to write value.Keller AG'), { key: 'g1:page:0' }));
   expect(logText()).toMatch(
     /CorruptValueError g1:page:0.*caused by\nSyntaxError.*Error E_BUSY.*Failed to write value/s,
   );
@@ -55,7 +55,7 @@ test('the log keeps the last 20, and those of earlier starts', async () => {
   values.set('error-log', JSON.stringify([{ at: '2027-01-01T10:00:00Z', text: 'RangeError earlier' }]));
   await startApp();
   expect(logText()).toContain('RangeError earlier');
-  for (let count = 1; count <= 30; count++) logError(new RangeError(`fault ${count}`));
+  for (let count = 1; count <= 30; count++) recordError(new RangeError(`fault ${count}`));
   const stored = JSON.parse(values.get('error-log'));
   expect(stored).toHaveLength(20);
   expect(stored.at(-1).text).toContain('fault 30');

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { logError } from '@/services/errorLog';
+import { recordError } from '@/services/errorLog';
 import { reportIndex } from '@/stores/searchIndex';
 import { loadOlderSuggestions } from '@/stores/suggestions';
 
@@ -17,7 +17,7 @@ async function prepareIndex(signal: AbortSignal): Promise<void> {
 
 function prepareWhenIdle() {
   const leaving = new AbortController();
-  const timer = setTimeout(() => prepareIndex(leaving.signal).catch(logError), IDLE_MS);
+  const timer = setTimeout(() => prepareIndex(leaving.signal).catch(recordError), IDLE_MS);
   return () => {
     clearTimeout(timer);
     leaving.abort();

@@ -8,7 +8,7 @@ import { RuleError } from '@/domain/ruleError';
 import type { Company } from '@/domain/schemas';
 import { useTranslate } from '@/hooks/useTranslate';
 import { pickLogo } from '@/platform/images';
-import { logError } from '@/services/errorLog';
+import { recordError } from '@/services/errorLog';
 import { loadLogo } from '@/services/logos';
 
 /** The company form's card for the logo, with its part in Save. */
@@ -24,7 +24,7 @@ export function useCompanyLogo({ logoUri }: Company) {
 
   async function choose() {
     const picked = pickLogo().catch((error: unknown) => {
-      logError(error);
+      recordError(error);
       throw new RuleError(shown ? 'logoKept' : 'logoUnusable');
     });
     setPicking(picked);

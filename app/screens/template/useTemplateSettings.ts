@@ -2,7 +2,7 @@ import pick from 'lodash/pick';
 import { useCallback, useRef, useState } from 'react';
 
 import type { TemplateSettings } from '@/domain/templateEdits';
-import { logError } from '@/services/errorLog';
+import { recordError } from '@/services/errorLog';
 import { currentSetup } from '@/stores/session';
 import { saveTemplate, whenTemplateFits } from '@/stores/template';
 
@@ -23,7 +23,7 @@ export function useTemplateSettings() {
         await saveTemplate(next);
         setFailed(false);
       } catch (error) {
-        logError(error);
+        recordError(error);
         setFailed(true);
       }
     });

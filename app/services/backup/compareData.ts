@@ -3,7 +3,7 @@ import differenceBy from 'lodash/differenceBy';
 import { isSigned } from '@/domain/report';
 import type { Absence, Report, Setup } from '@/domain/schemas';
 
-import { logError } from '../errorLog';
+import { recordError } from '../errorLog';
 import type { Generation } from '../storage/generation';
 
 export interface Counts {
@@ -52,7 +52,7 @@ export async function compareData(
   for await (const page of incoming.pages)
     for (const report of page) known.set(report.id, progressOf(report));
 
-  const absences = await current?.collections.list('absences').catch(logError);
+  const absences = await current?.collections.list('absences').catch(recordError);
   const lost = {
     signed: 0,
     unsigned: 0,

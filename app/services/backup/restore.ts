@@ -3,7 +3,7 @@ import { REMIND_AT_REPORTS } from '@/domain/backupReminder';
 import { highestCounters } from '@/domain/numbering';
 import type { IncomingFile } from '@/platform/contracts';
 
-import { logError } from '../errorLog';
+import { recordError } from '../errorLog';
 import type { Generation } from '../storage/generation';
 import type { Repository } from '../storage/repository';
 import { signedVersions } from '../storage/signatures';
@@ -36,7 +36,7 @@ async function dropWithLogos(
   logos: LogoStore,
   drop: () => Promise<boolean>,
 ): Promise<boolean> {
-  const candidates = (await repository.openReplaced().then(logosOf).catch(logError)) ?? [];
+  const candidates = (await repository.openReplaced().then(logosOf).catch(recordError)) ?? [];
   async function removeUnused() {
     const kept = [repository.live, await repository.openReplaced()];
     const used = (await Promise.all(kept.map(logosOf))).flat();
@@ -45,7 +45,7 @@ async function dropWithLogos(
     await logos.remove(candidates.filter((name) => !used.includes(name)));
   }
   const dropped = await drop();
-  if (dropped && candidates.length > 0) await removeUnused().catch(logError);
+  if (dropped && candidates.length > 0) await removeUnused().catch(recordError);
   return dropped;
 }
 
@@ -91,7 +91,7 @@ export const restoreBackup = (
 /** Takes the last import back. What it had brought is kept in turn. */
 export const restoreReplaced = (repository: Repository, confirm: Confirm) =>
   repository.returnToReplaced(async ({ setup, reports, collections }) => {
-    const absences = await collections.list('absences').catch(logError);
+    const absences = await collections.list('absences').catch(recordError);
     const replaced = { setup, pages: reports.pageByPage(), absences, date: repository.replacedAt };
     return confirm(await compareData(repository.live, replaced));
   });

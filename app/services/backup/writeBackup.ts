@@ -6,7 +6,7 @@ import { COLLECTION_NAMES, type Report, type SignedVersion } from '@/domain/sche
 import { spanOf } from '@/domain/timeEntry';
 import type { OutgoingFile } from '@/platform/contracts';
 
-import { logError } from '../errorLog';
+import { recordError } from '../errorLog';
 import { CURRENT_FORMAT } from '../formats/migrations';
 import type { Generation } from '../storage/generation';
 import type { Repository } from '../storage/repository';
@@ -82,7 +82,7 @@ async function writeGeneration({ setup, reports, collections }: Generation, opti
   };
   await append(JSON.stringify(head).slice(0, -1));
   for (const name of COLLECTION_NAMES) {
-    const items = await collections.list(name).catch(logError);
+    const items = await collections.list(name).catch(recordError);
     if (!items) result.lostRecords = true;
     await appendList(name, [items ?? []]);
   }

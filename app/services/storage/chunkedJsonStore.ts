@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { KeyValueStore } from '@/platform/contracts';
 
-import { logError } from '../errorLog';
+import { recordError } from '../errorLog';
 import { ROOT_KEY } from './layout';
 
 /** At three bytes a character this stays under 500 KB. Some Android phones cannot read 1 MB back. */
@@ -67,7 +67,7 @@ export class ChunkedJsonStore {
       );
       if (!failsAgain) throw error;
       await this.store.get(ROOT_KEY);
-      logError(error);
+      recordError(error);
       return 'damaged' as const;
     });
   }
@@ -94,7 +94,7 @@ export class ChunkedJsonStore {
       this.forget(key);
       return split ? pieceKeys(key, split) : [];
     });
-    if (keys.length > 0) await this.store.remove([...keys, ...pieces]).catch(logError);
+    if (keys.length > 0) await this.store.remove([...keys, ...pieces]).catch(recordError);
   }
 
   keys(): Promise<readonly string[]> {
@@ -137,6 +137,6 @@ export class ChunkedJsonStore {
 /** For `.catch`: damage becomes a result, while a failed read stays an error. */
 export function asDamaged(error: unknown): 'damaged' {
   if (!(error instanceof CorruptValueError)) throw error;
-  logError(error);
+  recordError(error);
   return 'damaged';
 }

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import { logError } from '../errorLog';
+import { recordError } from '../errorLog';
 import type { ChunkedJsonStore } from './chunkedJsonStore';
 import type { GenerationKeys } from './layout';
 
@@ -18,11 +18,11 @@ export class DerivedStore {
 
   /** Undefined where it is missing or damaged. */
   read<Value>(name: string, schema: z.ZodType<Value>): Promise<Value | undefined> {
-    return this.json.read(this.keys.index(name), schema).catch(logError);
+    return this.json.read(this.keys.index(name), schema).catch(recordError);
   }
 
   async write(name: string, value: unknown): Promise<void> {
-    if (!this.closed) await this.json.write(this.keys.index(name), value).catch(logError);
+    if (!this.closed) await this.json.write(this.keys.index(name), value).catch(recordError);
   }
 
   /** An index that is still being built must leave nothing of data that has been replaced. */

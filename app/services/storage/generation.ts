@@ -1,6 +1,6 @@
 import { pngSchema, setupSchema, type Setup } from '@/domain/schemas';
 
-import { logError } from '../errorLog';
+import { recordError } from '../errorLog';
 import { CURRENT_FORMAT, migrateReport, migrateSetup } from '../formats/migrations';
 import type { ChunkedJsonStore } from './chunkedJsonStore';
 import { CollectionRepository } from './collectionRepository';
@@ -48,7 +48,7 @@ export async function openGeneration(number: number, json: ChunkedJsonStore, que
 
   const images: ImageStore = {
     read: (id, revision) =>
-      readOrInherit(keys.signature(id, revision), (key) => json.read(key, pngSchema)).catch(logError),
+      readOrInherit(keys.signature(id, revision), (key) => json.read(key, pngSchema)).catch(recordError),
     write: (id, revision, png) => json.write(keys.signature(id, revision), png),
     async discard(id, revision) {
       const key = keys.signature(id, revision);

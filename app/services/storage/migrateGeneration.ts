@@ -2,7 +2,7 @@ import chunk from 'lodash/chunk';
 import union from 'lodash/union';
 import { z } from 'zod';
 
-import { logError } from '../errorLog';
+import { recordError } from '../errorLog';
 import type { ChunkedJsonStore } from './chunkedJsonStore';
 import type { Generation } from './generation';
 import { generationKeys, isSignatureKey } from './layout';
@@ -42,7 +42,10 @@ export async function migrateGeneration(
 
   for (const keys of batches) {
     const images = await Promise.all(
-      keys.map(async (key) => ({ key, png: await json.read(sourceOf(key).key, z.string()).catch(logError) })),
+      keys.map(async (key) => ({
+        key,
+        png: await json.read(sourceOf(key).key, z.string()).catch(recordError),
+      })),
     );
     await json.writeBatch(images.filter(({ png }) => png).map(({ key, png }) => [newKey(key), png]));
     for (const { key, png } of images) if (!png) leaveBehind(key);

@@ -1,7 +1,7 @@
 import maxBy from 'lodash/maxBy';
 import { z } from 'zod';
 
-import { logError } from '../errorLog';
+import { recordError } from '../errorLog';
 import { CorruptValueError, type ChunkedJsonStore } from './chunkedJsonStore';
 
 const editionSchema = z.object({ edition: z.int().default(0) });
@@ -42,6 +42,6 @@ export class MirroredValue<Value extends object> {
     if (first) await this.json.write(first, copy);
     this.value = value;
     // The change is committed; a spare that lags catches up with the next one.
-    for (const key of spares) await this.json.write(key, copy).catch(logError);
+    for (const key of spares) await this.json.write(key, copy).catch(recordError);
   }
 }

@@ -5,7 +5,7 @@ import { monthOf } from '@/domain/calendar';
 import type { Counters } from '@/domain/numbering';
 import { daySchema, type Report } from '@/domain/schemas';
 
-import { logError } from '../errorLog';
+import { recordError } from '../errorLog';
 import type { pageSchema } from './layout';
 
 export interface Page {
@@ -32,7 +32,7 @@ export function parsePage(
     try {
       page.reports.push(parseReport(record));
     } catch (error) {
-      logError(error);
+      recordError(error);
       page.unreadable.push(record);
     }
   }

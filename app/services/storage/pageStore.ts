@@ -7,7 +7,7 @@ import QuickLRU from 'quick-lru';
 import { highestCounters, type Counters } from '@/domain/numbering';
 import type { Report } from '@/domain/schemas';
 
-import { logError } from '../errorLog';
+import { recordError } from '../errorLog';
 import { asDamaged, CorruptValueError, type ChunkedJsonStore } from './chunkedJsonStore';
 import { catalogSchema, indexOfPageKey, type Catalog, type GenerationKeys } from './layout';
 import { countMonths, EMPTY_PAGE, UNKNOWN_MONTH, type Page } from './page';
@@ -93,7 +93,7 @@ export class PageStore {
       return page;
     } catch (error) {
       this.unreadable.set(index, this.months[index] ?? {});
-      return logError(error);
+      return recordError(error);
     }
   }
 

@@ -4,7 +4,7 @@ import { RuleError } from '@/domain/ruleError';
 import { entitlementSchema, type Entitlement, type Setup } from '@/domain/schemas';
 import type { KeyValueStore } from '@/platform/contracts';
 
-import { logError } from '../errorLog';
+import { recordError } from '../errorLog';
 import { CURRENT_FORMAT } from '../formats/migrations';
 import { asDamaged, ChunkedJsonStore } from './chunkedJsonStore';
 import { openGeneration, type Generation } from './generation';
@@ -168,7 +168,7 @@ export class Repository {
       return filled;
     } finally {
       // What stays behind now is removed before the next generation is filled.
-      await this.removeUnused().catch(logError);
+      await this.removeUnused().catch(recordError);
     }
   }
 

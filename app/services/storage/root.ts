@@ -1,4 +1,4 @@
-import { logError } from '../errorLog';
+import { recordError } from '../errorLog';
 import { CURRENT_FORMAT } from '../formats/migrations';
 import { asDamaged, type ChunkedJsonStore } from './chunkedJsonStore';
 import { generationOfKey, isSetupKey, ROOT_KEY, rootSchema, SPARE_ROOT_KEY, type Root } from './layout';
@@ -20,7 +20,7 @@ export async function writeRoot(json: ChunkedJsonStore, root: Root, old: Root): 
     await json.write(ROOT_KEY, root);
   } catch (error) {
     // iOS keeps a failed write in memory and stores it with the next one, so take it back.
-    await json.write(ROOT_KEY, old).catch(logError);
+    await json.write(ROOT_KEY, old).catch(recordError);
     throw error;
   }
   // A spare that lags would name data that is about to be removed.
