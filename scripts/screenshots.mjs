@@ -37,12 +37,13 @@ await fill({
   'site-address': 'Beispielweg 4, 8004 Zürich',
 });
 await control('time-rate').selectOption('150');
-await control('type-site').scrollIntoViewIfNeeded();
-await picture('editor');
+
 await tap('add-material');
 await fill({ 'material-name': 'Kupferrohr 15 mm', 'material-qty': '1,5', 'material-unit': 'm' });
 await tap('task');
 await fill({ notes: 'Leitung ersetzt. Dichtheit geprüft.' });
+await tap('back', 'report-row');
+await picture('editor');
 await tap('sign');
 await fill({ 'signer-name': 'R. Keller' });
 const pad = await control('signature-pad').boundingBox();
@@ -62,6 +63,8 @@ await tap('preview-done', 'new-report', 'date-yesterday');
 await fill({ 'client-name': 'Bäckerei Muster' });
 await tap('span-suggestion', 'back');
 await picture('home');
+await tap('tab-monthly');
+await picture('month');
 
 const sheet = await browser.newPage();
 await sheet.setContent(html);
