@@ -86,13 +86,22 @@ test('punctuation alone asks for nothing', () => expect(parseQuery(' .*( \\ ', {
 test('filters narrow by status, billing, company and technician', () => {
   const exported = { ...data.sign(report({}), setup), status: 'exported' };
   const passes = (fields, filters) => finds('', fields, filters);
-  expect(['draft', 'signed', 'exported'].map((status) => passes(exported, { status }))).toEqual([false, true, true]);
+  expect(['draft', 'signed', 'exported'].map((status) => passes(exported, { status }))).toEqual([
+    false,
+    true,
+    true,
+  ]);
   expect(['draft', 'recorded'].map((status) => passes({ type: 'day' }, { status }))).toEqual([false, true]);
   expect(
-    [{}, { billedAt: exported.createdAt }, { clientName: '' }].map((own) => passes(own, { billing: 'unbilled' })),
+    [{}, { billedAt: exported.createdAt }, { clientName: '' }].map((own) =>
+      passes(own, { billing: 'unbilled' }),
+    ),
   ).toEqual([true, false, false]);
   expect(setup.companies.map(({ id }) => passes({}, { companyId: id }))).toEqual([true, false]);
-  expect([setup.technicians[0].id, data.id()].map((id) => passes({}, { technicianId: id }))).toEqual([true, false]);
+  expect([setup.technicians[0].id, data.id()].map((id) => passes({}, { technicianId: id }))).toEqual([
+    true,
+    false,
+  ]);
 });
 
 test('a hit that the card would not show comes with the words around it', () => {
@@ -104,7 +113,8 @@ test('a hit that the card would not show comes with the words around it', () => 
   );
   const reasons = (typed) =>
     matchReasons(summary, parseQuery(typed, {}, 'de')).map(
-      ({ field, excerpt }) => `${field}: ${excerpt.map(({ text, isHit }) => (isHit ? `[${text}]` : text)).join(' ')}`,
+      ({ field, excerpt }) =>
+        `${field}: ${excerpt.map(({ text, isHit }) => (isHit ? `[${text}]` : text)).join(' ')}`,
     );
   expect(reasons('spuelkasten ventil')).toEqual([
     'materials: [Füllventil] Typ 380',
