@@ -115,7 +115,7 @@ export function AbsenceForm({ navigation, route: { params } }: RouteProps<'Absen
           )}
           <HStack wrap role="radiogroup" aria-label={t('absence.title')}>
             {ABSENCE_KINDS.map((option) => (
-              <FlexItem key={option} minWidth={124}>
+              <FlexItem key={option} minWidth={132}>
                 <Chip
                   grow
                   testID={`absence-${option}`}
