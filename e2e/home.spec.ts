@@ -1,4 +1,5 @@
 import { expect, test } from '@playwright/test';
+import mean from 'lodash/mean';
 
 import { monthTitle } from '@/domain/labels';
 import { newestFirst } from '@/domain/reportOrder';
@@ -74,6 +75,12 @@ test('coming back keeps the search and the place, also after a long time', async
   const card = control(page, 'report-row').filter({ hasText: captionOf(wanted) });
   await card.hover();
   const { y } = await card.boundingBox();
+  // Every batch that flew past counts with its real height.
+  const height = mean(
+    await control(page, 'report-row').evaluateAll((cards) => cards.map((shown) => shown.offsetHeight)),
+  );
+  const cardsAbove = listed.filter((report) => /boiler/i.test(JSON.stringify(report))).indexOf(wanted);
+  expect(await list.evaluate((element) => element.scrollTop)).toBeGreaterThan(cardsAbove * height);
   // Before the browser has reported the end of this scroll.
   await card.evaluate((element) => {
     element.closest('[data-testid="report-list"]').dispatchEvent(new Event('scroll'));

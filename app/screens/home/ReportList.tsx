@@ -52,6 +52,7 @@ type ReportListProps = CardActions & {
 export function ReportList({ query, additions, header, onOverview, ...actions }: ReportListProps) {
   const styles = useStyles();
   const list = useRef<FlatList<string | undefined>>(null);
+  const lastItem = useRef<View>(null);
   const pinnedMonth = useRef<PinnedMonthHandle>(null);
   const updateMonth = () => pinnedMonth.current?.remeasure();
   const [layouts] = useState(() => new ItemLayouts(BATCH_SIZE * ESTIMATED_CARD_HEIGHT));
@@ -62,16 +63,22 @@ export function ReportList({ query, additions, header, onOverview, ...actions }:
   useScrollToTop(list);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query, additions]);
 
+  const lastIndex = cursors.length - 1;
   const onLoad = useCallback(
     (after: string | undefined, { next, overview }: ReportBatchData) => {
       onOverview(overview);
+      // A quick scroll can pass a batch before its `onLayout`, and its real height would later shift the rows below.
+      layouts.measured(lastIndex, {
+        width: lastItem.current?.offsetWidth ?? 0,
+        height: lastItem.current?.offsetHeight ?? 0,
+      });
       setReached((old) =>
         next && old.query === query && old.cursors.at(-1) === after
           ? { query, cursors: [...old.cursors, next.after] }
           : old,
       );
     },
-    [onOverview, query],
+    [layouts, lastIndex, onOverview, query],
   );
 
   return (
@@ -97,7 +104,10 @@ export function ReportList({ query, additions, header, onOverview, ...actions }:
         contentContainerStyle={styles.content}
         ListFooterComponent={TabListEnd}
         renderItem={({ item: after, index }) => (
-          <View onLayout={({ nativeEvent }) => layouts.measured(index, nativeEvent.layout)}>
+          <View
+            ref={index === lastIndex ? lastItem : undefined}
+            onLayout={({ nativeEvent }) => layouts.measured(index, nativeEvent.layout)}
+          >
             {index === 0 && header}
             <ReportBatch
               after={after}

@@ -10,7 +10,7 @@ export class ItemLayouts {
 
   constructor(private estimate: number) {}
 
-  measured(index: number, { width, height }: LayoutRectangle): void {
+  measured(index: number, { width, height }: Pick<LayoutRectangle, 'width' | 'height'>): void {
     // A screen behind another has no size.
     if (width === 0 || height === this.heights[index]) return;
     this.heights[index] = height;
