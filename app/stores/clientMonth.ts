@@ -8,7 +8,7 @@ import { sortKey } from '@/domain/reportOrder';
 import type { Report } from '@/domain/schemas';
 import { contextOf } from '@/domain/signing';
 
-import { freeHistory } from './history';
+import { loadVisibility } from './history';
 import { assertMonthOpen } from './month';
 import { currentSetup, isPro, repository } from './session';
 
@@ -32,11 +32,8 @@ export async function loadClientMonth({ choice, clientKey: key }: ClientChoice):
   const all = (await stored.inMonth(choice.month)).filter(
     (report) => clientKey(report.clientName) === key && narrowReports([report], choice).length > 0,
   );
-  const visible = await freeHistory();
-  const reports = sortBy(
-    all.filter((report) => visible?.some(({ id }) => id === report.id) ?? true),
-    sortKey,
-  );
+  const isVisible = await loadVisibility();
+  const reports = sortBy(all.filter(isVisible), sortKey);
   return {
     name: usualSpelling(reports.map((report) => report.clientName)),
     reports,

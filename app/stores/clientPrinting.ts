@@ -8,7 +8,7 @@ import { clientDocument } from '@/services/pdf/clientDocument';
 
 import { commitReports } from './bulkEdits';
 import { contextFor, loadClientMonth, type ClientChoice } from './clientMonth';
-import { flushDrafts } from './draft';
+import { ensureDraftsSaved } from './draft';
 import { currentSetup, repository } from './session';
 
 export interface ClientTarget extends ClientChoice {
@@ -18,7 +18,7 @@ export interface ClientTarget extends ClientChoice {
 
 /** Of `reportIds` it prints those alone that are this client's, one company's and within the tier's history. */
 export async function loadClientPrintable(target: ClientTarget) {
-  if (!(await flushDrafts())) throw new RuleError('notSaved');
+  await ensureDraftsSaved();
   const setup = currentSetup();
   const client = await loadClientMonth(target);
   const ids = new Set(target.reportIds);

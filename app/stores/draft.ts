@@ -144,6 +144,11 @@ export async function flushDrafts(): Promise<boolean> {
   return !(await Promise.all(Object.keys(useDrafts.getState()).map(flushDraft))).includes(false);
 }
 
+/** For what reads the stored reports, and would be wrong without the latest changes. */
+export async function ensureDraftsSaved(): Promise<void> {
+  if (!(await flushDrafts())) throw new RuleError('notSaved');
+}
+
 const autosave = debounce(() => void flushDrafts(), 250, { maxWait: 400 });
 
 /** Keeps an open report open until the returned function is called. Toasts about it end then too. */

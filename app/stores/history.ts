@@ -23,6 +23,12 @@ export async function loadIfVisible(id: string) {
   return !visible || visible.some((report) => report.id === id) ? loadReport(id) : null;
 }
 
+/** Resolves to a test for whether the tier shows a report. */
+export async function loadVisibility(): Promise<(report: { id: string }) => boolean> {
+  const visible = await freeHistory();
+  return (report) => visible?.some(({ id }) => id === report.id) ?? true;
+}
+
 export function historyOverview() {
   const { reports } = repository();
   const { count } = reports;

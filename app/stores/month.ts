@@ -6,8 +6,8 @@ import { loadLogo } from '@/services/logos';
 import { monthDocument } from '@/services/pdf/monthDocument';
 
 import { loadCollection } from './collections';
-import { flushDrafts } from './draft';
-import { freeHistory } from './history';
+import { ensureDraftsSaved } from './draft';
+import { loadVisibility } from './history';
 import { createViewStore, currentSetup, isPro, refreshToday, repository, useSession } from './session';
 import { withinLimit } from './upgrade';
 
@@ -36,7 +36,7 @@ export const setMonthFilter = (filter: Omit<MonthChoice, 'month'>) => useMonthCh
 export async function loadMonth(choice: MonthChoice): Promise<MonthSheet> {
   const reportRepository = repository().reports;
   const reports = await reportRepository.inMonth(choice.month);
-  const visible = await freeHistory();
+  const isVisible = await loadVisibility();
   const absences = await loadCollection('absences');
   const { companies, technicians } = currentSetup();
   // The chosen company may have been deleted since.
@@ -45,7 +45,7 @@ export async function loadMonth(choice: MonthChoice): Promise<MonthSheet> {
     { ...choice, companyId },
     {
       reports,
-      isVisible: (report) => visible?.some(({ id }) => id === report.id) ?? true,
+      isVisible,
       unreadable: reportRepository.damage(choice.month)?.reports ?? 0,
       technicians,
       absences,
@@ -56,7 +56,7 @@ export async function loadMonth(choice: MonthChoice): Promise<MonthSheet> {
 
 export async function loadMonthDocument(choice: MonthChoice) {
   assertMonthOpen(choice.month);
-  if (!(await flushDrafts())) throw new RuleError('notSaved');
+  await ensureDraftsSaved();
   const setup = currentSetup();
   const logos = await Promise.all(
     setup.companies.map(async ({ id, logoUri }) => [id, await loadLogo(logoUri)] as const),

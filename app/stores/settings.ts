@@ -4,7 +4,7 @@ import type { Company, Setup } from '@/domain/schemas';
 import { upsert } from '@/domain/setup';
 import { saveLogo } from '@/services/logos';
 
-import { flushDrafts } from './draft';
+import { ensureDraftsSaved } from './draft';
 import { currentSetup, repository, useSession } from './session';
 import { withinLimit } from './upgrade';
 
@@ -42,7 +42,7 @@ export async function saveCompany(
 }
 
 export async function checkCompanyIsUnused(id: string): Promise<void> {
-  if (!(await flushDrafts())) throw new RuleError('notSaved');
+  await ensureDraftsSaved();
   if (await repository().reports.usesCompany(id)) throw new RuleError('companyInUse');
   if (currentSetup().companies.length === 1) throw new RuleError('lastCompany');
 }

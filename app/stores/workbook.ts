@@ -1,10 +1,9 @@
 import { monthOf } from '@/domain/calendar';
 import type { MonthChoice } from '@/domain/month';
-import { RuleError } from '@/domain/ruleError';
 import { shareWorkbook } from '@/platform/workbookFile';
 import { monthWorkbook } from '@/services/excel/monthWorkbook';
 
-import { flushDrafts } from './draft';
+import { ensureDraftsSaved } from './draft';
 import { loadMonth } from './month';
 import { runAction } from './runAction';
 import { currentSetup, refreshToday } from './session';
@@ -13,7 +12,7 @@ import { withinLimit } from './upgrade';
 export const shareMonthWorkbook = (choice: MonthChoice) =>
   withinLimit('otherMonths', choice.month === monthOf(refreshToday()) ? 0 : 1, () =>
     runAction(async () => {
-      if (!(await flushDrafts())) throw new RuleError('notSaved');
+      await ensureDraftsSaved();
       const { fileName, bytes } = await monthWorkbook(await loadMonth(choice), currentSetup());
       await shareWorkbook(fileName, bytes);
     }, 'failure.share'),
