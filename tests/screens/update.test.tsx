@@ -7,19 +7,23 @@ import { startApp } from '@/stores/startup';
 import storage, { values } from '../mocks/asyncStorage';
 import { File } from '../mocks/fileSystem';
 import { SIGNATURE_PNG } from '../mocks/images';
-import { pdfHtml, wipePhone } from '../stores/phone';
+import { exportedFile, importFile, pdfHtml, setUpPhone, wipePhone, writeReport } from '../stores/phone';
 import { fixture } from '../support/released';
 import { allById, byId, launch, previewHtml, scribble, tap, type, wait, WATERMARK } from './user';
 
 const { store, logos } = JSON.parse(fixture('phone-1.1.0'));
 const [first, , shared] = JSON.parse(fixture('backup-1.1.0')).reports;
 
+function install(phone) {
+  wipePhone();
+  for (const [key, value] of Object.entries(phone.store)) values.set(key, value);
+  for (const [name, png] of Object.entries(phone.logos))
+    new File(`file:///documents/logos/${name}`).write(png, { encoding: 'base64' });
+}
+
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(2027, 0, 15, 10) });
-  wipePhone();
-  for (const [key, value] of Object.entries(store)) values.set(key, value);
-  for (const [name, png] of Object.entries(logos))
-    new File(`file:///documents/logos/${name}`).write(png, { encoding: 'base64' });
+  install({ store, logos });
 });
 
 test('on the data of 1.1.0, an old PDF is whole and the next job is signed under the next number', async () => {
@@ -65,4 +69,25 @@ test('the update shows its progress, names a full disk, and Retry finishes it', 
   expect(Object.fromEntries(values)).toEqual(store);
   await tap('retry');
   expect(allById('report-row')).toHaveLength(5);
+});
+
+describe('the data of 2.0.0', () => {
+  const contentOf = (backup) => ({ ...JSON.parse(backup), exportedAt: undefined, version: undefined });
+
+  test('opens whole, is found through its stored index, and goes on with the next number', async () => {
+    install(JSON.parse(fixture('phone-2.0.0')));
+    await startApp();
+    expect(contentOf(await exportedFile())).toMatchObject(contentOf(fixture('backup-2.0.0')));
+    expect(await writeReport()).toMatchObject({ numberPrefix: 'ZG-', number: 4 });
+    await launch();
+    await type('search', 'füllventil');
+    await wait(600);
+    expect(byId('report-row')).toHaveTextContent(/Linden Immobilien/);
+  });
+
+  test('imports whole from its backup', async () => {
+    await setUpPhone();
+    await importFile(fixture('backup-2.0.0'));
+    expect(contentOf(await exportedFile())).toMatchObject(contentOf(fixture('backup-2.0.0')));
+  });
 });
