@@ -32,7 +32,8 @@ export function generator(seed) {
     return Math.floor((state / 2 ** 32) * limit);
   };
   const pick = (items) => items[below(items.length)];
-  const id = () => `${seed.toString(16).padStart(8, '0')}-0000-4000-8000-${String(++made).padStart(12, '0')}`;
+  const id = () =>
+    `${seed.toString(16).padStart(8, '0')}-0000-4000-8000-${(++made).toString(16).padStart(12, '0')}`;
 
   /** A one-pixel PNG, made unique and filled up to about `length` characters by a comment. */
   function png(length = 0) {

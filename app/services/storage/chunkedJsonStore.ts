@@ -34,6 +34,9 @@ function cut(json: string): string[] {
   return range(0, safe.length, PIECE_LENGTH).map((start) => safe.slice(start, start + PIECE_LENGTH));
 }
 
+/** Outlives the repository, which Retry opens again. */
+const storesThatFailed = new WeakSet<KeyValueStore>();
+
 /**
  * JSON values of any size, each replaced atomically. A long one is written in pieces beside the old
  * pieces, and its own key, written last, switches over. A key is read before it is replaced.
@@ -43,6 +46,11 @@ export class ChunkedJsonStore {
   private failedSwitches = new Map<string, Split>();
 
   constructor(private store: KeyValueStore) {}
+
+  /** On iOS, reads show even a write that failed, until the app ends. */
+  get hasFailedWrite(): boolean {
+    return storesThatFailed.has(this.store);
+  }
 
   async read<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | undefined> {
     let text = await this.store.get(key);
@@ -116,7 +124,10 @@ export class ChunkedJsonStore {
   private async switchOver(key: string, head: [string, string][], split?: Split): Promise<void> {
     const old = this.splits.get(key);
     if (split) this.failedSwitches.set(key, split);
-    await this.store.set(head);
+    await this.store.set(head).catch((error: unknown) => {
+      storesThatFailed.add(this.store);
+      throw error;
+    });
     this.failedSwitches.delete(key);
     if (split) this.splits.set(key, split);
     else this.splits.delete(key);

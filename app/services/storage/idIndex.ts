@@ -8,12 +8,13 @@ import { integersSchema } from './layout';
 const partSchema = integersSchema<Record<string, number>>();
 const partName = (id: string) => `ids:${id.slice(-2).toLowerCase()}`;
 
-export async function lookUpPage(derived: DerivedStore, id: string): Promise<number | undefined> {
-  return (await derived.read(partName(id), partSchema))?.[id];
-}
-
-export async function rememberPage(derived: DerivedStore, id: string, page: number): Promise<void> {
-  await derived.write(partName(id), { ...(await derived.read(partName(id), partSchema)), [id]: page });
+/** A report's page as the index has it, and the way to change that. */
+export async function readIdEntry(derived: DerivedStore, id: string) {
+  const part = (await derived.read(partName(id), partSchema)) ?? {};
+  return {
+    page: part[id],
+    setPage: (page: number) => derived.write(partName(id), Object.assign(part, { [id]: page })),
+  };
 }
 
 /** The whole index by name, from each page's ids. */

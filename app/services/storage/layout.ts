@@ -23,6 +23,7 @@ export function generationKeys(generation: number) {
     catalog: `${prefix}catalog`,
     /** Takes over for good once the catalog is damaged. */
     rebuiltCatalog: `${prefix}catalog-rebuilt`,
+    counters: `${prefix}counters`,
     page: (index: number) => `${prefix}page:${index}`,
     signature: (id: string, revision: number) => `${prefix}signature:${id}:${revision}`,
     index: (name: string) => `${prefix}index:${name}`,
@@ -55,7 +56,7 @@ export const stampSchema = z.object({
 });
 export type Stamp = z.infer<typeof stampSchema>;
 
-const countersSchema = z.record(z.string(), z.int().min(1));
+export const countersSchema = z.record(z.string(), z.int().min(1));
 
 /** z.record and z.array take several times as long, and these values grow with the history. */
 export const integersSchema = <Integers extends object>() =>

@@ -1,5 +1,4 @@
 import isEmpty from 'lodash/isEmpty';
-import isEqual from 'lodash/isEqual';
 import range from 'lodash/range';
 import sum from 'lodash/sum';
 import QuickLRU from 'quick-lru';
@@ -8,8 +7,9 @@ import { highestCounters, type Counters } from '@/domain/numbering';
 import type { Report } from '@/domain/schemas';
 
 import { recordError } from '../errorLog';
-import { asDamaged, CorruptValueError, type ChunkedJsonStore } from './chunkedJsonStore';
-import { catalogSchema, indexOfPageKey, type Catalog, type GenerationKeys } from './layout';
+import { CatalogStore } from './catalogStore';
+import { CorruptValueError, type ChunkedJsonStore } from './chunkedJsonStore';
+import type { Catalog, GenerationKeys } from './layout';
 import { countMonths, EMPTY_PAGE, UNKNOWN_MONTH, type Page } from './page';
 
 /** The library keeps between this many and twice as many. */
@@ -20,7 +20,7 @@ export interface Damage {
   months: string[];
 }
 
-/** The pages of one generation and the catalog that says which month is where. Callers take turns. */
+/** The pages of one generation, and which month is where. Callers take turns. */
 export class PageStore {
   counters: Counters = {};
   editions: number[] = [];
@@ -31,19 +31,18 @@ export class PageStore {
   /** By page, how many reports of each month cannot be read. */
   private unreadable = new Map<number, Record<string, number>>();
   private unsettled = new Set<number>();
-  /** Undefined where both catalogs are damaged, and therefore left alone. */
-  private catalogKey?: string;
-  /** The catalog as last written here. One that was read may have come from iOS's cache of a failed write. */
-  private written?: Catalog;
+  private catalog: CatalogStore;
 
   constructor(
     private json: ChunkedJsonStore,
     private keys: GenerationKeys,
     private load: (key: string) => Promise<Page | undefined>,
-  ) {}
+  ) {
+    this.catalog = new CatalogStore(json, keys);
+  }
 
   async open(): Promise<void> {
-    const catalog = (await this.findCatalog()) ?? (await this.guessCatalog());
+    const catalog = await this.catalog.read();
     this.counters = catalog.counters;
     this.months = catalog.pages;
     this.editions = catalog.pages.map((_, index) => catalog.editions[index] ?? 0);
@@ -104,17 +103,13 @@ export class PageStore {
 
   /** The page write is the commit. Before it, the catalog learns that this page is about to change. */
   async commit(index: number, old: Page, reports: Report[], counters = this.counters): Promise<void> {
-    const { catalogKey, written, months, editions } = this;
+    const { months, editions } = this;
     months[index] ??= {};
     editions[index] ??= 0;
     // Both stay after a failed write, which iOS may still carry out later.
     this.beforeFailure.set(index, old);
     this.unsettled.add(index);
-    if (catalogKey && !(written?.unsettled.includes(index) && isEqual(written.counters, counters))) {
-      const catalog: Catalog = { counters, pages: months, editions, unsettled: [...this.unsettled] };
-      await this.json.write(catalogKey, catalog);
-      this.written = catalog;
-    }
+    await this.catalog.announce(index, { counters, pages: months, editions, unsettled: [...this.unsettled] });
     const page: Page = { ...old, counters, reports, edition: old.edition + 1 };
     await this.json.write(this.keys.page(index), page);
     this.counters = counters;
@@ -130,20 +125,5 @@ export class PageStore {
     this.unsettled.delete(index);
     if (page.unreadable.length === 0) this.unreadable.delete(index);
     else this.unreadable.set(index, countMonths({ ...page, reports: [] }));
-  }
-
-  private async findCatalog(): Promise<Catalog | undefined> {
-    const rebuilt = await this.json.read(this.keys.rebuiltCatalog, catalogSchema).catch(asDamaged);
-    if (rebuilt === 'damaged') return undefined;
-    const first = rebuilt ? 'damaged' : await this.json.readReplaceable(this.keys.catalog, catalogSchema);
-    this.catalogKey = first === 'damaged' ? this.keys.rebuiltCatalog : this.keys.catalog;
-    return first === 'damaged' ? rebuilt : first;
-  }
-
-  /** A catalog that trusts nothing, so that opening reads every page. */
-  private async guessCatalog(): Promise<Catalog> {
-    const own = (await this.json.keys()).filter((key) => key.startsWith(this.keys.prefix));
-    const indexes = range(Math.max(-1, ...own.flatMap((key) => indexOfPageKey(key) ?? []).map(Number)) + 1);
-    return { counters: {}, pages: indexes.map(() => ({})), editions: [], unsettled: indexes };
   }
 }

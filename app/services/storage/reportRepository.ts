@@ -14,7 +14,7 @@ import { pngSchema, reportSchema, type Company, type Report } from '@/domain/sch
 import { upsert } from '@/domain/setup';
 
 import type { DerivedStore } from './derivedStore';
-import { lookUpPage, rememberPage } from './idIndex';
+import { readIdEntry } from './idIndex';
 import { REPORTS_PER_PAGE } from './layout';
 import { EMPTY_PAGE, type Page } from './page';
 import type { PageStore } from './pageStore';
@@ -73,10 +73,12 @@ export class ReportRepository {
   /** Resolves to the report with its number. */
   create(report: Report): Promise<Report> {
     return this.queue.write(async () => {
-      if (await this.lookUp(report.id)) throw new Error('The report exists already');
+      const entry = await readIdEntry(this.derived, report.id);
+      if (await this.findOn(entry.page ?? this.pages.cachedPageOf(report.id), report.id))
+        throw new Error('The report exists already');
       const place = await this.pageWithRoom();
       const created = await this.store(report, place);
-      await rememberPage(this.derived, report.id, place.index);
+      await entry.setPage(place.index);
       return created;
     });
   }
@@ -194,25 +196,28 @@ export class ReportRepository {
     return report;
   }
 
-  private async findOn(index: number, id: string, keep: boolean): Promise<Required<Place> | undefined> {
-    const page = index >= 0 && index < this.pages.count ? await this.pages.read(index, { keep }) : undefined;
+  private async findOn(
+    index: number | undefined,
+    id: string,
+    keep = true,
+  ): Promise<Required<Place> | undefined> {
+    if (index === undefined || index < 0 || index >= this.pages.count) return undefined;
+    const page = await this.pages.read(index, { keep });
     const report = page?.reports.find((candidate) => candidate.id === id);
     return page && report && { index, page, report };
   }
 
-  private async lookUp(id: string): Promise<Required<Place> | undefined> {
-    const index = this.pages.cachedPageOf(id) ?? (await lookUpPage(this.derived, id));
-    return index === undefined ? undefined : this.findOn(index, id, true);
-  }
-
   /** Where the index is damaged or behind, searches the pages and mends it. */
   private async search(id: string): Promise<Required<Place> | undefined> {
-    const indexed = await this.lookUp(id);
+    const cached = await this.findOn(this.pages.cachedPageOf(id), id);
+    if (cached) return cached;
+    const entry = await readIdEntry(this.derived, id);
+    const indexed = await this.findOn(entry.page, id);
     if (indexed) return indexed;
     for (let index = this.pages.count - 1; index >= 0; index--) {
       const place = await this.findOn(index, id, false);
       if (!place) continue;
-      await rememberPage(this.derived, id, index);
+      await entry.setPage(index);
       return place;
     }
     return undefined;
