@@ -1,31 +1,21 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { buildSuggestions, withOlderSuggestions, type Suggestions } from '@/domain/suggestions';
-import { loadOlderSuggestions, loadRecentSuggestions, SUGGESTIONS } from '@/stores/suggestions';
-
-const NO_SUGGESTIONS = buildSuggestions([]);
+import { buildSuggestions, type Suggestions } from '@/domain/suggestions';
+import { olderNamesQuery, recentNamesQuery } from '@/stores/suggestions';
 
 /**
- * What the other reports have to suggest: the latest at once, then the whole history.
+ * What the other reports have to suggest. The older ones join later only while they are still being gathered.
  * The editor works without, so loading and failing look the same.
  */
 export function useSuggestions(openReportId: string): Suggestions {
-  const { data: recent } = useQuery({
-    queryKey: [SUGGESTIONS, 'recent', openReportId],
-    queryFn: () => loadRecentSuggestions(openReportId),
-    gcTime: 0,
-  });
-  const { data: older } = useQuery({
-    queryKey: [SUGGESTIONS, 'older', openReportId],
-    queryFn: () => loadOlderSuggestions(openReportId),
-    enabled: !!recent,
-    // A short history has none, which is no reason to render again.
-    select: (found) => found ?? undefined,
-    gcTime: 0,
-  });
+  const { data: recent } = useQuery(recentNamesQuery(openReportId));
+  const { data: older } = useQuery({ ...olderNamesQuery(openReportId), enabled: !!recent });
   return useMemo(
-    () => (recent && older ? withOlderSuggestions(recent, older) : (recent ?? NO_SUGGESTIONS)),
-    [recent, older],
+    () =>
+      recent
+        ? buildSuggestions(recent.reports, { older, dismissed: recent.dismissed, openReportId })
+        : buildSuggestions([]),
+    [recent, older, openReportId],
   );
 }

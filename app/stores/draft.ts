@@ -86,6 +86,7 @@ export const loadReport = (id: string) => turns.runExclusive(() => latest(id));
 export const openReport = (id: string) =>
   turns.runExclusive(async () => {
     if (!findDraft(id)) addDraft(await latest(id));
+    return getReport(id);
   });
 
 async function store(report: Report): Promise<Report> {

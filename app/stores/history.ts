@@ -1,3 +1,4 @@
+import { queryOptions } from '@tanstack/react-query';
 import uniq from 'lodash/uniq';
 
 import { monthOf } from '@/domain/calendar';
@@ -69,3 +70,10 @@ export async function loadNeighbours(openReportId: string, day: string) {
   );
   return months.flat().filter(({ id, date }) => id !== openReportId && days.includes(date));
 }
+
+export const neighboursQuery = (openReportId: string, day: string) =>
+  queryOptions({
+    queryKey: ['neighbours', openReportId, day],
+    queryFn: () => loadNeighbours(openReportId, day),
+    gcTime: 0,
+  });

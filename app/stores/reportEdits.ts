@@ -11,7 +11,7 @@ import { customerLanguage } from '@/domain/report';
 import { RuleError } from '@/domain/ruleError';
 import type { Report } from '@/domain/schemas';
 import { enabledSlots, tickedSlotIds, usableSlots, withTicks } from '@/domain/slots';
-import { findClient, type ClientSuggestion, type Suggestions } from '@/domain/suggestions';
+import type { ClientSuggestion, Suggestions } from '@/domain/suggestions';
 
 import { editReport, getDraft, getReport, updateDraft } from './draft';
 import { showToast } from './feedback';
@@ -41,7 +41,7 @@ export function setClient(reportId: string, suggestions: Suggestions, clientName
 
   // A slip of the finger that is deleted again must not cost the one site of many that was chosen.
   updateDraft(reportId, { filledFor: new Map(filledFor).set(oldKey, filledDetails(report)) });
-  const details = { ...rememberedDetails(findClient(suggestions, clientName)), ...filledFor.get(newKey) };
+  const details = { ...rememberedDetails(suggestions.findClient(clientName)), ...filledFor.get(newKey) };
   editReport(reportId, (current) => ({ clientName, ...fillClientDetails(current, details) }));
 }
 

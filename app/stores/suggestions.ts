@@ -1,11 +1,10 @@
+import { queryOptions } from '@tanstack/react-query';
+import isEqual from 'lodash/isEqual';
+
 import { oneLine } from '@/domain/formats';
 import type { DismissedSuggestion } from '@/domain/schemas';
-import {
-  buildSuggestions,
-  suggestionCollector,
-  type SuggestionKind,
-  type Suggestions,
-} from '@/domain/suggestions';
+import type { SuggestionKind } from '@/domain/suggestions';
+import { UsedNames } from '@/domain/usedNames';
 import { newId } from '@/platform/ids';
 import type { ReportIndex } from '@/services/search/reportIndex';
 import { REPORTS_PER_PAGE } from '@/services/storage/layout';
@@ -16,48 +15,64 @@ import { queryClient } from './queryClient';
 import { reportIndex } from './searchIndex';
 import { currentTranslator, repository } from './session';
 
-export const SUGGESTIONS = 'suggestions';
+const RECENT_NAMES = 'recentNames';
 
 /** Few enough to be read at once, without the index. */
 const RECENT_PAGES = 2;
 const recentReports = () => repository().reports.lastCreated(RECENT_PAGES * REPORTS_PER_PAGE);
 
-export async function loadRecentSuggestions(openReportId: string): Promise<Suggestions> {
-  const recent = await recentReports();
-  return buildSuggestions(
-    recent.filter(({ id }) => id !== openReportId),
-    await loadCollection('dismissedSuggestions'),
-  );
+export const recentNamesQuery = (openReportId: string) =>
+  queryOptions({
+    queryKey: [RECENT_NAMES, openReportId],
+    queryFn: async () => ({
+      reports: await recentReports(),
+      dismissed: await loadCollection('dismissedSuggestions'),
+    }),
+    gcTime: 0,
+  });
+
+interface Gathering {
+  editions: number[];
+  names: Promise<UsedNames>;
+  done?: UsedNames;
 }
 
 /** Older pages seldom change, so their names are gathered once for many reports. */
-const gathered = new WeakMap<ReportIndex, { source: string; suggestions: Promise<Suggestions> }>();
+const gathered = new WeakMap<ReportIndex, Gathering>();
 
-/** From the rest of the history; null where there is none. */
-export async function loadOlderSuggestions(openReportId?: string): Promise<Suggestions | null> {
-  const index = reportIndex();
-  const editions = index.reports.pageEditions.slice(0, -RECENT_PAGES);
-  if (editions.length === 0) return null;
-  const dismissed = await loadCollection('dismissedSuggestions');
-  const openPage = openReportId === undefined ? undefined : await index.pageOf(openReportId);
-  const skippedId = openPage !== undefined && openPage < editions.length ? openReportId : undefined;
+const olderEditions = () => repository().reports.pageEditions.slice(0, -RECENT_PAGES);
 
-  const source = JSON.stringify([editions, dismissed, skippedId]);
-  const known = gathered.get(index);
-  if (known?.source === source) return known.suggestions;
-  const collector = suggestionCollector(dismissed);
-  const suggestions = index
-    .forEachNames(editions.length, (names) => names.id !== skippedId && collector.add(names))
-    .then(() => collector.suggestions);
-  gathered.set(index, { source, suggestions });
-  return suggestions;
+function currentGathering() {
+  const known = gathered.get(reportIndex());
+  return isEqual(known?.editions, olderEditions()) ? known : undefined;
 }
+
+export function gatherOlderNames(): Promise<UsedNames> {
+  const known = currentGathering();
+  if (known) return known.names;
+  const [index, editions, names] = [reportIndex(), olderEditions(), new UsedNames()];
+  const gathering: Gathering = {
+    editions,
+    names: index
+      .forEachNames(editions.length, (used) => names.add(used))
+      .then(() => (gathering.done = names)),
+  };
+  gathered.set(index, gathering);
+  return gathering.names;
+}
+
+/** Has its data from the start where the names are gathered already, or the history is short. */
+export const olderNamesQuery = (openReportId: string) =>
+  queryOptions({
+    queryKey: ['olderNames', openReportId],
+    queryFn: gatherOlderNames,
+    initialData: () => (olderEditions().length > 0 ? currentGathering()?.done : new UsedNames()),
+    gcTime: 0,
+  });
 
 async function changeDismissed(change: (dismissed: DismissedSuggestion[]) => DismissedSuggestion[]) {
   await updateCollection('dismissedSuggestions', change);
-  await queryClient.invalidateQueries({ queryKey: [SUGGESTIONS, 'recent'] });
-  // These take a moment, in which they must not go on offering the name.
-  void queryClient.resetQueries({ queryKey: [SUGGESTIONS, 'older'] });
+  await queryClient.invalidateQueries({ queryKey: [RECENT_NAMES] });
 }
 
 /** The reports that hold the name stay as they are. */

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { keyValueStore } from '@/platform/keyValueStore';
 import { deleteReport } from '@/stores/draft';
 import { loadBatch } from '@/stores/reportList';
+import { reportIndex } from '@/stores/searchIndex';
 import { repository } from '@/stores/session';
 
 import { values } from '../mocks/asyncStorage';
@@ -200,6 +201,18 @@ describe('suggestions', () => {
     await tap('back');
     await offeredFor('Zaun');
     expect(byId('client-suggestion')).toHaveTextContent('Zaunkönig AG');
+  });
+
+  test('are not gathered again for an old report that is opened, nor for a dismissed name', async () => {
+    await launchWith(200, { 1: { clientName: 'Zaunkönig AG' }, 3: { clientName: 'Favre SA' } });
+    await wait(2000);
+    const gather = jest.spyOn(reportIndex(), 'forEachNames');
+    await enter('search', 'zaun');
+    await tap('report-row');
+    await enter('client-name', 'Favre S');
+    await longPress(byId('client-suggestion'));
+    expect(allById('client-suggestion')).toEqual([]);
+    expect(gather).not.toHaveBeenCalled();
   });
 
   test('end with the report that they came from', async () => {

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { newestFirst } from '@/domain/reportOrder';
 import { summaryOf } from '@/domain/reportSummary';
 import { matchesQuery, parseQuery } from '@/domain/search';
-import { namesOf } from '@/domain/suggestions';
+import { namesOf } from '@/domain/usedNames';
 import { ReportIndex } from '@/services/search/reportIndex';
 import { Repository } from '@/services/storage/repository';
 

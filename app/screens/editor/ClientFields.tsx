@@ -7,7 +7,7 @@ import { TextField } from '@/components/TextField';
 import { INPUT_LIMITS } from '@/constants/inputLimits';
 import { isBlank } from '@/domain/formats';
 import { lacksClient } from '@/domain/report';
-import { filterByQuery, findClient, type Suggestions } from '@/domain/suggestions';
+import { filterByQuery, type Suggestions } from '@/domain/suggestions';
 import { useOnceTrue } from '@/hooks/useOnceTrue';
 import { useTranslate } from '@/hooks/useTranslate';
 import { chooseSite, recogniseClient, setClient, setDetails } from '@/stores/reportEdits';
@@ -30,7 +30,7 @@ function ClientField({ suggestions, active, onActivate, onNext }: FieldProps & {
   const reportId = useReportId();
   const clientName = useReportSelector((report) => report.clientName);
   const missing = useDraftSelector((draft) => !!draft.validationIssue && lacksClient(draft.report));
-  const client = findClient(suggestions, clientName);
+  const client = suggestions.findClient(clientName);
   const typedUnknown = useRef(false);
   // After an import, the older clients take a while to load.
   useEffect(() => {
@@ -41,7 +41,7 @@ function ClientField({ suggestions, active, onActivate, onNext }: FieldProps & {
 
   function change(name: string) {
     onActivate();
-    typedUnknown.current = !findClient(suggestions, name);
+    typedUnknown.current = !suggestions.findClient(name);
     setClient(reportId, suggestions, name.replace(/[\r\n]+/g, ' '));
   }
   return (
@@ -61,7 +61,7 @@ function ClientField({ suggestions, active, onActivate, onNext }: FieldProps & {
         <SuggestionChips
           kind="client"
           testID="client-suggestion"
-          items={filterByQuery(suggestions.clients, clientName)}
+          items={suggestions.matchClients(clientName)}
           onPick={({ name }) => change(name)}
         />
       )}
@@ -79,7 +79,7 @@ function SiteField({
   const reportId = useReportId();
   const { siteAddress, sites = [] } = useReportSelector((report) => ({
     siteAddress: report.siteAddress,
-    sites: findClient(suggestions, report.clientName)?.sites,
+    sites: suggestions.findClient(report.clientName)?.sites,
   }));
   function change(typed: string) {
     onActivate();

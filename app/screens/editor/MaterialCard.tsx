@@ -4,7 +4,7 @@ import { longColumn } from '@/components/Stack';
 import { SuggestionChips } from '@/components/SuggestionChips';
 import { isBlank } from '@/domain/formats';
 import { isUnfinishedMaterial } from '@/domain/material';
-import type { Suggestions } from '@/domain/suggestions';
+import { MAX_SUGGESTIONS, type Suggestions } from '@/domain/suggestions';
 import { useTranslate } from '@/hooks/useTranslate';
 import { addMaterial } from '@/stores/rowEdits';
 
@@ -14,8 +14,6 @@ import { MaterialRow } from './MaterialRow';
 import { RowList, wantsSuggestions } from './RowList';
 import { useDraftSelector, useReportId } from './editorState';
 
-const MAX_OFFERED = 8;
-
 export function MaterialCard({ suggestions }: { suggestions: Suggestions }) {
   const t = useTranslate();
   const reportId = useReportId();
@@ -24,10 +22,10 @@ export function MaterialCard({ suggestions }: { suggestions: Suggestions }) {
     openId: activeRowId,
   }));
   const used = new Set(lines.map(({ name }) => name.trim().toLowerCase()));
-  const offered = suggestions.materials
-    .slice(0, used.size + MAX_OFFERED)
+  const offered = suggestions
+    .matchMaterials('', used.size + MAX_SUGGESTIONS)
     .filter(({ name }) => !used.has(name.toLowerCase()))
-    .slice(0, MAX_OFFERED);
+    .slice(0, MAX_SUGGESTIONS);
   const lock = { limit: 'materials', count: lines.length + 1 } as const;
   const fillsOpenLine = lines.some(({ id, name }) => id === openId && isBlank(name));
   return (
@@ -44,7 +42,7 @@ export function MaterialCard({ suggestions }: { suggestions: Suggestions }) {
         isUnfinished={isUnfinishedMaterial}
         renderRow={(line, open) =>
           open ? (
-            <MaterialForm key={line.id} line={line} known={suggestions.materials} />
+            <MaterialForm key={line.id} line={line} suggestions={suggestions} />
           ) : (
             <MaterialRow key={line.id} line={line} />
           )

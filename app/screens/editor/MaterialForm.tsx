@@ -11,7 +11,7 @@ import { isBlank } from '@/domain/formats';
 import { isEmptyMaterial, materialProblems, normalizeQuantity, stepQuantity } from '@/domain/material';
 import { parseQuantity } from '@/domain/parsing';
 import type { MaterialLine } from '@/domain/schemas';
-import { filterByQuery, type MaterialSuggestion } from '@/domain/suggestions';
+import type { Suggestions } from '@/domain/suggestions';
 import { standardUnits } from '@/domain/units';
 import { useAppLanguage, useTranslate } from '@/hooks/useTranslate';
 import { afterPress } from '@/platform/afterPress';
@@ -43,7 +43,7 @@ const UnitChips = memo(function UnitChips({ lineId }: { lineId: string }) {
 });
 
 /** The open line. */
-export function MaterialForm({ line, known }: { line: MaterialLine; known: MaterialSuggestion[] }) {
+export function MaterialForm({ line, suggestions }: { line: MaterialLine; suggestions: Suggestions }) {
   const t = useTranslate();
   const reportId = useReportId();
   const language = useAppLanguage();
@@ -99,7 +99,7 @@ export function MaterialForm({ line, known }: { line: MaterialLine; known: Mater
         <SuggestionChips
           kind="material"
           testID="material-match"
-          items={filterByQuery(known, name)}
+          items={suggestions.matchMaterials(name)}
           onPick={(item) => fillMaterial(reportId, line, item)}
         />
       )}

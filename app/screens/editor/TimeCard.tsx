@@ -12,7 +12,7 @@ import { isUnfinishedEntry } from '@/domain/timeEntry';
 import { findTimeHints } from '@/domain/timeHints';
 import { sumEntries } from '@/domain/totals';
 import { useTranslate } from '@/hooks/useTranslate';
-import { loadNeighbours } from '@/stores/history';
+import { neighboursQuery } from '@/stores/history';
 import { addTimeEntry, copyTimesToCrew } from '@/stores/rowEdits';
 
 import { RowList, wantsSuggestions } from './RowList';
@@ -36,11 +36,7 @@ export function TimeCard({ suggestions }: { suggestions: Suggestions }) {
     technicianIds: report.technicianIds,
     openId: activeRowId,
   }));
-  const { data: neighbours } = useQuery({
-    queryKey: ['neighbours', reportId, date],
-    queryFn: () => loadNeighbours(reportId, date),
-    gcTime: 0,
-  });
+  const { data: neighbours } = useQuery(neighboursQuery(reportId, date));
 
   const [settled, typing] = useTypingPause(entries);
   const { finish } = typing;

@@ -105,7 +105,7 @@ export function ReportsTab({ navigation }: TabProps) {
   const t = useTranslate();
   // An import brings another history, in which the place in the old one means nothing.
   const generation = useSession((session) => session.setup && session.repository?.live.number);
-  const beginReport = async () => navigation.navigate('Editor', { reportId: await startReport() });
+  const beginReport = async () => openInEditor(navigation, { id: await startReport() });
   useIndexUpkeep(generation);
   return (
     <TabLayout

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { recordError } from '@/services/errorLog';
 import { reportIndex } from '@/stores/searchIndex';
-import { loadOlderSuggestions } from '@/stores/suggestions';
+import { gatherOlderNames } from '@/stores/suggestions';
 
 /** Long enough for start-up, or the way back from a report, to be over. */
 const IDLE_MS = 1500;
@@ -12,7 +12,7 @@ async function prepareIndex(signal: AbortSignal): Promise<void> {
   const index = reportIndex();
   await index.verify(signal);
   await index.catchUp();
-  if (!signal.aborted) await loadOlderSuggestions();
+  if (!signal.aborted) await gatherOlderNames();
 }
 
 function prepareWhenIdle() {

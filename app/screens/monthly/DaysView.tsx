@@ -32,7 +32,7 @@ function dayActions(
   return {
     openReport: (report) => openInEditor(navigation, report),
     openAbsence: async (id) => navigation.navigate('Absence', { absence: await loadAbsence(id) }),
-    addHours: async (day) => navigation.navigate('Editor', { reportId: await startTimesheet(choice, day) }),
+    addHours: async (day) => openInEditor(navigation, { id: await startTimesheet(choice, day) }),
     repeatHours: (day) => fillLikeLastDay(choice, day),
   };
 }

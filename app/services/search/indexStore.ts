@@ -3,7 +3,7 @@ import QuickLRU from 'quick-lru';
 import { z } from 'zod';
 
 import type { ReportSummary } from '@/domain/reportSummary';
-import type { ReportNames } from '@/domain/suggestions';
+import type { ReportNames } from '@/domain/usedNames';
 
 import type { DerivedStore } from '../storage/derivedStore';
 import { indexedPageSchema, type IndexedPage } from './indexedPage';

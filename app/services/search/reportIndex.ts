@@ -1,6 +1,5 @@
 import { Mutex } from 'async-mutex';
 import compact from 'lodash/compact';
-import findLast from 'lodash/findLast';
 import groupBy from 'lodash/groupBy';
 import once from 'lodash/once';
 import range from 'lodash/range';
@@ -8,7 +7,7 @@ import range from 'lodash/range';
 import { newestFirst, sortKey } from '@/domain/reportOrder';
 import { summaryOf, type ReportSummary } from '@/domain/reportSummary';
 import type { SearchQuery } from '@/domain/search';
-import { namesOf, type ReportNames } from '@/domain/suggestions';
+import { namesOf, type ReportNames } from '@/domain/usedNames';
 
 import type { ReportRepository } from '../storage/reportRepository';
 import { findHits, indexPage, isIntact, newestKey, type Hit, type IndexedPage } from './indexedPage';
@@ -65,12 +64,6 @@ export class ReportIndex {
         (storedNames(indexed) ?? (await this.readInstead(indexed)).map(namesOf).reverse()).forEach(use);
       }
     }
-  }
-
-  async pageOf(reportId: string): Promise<number | undefined> {
-    await this.catchUp();
-    // From the end, since the reports that are opened are mostly recent.
-    return findLast(this.pages, (indexed) => !!indexed?.sortKeys.join().includes(reportId))?.page;
   }
 
   catchUp(): Promise<void> {
