@@ -19,3 +19,16 @@ test('a reading of ambiguous target hours is taken at the first click', async ({
   await control(page, 'target-reading').first().click({ delay: 80 });
   await expect(control(page, 'target-hours')).toHaveValue('42:30');
 });
+
+test('a long company name shows whole, a pasted line break becomes a space, and Enter moves on', async ({
+  page,
+}) => {
+  await openSetting(page, 'companies');
+  await tap(page, 'company-row');
+  await type(page, 'company-name', 'Muster Sanitär, Heizung\nund Lüftungstechnik Zürich Nord GmbH');
+  const name = control(page, 'company-name');
+  await name.press('Enter');
+  await expect(control(page, 'company-address')).toBeFocused();
+  await expect(name).toHaveValue('Muster Sanitär, Heizung und Lüftungstechnik Zürich Nord GmbH');
+  expect(await name.evaluate((field) => field.scrollWidth - field.clientWidth)).toBe(0);
+});

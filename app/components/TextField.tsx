@@ -47,6 +47,8 @@ type TextFieldProps = TextInputProps & {
   hideLabel?: boolean;
   /** For a name in a list: the box shows only while it is typed in or wrong. */
   bare?: boolean;
+  /** For a name that may be long: it shows whole on several lines, but holds no line break. */
+  wrapping?: boolean;
   /** An action inside the field, at its end. */
   trailing?: ReactNode;
   /** Where the keyboard's Next leads. */
@@ -61,6 +63,8 @@ export function TextField({
   large,
   hideLabel,
   bare,
+  wrapping,
+  multiline = wrapping,
   trailing,
   selectTextOnFocus,
   onNext,
@@ -84,6 +88,7 @@ export function TextField({
         <TextInput
           ref={field}
           aria-label={label}
+          multiline={multiline}
           maxFontSizeMultiplier={TYPOGRAPHY[large ? 'heading' : 'body'].maxFontSizeMultiplier}
           placeholderTextColor={usePalette().secondary}
           inputAccessoryViewButtonLabel={numberPad ? t(onNext ? 'common.next' : 'common.done') : undefined}
@@ -111,7 +116,8 @@ export function TextField({
             setFocused(false);
             input.onBlur?.(event);
           }}
-          onChangeText={(text) => {
+          onChangeText={(typed) => {
+            const text = wrapping ? typed.replace(/[\r\n]+/g, ' ') : typed;
             setOverflowed(text.length > maxLength);
             if (text.length <= maxLength) void runAction(() => onChangeText(text), undefined, t);
           }}
@@ -120,7 +126,7 @@ export function TextField({
             !hideLabel && styles.labelled,
             large && styles.large,
             !!trailing && styles.beforeAction,
-            input.multiline && styles.growing,
+            multiline && styles.growing,
             style,
           ]}
         />

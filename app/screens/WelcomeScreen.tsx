@@ -96,6 +96,7 @@ export function WelcomeScreen() {
             onPick={(onboardingLanguage) => useSession.setState({ onboardingLanguage })}
           />
           <TextField
+            wrapping
             ref={nameField}
             testID="onboarding-company"
             onNext={() => addressField.current?.focus()}

@@ -42,12 +42,12 @@ function ClientField({ suggestions, active, onActivate, onNext }: FieldProps & {
   function change(name: string) {
     onActivate();
     typedUnknown.current = !suggestions.findClient(name);
-    setClient(reportId, suggestions, name.replace(/[\r\n]+/g, ' '));
+    setClient(reportId, suggestions, name);
   }
   return (
     <>
       <TextField
-        multiline
+        wrapping
         testID="client-name"
         autoCapitalize="words"
         autoCorrect={false}

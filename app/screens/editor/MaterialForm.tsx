@@ -77,13 +77,13 @@ export function MaterialForm({ line, suggestions }: { line: MaterialLine; sugges
       <HStack>
         <Fill>
           <TextField
-            multiline
+            wrapping
             testID="material-name"
             autoFocus={isNew}
             label={t('field.description')}
             value={name}
             error={problems.name && (blocked || (!isNew && isBlank(opened.name))) && t('common.required')}
-            onChangeText={(text) => change({ name: text.replace(/[\r\n]+/g, ' ') })}
+            onChangeText={(text) => change({ name: text })}
             onNext={() => quantityField.current?.focus()}
           />
         </Fill>

@@ -78,6 +78,7 @@ export function RecordForm({
       <ScrollBody ref={scroller}>
         <Card>
           <TextField
+            wrapping
             ref={nameField}
             testID={`${kind}-name`}
             label={t('field.name')}

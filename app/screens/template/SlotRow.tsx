@@ -65,7 +65,7 @@ function SlotName({ name, enabled, onFocus, onRename }: SlotNameProps) {
     <TextField
       bare
       hideLabel
-      multiline
+      wrapping
       blurOnSubmit
       scrollEnabled={false}
       enterKeyHint="done"
