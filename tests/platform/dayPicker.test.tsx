@@ -3,6 +3,8 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Dimensions, Platform } from 'react-native';
 
 import { DayPicker } from '@/components/DayPicker';
+import { dayOf, shiftDay } from '@/domain/calendar';
+import { daySchema } from '@/domain/schemas';
 import { useSession } from '@/stores/session';
 
 import { setUpPhone } from '../stores/phone';
@@ -42,4 +44,13 @@ test.each([
   fireEvent.press(screen.getByTestId('report-date'));
   fireEvent(screen.getByTestId('calendar'), 'layout', { nativeEvent: { layout: { width: 340 } } });
   expect(screen.getByTestId('calendar')).toHaveStyle({ alignSelf: 'center', transform: [{ scale }] });
+});
+
+test("iOS's calendar ends at the first and last day that can be stored", () => {
+  render(<DayPicker label="Date" day="2027-01-15" onPick={jest.fn()} />);
+  fireEvent.press(screen.getByTestId('report-date'));
+  const { minimumDate, maximumDate } = screen.getByTestId('calendar').props;
+  const [first, last] = [minimumDate, maximumDate].map((limit) => dayOf(new Date(limit)));
+  const days = [shiftDay(first, -1), first, last, shiftDay(last, 1)];
+  expect(days.map((day) => daySchema.safeParse(day).success)).toEqual([false, true, true, false]);
 });
