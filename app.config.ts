@@ -4,6 +4,7 @@ import de from './assets/permissions/de.json';
 import en from './assets/permissions/en.json';
 import fr from './assets/permissions/fr.json';
 import it from './assets/permissions/it.json';
+import project from './package.json';
 
 const APP_ID = 'ch.timesheetservicereport.app';
 const BRAND_BLUE = '#0056CC';
@@ -12,7 +13,7 @@ const PERMISSION_TEXTS = { de, en, fr, it };
 const config: ExpoConfig = {
   name: 'Timesheet Service Report',
   slug: 'timesheet-service-report',
-  version: '2.0.0',
+  version: project.version,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
@@ -20,13 +21,13 @@ const config: ExpoConfig = {
   locales: PERMISSION_TEXTS,
   ios: {
     bundleIdentifier: APP_ID,
-    buildNumber: '3',
+    buildNumber: '4',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
-    versionCode: 3,
+    versionCode: 4,
     // Android would otherwise copy the reports and signatures to Google Drive.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_BLUE },

@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
-import { control, onboard, openSetting, tap, taps, type } from './support/app';
+import project from '../package.json';
+import { control, onboard, openSetting, shown, tap, taps, type } from './support/app';
 
 test.beforeEach(({ page }) => onboard(page));
 
@@ -31,4 +32,9 @@ test('a long company name shows whole, a pasted line break becomes a space, and 
   await expect(control(page, 'company-address')).toBeFocused();
   await expect(name).toHaveValue('Muster Sanitär, Heizung und Lüftungstechnik Zürich Nord GmbH');
   expect(await name.evaluate((field) => field.scrollWidth - field.clientWidth)).toBe(0);
+});
+
+test('About names the version that was built', async ({ page }) => {
+  await openSetting(page, 'about');
+  await expect(shown(page, `Version ${project.version}`)).toBeVisible();
 });

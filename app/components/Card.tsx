@@ -69,13 +69,21 @@ export function Notice({ text, tone = 'warning', testID }: { text: string; tone?
   );
 }
 
-export function EmptyState({ icon, text, testID }: { icon: IconName; text: string; testID?: string }) {
+interface EmptyStateProps {
+  icon: IconName;
+  text: string;
+  detail?: string;
+  testID?: string;
+}
+
+export function EmptyState({ icon, text, detail, testID }: EmptyStateProps) {
   return (
     <View testID={testID} style={useCardStyles().empty}>
       <IconCircle name={icon} size={96} />
       <AppText variant="heading" centered>
         {text}
       </AppText>
+      {!!detail && <AppText centered>{detail}</AppText>}
     </View>
   );
 }

@@ -1,9 +1,11 @@
-import Constants from 'expo-constants';
 import { getLocales } from 'expo-localization';
 
 import { LANGUAGES, type Language } from '@/constants/languages';
 
-export const appVersion = () => Constants.expoConfig?.version ?? '';
+import project from '../../package.json';
+
+/** Not from expo-constants: for the web, Metro's cache keeps the version that was built first. */
+export const appVersion = () => project.version;
 
 /** The first of the device's languages that the app speaks. */
 export const preferredLanguage = (): Language =>
