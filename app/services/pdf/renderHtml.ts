@@ -1,9 +1,11 @@
 import escape from 'lodash/escape';
+import memoize from 'lodash/memoize';
+import sumBy from 'lodash/sumBy';
 
 import { translator } from '@/locales';
 
 import { layOutBlocks } from './blockLayout';
-import type { PrintDocument, Sheet } from './document';
+import type { PrintDocument, Sheet, SheetBlock } from './document';
 import { BODY_WIDTH, PAGE, SPACINGS, type Spacing } from './geometry';
 import { firstHead, pageFoot, runningHead } from './headerFooter';
 import { prepareLogos, type LogoCell } from './logos';
@@ -13,15 +15,18 @@ import { accentStyle, STYLESHEET } from './stylesheet';
 
 const FOOT_CLEARANCE = 8;
 
+/** Up to this many table rows, a sheet is likely to fit its page at the roomy spacing, so that is tried first. */
+const FEW_ROWS = 12;
+
 /** The roomiest spacing that keeps a sheet to one page. One that runs on anyway gets the regular spacing. */
-function bestFit(pagesAt: (spacing: Spacing) => PageBox[][]): PageBox[][] {
-  const regular = pagesAt(SPACINGS.regular);
-  if (regular.length > 2) return regular;
-  for (const spacing of regular.length === 1 ? [SPACINGS.roomy] : [SPACINGS.snug, SPACINGS.tight]) {
-    const pages = pagesAt(spacing);
-    if (pages.length === 1) return pages;
-  }
-  return regular;
+function bestFit(blocks: SheetBlock[], layOut: (spacing: Spacing) => PageBox[][]): PageBox[][] {
+  const pagesAt = memoize(layOut);
+  const { roomy, regular, snug, tight } = SPACINGS;
+  const fits = (spacing: Spacing) => pagesAt(spacing).length === 1;
+  const rows = sumBy(blocks, (block) => (block.kind === 'table' ? block.rows.length : 0));
+  if (rows <= FEW_ROWS && fits(roomy)) return pagesAt(roomy);
+  if (pagesAt(regular).length > 2) return pagesAt(regular);
+  return pagesAt((fits(regular) ? [roomy] : [snug, tight]).find(fits) ?? regular);
 }
 
 function sheetHtml(sheet: Sheet, printed: PrintDocument, logoCell: LogoCell, watermark: boolean): string {
@@ -30,7 +35,7 @@ function sheetHtml(sheet: Sheet, printed: PrintDocument, logoCell: LogoCell, wat
   const head = firstHead({ sheet, template, logoCell, t });
   const furtherHead = runningHead(sheet);
   const room = PAGE.height - PAGE.top - PAGE.bottom - pageFoot(sheet, template, 1, 1).height - FOOT_CLEARANCE;
-  const pages = bestFit((spacing) =>
+  const pages = bestFit(blocks, (spacing) =>
     paginate([...head, ...layOutBlocks(blocks, { width: BODY_WIDTH, spacing, compact })], room, furtherHead),
   );
   const mark = watermark ? `<p class="watermark">${escape(t('pdf.watermark'))}</p>` : '';
