@@ -85,13 +85,12 @@ export function buildSuggestions(
     key !== '' && usedAt > (dismissedSince.get(`${kind}\n${key}`) ?? -Infinity);
 
   const usesOf = <Kept extends Use>(lists: NameList<Kept>[], key: string) =>
-    lists.flatMap((list) => list.get(key)?.uses ?? []).filter(({ id }) => id !== openReportId);
+    lists.flatMap((list) => list.usesOf(key)).filter(({ id }) => id !== openReportId);
 
   function* matching<Kept extends Use>(kind: SuggestionKind, lists: NameList<Kept>[], typed: string) {
     const matches = matcherFor(typed);
     for (const list of lists) {
-      for (const entry of list.values()) {
-        if (!matches(entry.folded)) continue;
+      for (const entry of list.filter(matches)) {
         const last = usesOf(lists, entry.key).find((use) => isOffered(kind, entry.key, use));
         // A name that is in both lists comes once.
         if (last && entry.uses.includes(last)) yield last;

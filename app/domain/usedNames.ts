@@ -7,6 +7,7 @@ import { foldText } from './textMatch';
 
 /** Two of each, so that any one report can be left out without gathering again. */
 const KEPT_USES = 2;
+const BLOCK_SIZE = 64;
 
 /** What one report has to offer. */
 export const namesOf = (report: Report) => ({
@@ -28,13 +29,46 @@ export type ReportNames = ReturnType<typeof namesOf>;
 export type Use = Pick<ReportNames, 'id' | 'usedAt'> & { name: string };
 export type Visit = Use & Omit<ReportNames, 'client' | 'materials'> & { siteKey: string; signerKey: string };
 
-/** By `clientKey`, the last used first. */
-export type NameList<Kept extends Use> = Map<string, { key: string; folded: string; uses: Kept[] }>;
+interface NameEntry<Kept> {
+  key: string;
+  folded: string;
+  uses: Kept[];
+}
+
+/** Names by their `clientKey`, in the order in which they were first added. */
+export class NameList<Kept extends Use> {
+  private entries = new Map<string, NameEntry<Kept>>();
+  /** One look at a block's text rules out all its names. */
+  private blocks: { folded: string; entries: NameEntry<Kept>[] }[] = [];
+
+  usesOf(key: string): Kept[] {
+    return this.entries.get(key)?.uses ?? [];
+  }
+
+  add(key: string, use: Kept): void {
+    (this.entries.get(key) ?? this.addEntry(key, use.name)).uses.push(use);
+  }
+
+  *filter(matches: (folded: string) => boolean) {
+    for (const block of this.blocks) {
+      if (matches(block.folded)) yield* block.entries.filter(({ folded }) => matches(folded));
+    }
+  }
+
+  private addEntry(key: string, name: string): NameEntry<Kept> {
+    const entry = { key, folded: foldText(name), uses: [] };
+    const block = (this.blocks[Math.floor(this.entries.size / BLOCK_SIZE)] ??= { folded: '', entries: [] });
+    block.folded += entry.folded;
+    block.entries.push(entry);
+    this.entries.set(key, entry);
+    return entry;
+  }
+}
 
 /** The names of reports that are added newest first, in as many steps as needed. */
 export class UsedNames {
-  readonly clients: NameList<Visit> = new Map();
-  readonly materials: NameList<Use & { unit: string }> = new Map();
+  readonly clients = new NameList<Visit>();
+  readonly materials = new NameList<Use & { unit: string }>();
   private visitCounts = new Map<string, number>();
   private keyOf = memoize(clientKey);
 
@@ -45,18 +79,12 @@ export class UsedNames {
     if (client && count < KEPT_USES) {
       this.visitCounts.set(kindOfVisit, count + 1);
       const visit = { id, usedAt, name: client, site, siteKey, signer, signerKey, email, language };
-      this.usesOf(this.clients, client).push(visit);
+      this.clients.add(this.keyOf(client), visit);
     }
     for (const [name, unit] of materials) {
-      const uses = this.usesOf(this.materials, name);
-      if (uses.length < KEPT_USES && uses[0]?.id !== id) uses.push({ id, usedAt, name, unit });
+      const key = this.keyOf(name);
+      const uses = this.materials.usesOf(key);
+      if (uses.length < KEPT_USES && uses[0]?.id !== id) this.materials.add(key, { id, usedAt, name, unit });
     }
-  }
-
-  private usesOf<Kept extends Use>(list: NameList<Kept>, name: string): Kept[] {
-    const key = this.keyOf(name);
-    const entry = list.get(key) ?? { key, folded: foldText(name), uses: [] };
-    list.set(key, entry);
-    return entry.uses;
   }
 }

@@ -2,10 +2,11 @@ import fc from 'fast-check';
 import map from 'lodash/map';
 import uniqBy from 'lodash/uniqBy';
 
-import { buildSuggestions, signersFor } from '@/domain/suggestions';
+import { buildSuggestions, filterByQuery, signersFor } from '@/domain/suggestions';
 import { namesOf, UsedNames } from '@/domain/usedNames';
 
 import { generator } from '../support/generate';
+import { variedHistory } from '../support/variedHistory';
 
 const data = generator(1);
 const setup = data.setup();
@@ -122,4 +123,25 @@ test('whichever report is open, the suggestions are those of all the others, rec
     },
   );
   fc.assert(property, { seed: 3, numRuns: 300 });
+});
+
+test('among hundreds of names, typing finds what a comparison with each of them finds', () => {
+  const all = variedHistory(400).reports.reverse();
+  const lines = uniqBy(
+    all.flatMap(({ materials }) => materials),
+    'name',
+  );
+  const offered = buildSuggestions(all);
+  for (const typed of [
+    '',
+    'rohr 15',
+    '22 füll',
+    'fuellventil',
+    'pumpe sieb',
+    lines.at(-1).name.toLowerCase(),
+  ]) {
+    expect(names(offered.matchMaterials(typed, Infinity))).toEqual(
+      names(filterByQuery(lines, typed, Infinity)),
+    );
+  }
 });
