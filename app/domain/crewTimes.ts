@@ -6,7 +6,7 @@ import uniq from 'lodash/uniq';
 
 import { overlaps, placeEntries } from './night';
 import type { Report, TimeEntry } from './schemas';
-import { isEmptyEntry, normalizeTimes } from './timeEntry';
+import { isEmptyEntry, normalizeTimes, timesOf } from './timeEntry';
 
 type Crew = Pick<Report, 'technicianIds' | 'timeEntries'>;
 
@@ -39,8 +39,6 @@ export function missingCrewEntries(crew: Crew, preferredId?: string): TimeEntry[
   const givers = uniq([preferredId, maxBy(crew.technicianIds, (id) => blocksOf(id).length)]);
   return givers.map(copiesFrom).find((copies) => copies.length > 0) ?? [];
 }
-
-const timesOf = (entry: TimeEntry) => ({ ...normalizeTimes(entry), rate: entry.rate });
 
 /** What changed from `before` to `after`, and the other people's rows that began and ended with it and lack that. */
 export function sharedChange(entries: TimeEntry[], before: TimeEntry, after: TimeEntry) {

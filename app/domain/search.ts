@@ -6,7 +6,7 @@ import { translator } from '@/locales';
 import { isBlank } from './formats';
 import { reportNumber } from './numbering';
 import type { ReportSummary } from './reportSummary';
-import { foldText, holdsWord, spellingsOf, typedWords, type Spellings } from './textMatch';
+import { foldText, holdsWords, spellingsOf, typedWords, type Spellings } from './textMatch';
 
 export interface SearchFilters {
   status?: ReportSummary['status'];
@@ -109,7 +109,7 @@ export function parseQuery(
 }
 
 export const matchesText = (text: string, { words, excluded }: SearchQuery) =>
-  words.every((word) => holdsWord(text, word)) && !(excluded && text.includes(excluded));
+  holdsWords(text, words) && !(excluded && text.includes(excluded));
 
 export const matchesQuery = (report: ReportSummary, query: SearchQuery) =>
   query.facets.every((facet) => facetsOf(report).includes(facet)) && matchesText(searchText(report), query);

@@ -5,8 +5,8 @@ import type { Language } from '@/constants/languages';
 
 import { clientKey } from './clientKey';
 import type { DismissedSuggestion, Report, TimeEntry } from './schemas';
-import { foldText, holdsWord, spellingsOf, typedWords } from './textMatch';
-import { normalizeTimes, spanOf } from './timeEntry';
+import { foldText, holdsWords, spellingsOf, typedWords } from './textMatch';
+import { spanOf, timesOf } from './timeEntry';
 import { namesOf, UsedNames, type NameList, type Use } from './usedNames';
 
 export const MAX_SUGGESTIONS = 8;
@@ -24,28 +24,40 @@ export interface ClientSuggestion {
 
 function matcherFor(typed: string) {
   const words = typedWords(typed).map(spellingsOf);
-  return (folded: string) => words.every((word) => holdsWord(folded, word));
+  return (folded: string) => holdsWords(folded, words);
 }
 
-/** The first items that hold every typed word, but for the one that is typed out already. */
-export function filterByQuery<Item extends { name: string }>(
-  items: Iterable<Item>,
+/** The first of these matches, but for the one that is typed out already. */
+function firstOffers<Item extends { name: string }>(
+  matches: Iterable<Item>,
   typed: string,
   limit = MAX_SUGGESTIONS,
 ): Item[] {
-  const matches = matcherFor(typed);
   const found: Item[] = [];
-  for (const item of items) {
-    if (matches(foldText(item.name)) && item.name !== typed.trim()) found.push(item);
+  for (const item of matches) {
+    if (item.name !== typed.trim()) found.push(item);
     if (found.length === limit) break;
   }
   return found;
 }
 
+/** The first items to offer among those that hold every typed word. */
+export function filterByQuery<Item extends { name: string }>(
+  items: Item[],
+  typed: string,
+  limit?: number,
+): Item[] {
+  const matches = matcherFor(typed);
+  function* matching() {
+    for (const item of items) if (matches(foldText(item.name))) yield item;
+  }
+  return firstOffers(matching(), typed, limit);
+}
+
 function latestSpans(reports: Report[]): SpanSuggestion[] {
   const spans = new Map<string, SpanSuggestion>();
   for (const entry of reports.flatMap((report) => report.timeEntries)) {
-    const span = { ...normalizeTimes(entry), rate: entry.rate };
+    const span = timesOf(entry);
     if (spanOf(entry)) spans.set(Object.values(span).join(), span);
     if (spans.size === MAX_SUGGESTIONS) break;
   }
@@ -122,9 +134,9 @@ export function buildSuggestions(
 
   return {
     spans: latestSpans(others),
-    matchClients: (typed: string) => filterByQuery(matching('client', clients, typed), typed),
+    matchClients: (typed: string) => firstOffers(matching('client', clients, typed), typed),
     matchMaterials: (typed: string, limit?: number) =>
-      filterByQuery(matching('material', materials, typed), typed, limit),
+      firstOffers(matching('material', materials, typed), typed, limit),
     /** Gives the same object each time. */
     findClient: (name: string) => clientByKey(clientKey(name)),
   };

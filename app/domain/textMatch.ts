@@ -46,3 +46,6 @@ export const typedWords = (typed: string) => splitWords(typed).filter((word) => 
 
 export const holdsWord = (folded: string, word: Spellings) =>
   word.some((spelling) => folded.includes(spelling));
+
+export const holdsWords = (folded: string, words: Spellings[]) =>
+  words.every((word) => holdsWord(folded, word));

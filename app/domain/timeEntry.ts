@@ -76,6 +76,9 @@ export const normalizeTimes = (entry: TypedTimes): TypedTimes => ({
   breakMin: parseBreak(entry.breakMin) ?? entry.breakMin,
 });
 
+/** What makes two people's or two days' rows the same. */
+export const timesOf = (entry: TimeEntry) => ({ ...normalizeTimes(entry), rate: entry.rate });
+
 /** Where a further entry of this technician starts. */
 export function nextStart(entries: TimeEntry[], technicianId: string): string {
   const last = entries.filter((entry) => entry.technicianId === technicianId && !isEmptyEntry(entry)).at(-1);

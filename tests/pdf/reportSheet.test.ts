@@ -1,7 +1,8 @@
 import { LANGUAGES } from '@/constants/languages';
 import { STANDARD_LAYOUT } from '@/domain/setup';
 import { renderHtml } from '@/services/pdf/renderHtml';
-import { confirmedBlocks, hiddenBlocks, reportDocument } from '@/services/pdf/reportDocument';
+import { reportBlocks } from '@/services/pdf/reportBlocks';
+import { confirmedBlocks, reportDocument } from '@/services/pdf/reportDocument';
 
 import { crewJob, LONG_WORDS, shift } from './crew';
 import { linesOf, pagesOf } from './pages';
@@ -196,6 +197,6 @@ test('a block that the layout hides is kept apart from those that print', () => 
   const headings = (blocksOf) =>
     blocksOf(report, report.frozen, 'en').flatMap(({ heading }) => heading ?? []);
   expect(headings(confirmedBlocks)).toEqual(['Working time']);
-  expect(headings(hiddenBlocks)).toEqual(['Material']);
+  expect(headings((...source) => reportBlocks(...source).hidden)).toEqual(['Material']);
   expect(printed(report, setup)).not.toContain('Copper pipe');
 });

@@ -7,7 +7,7 @@ import { signedByTitle } from '@/domain/labels';
 import { isSigned } from '@/domain/report';
 import { sumEntries } from '@/domain/totals';
 import { useAppLanguage, useTranslate } from '@/hooks/useTranslate';
-import { confirmedBlocks, hiddenBlocks } from '@/services/pdf/reportDocument';
+import { reportBlocks } from '@/services/pdf/reportBlocks';
 
 import { CompanyLine } from './CompanyLine';
 import { useDraftSelector } from './editorState';
@@ -19,11 +19,9 @@ export function SignedReport() {
   const report = useDraftSelector((draft) => draft.report);
   if (!isSigned(report)) return null;
   const { frozen, signaturePng } = report;
+  const { printed, hidden } = reportBlocks(report, frozen, language);
   // The totals stand under the signature already.
-  const blocks = confirmedBlocks(report, frozen, language).filter(
-    (block) => block.kind !== 'table' || !block.summary,
-  );
-  const hidden = hiddenBlocks(report, frozen, language);
+  const blocks = printed.filter((block) => block.kind !== 'table' || !block.summary);
   return (
     <>
       <Card icon="lock-closed" title={signedByTitle(report, t)}>

@@ -19,10 +19,6 @@ export interface ReportPrintOptions {
 export const confirmedBlocks = (report: Report, context: ReportContext, language: Language): Block[] =>
   reportBlocks(report, context, language).printed;
 
-/** What the report holds but its layout keeps off the PDF. */
-export const hiddenBlocks = (report: Report, context: ReportContext, language: Language): Block[] =>
-  reportBlocks(report, context, language).hidden;
-
 function signatureLines(report: Report, t: Translate): SignatureLine[] {
   if (!isSigned(report)) return [{ caption: t('pdf.placeAndDate') }, { caption: t('pdf.nameAndSignature') }];
   const { frozen, signaturePng, signerName } = report;
