@@ -1,3 +1,5 @@
+import { monthOf } from './calendar';
+
 /** How many of each thing the free tier allows. Pro has no limits. The order is that of the Upgrade screen. */
 const FREE_LIMITS = {
   cleanPdfs: 0,
@@ -18,3 +20,6 @@ export const limitFor = (limit: Limit, pro: boolean): number => (pro ? Infinity 
 
 /** Whether the tier allows having `count` of the thing. */
 export const isAllowed = (limit: Limit, pro: boolean, count = 1) => count <= limitFor(limit, pro);
+
+/** What opening `month` counts towards `otherMonths`. */
+export const otherMonthCount = (month: string, today: string) => (month === monthOf(today) ? 0 : 1);

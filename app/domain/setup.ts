@@ -49,6 +49,10 @@ export const activeTechnicians = (setup: Setup) =>
 export const technicianName = (technicians: Technician[], id: string) =>
   technicians.find((technician) => technician.id === id)?.name ?? '';
 
+/** Someone with one company need not be told its name. */
+export const companyNameIfSeveral = (companies: Setup['companies'], id: string | undefined) =>
+  companies.length > 1 ? companies.find((company) => company.id === id)?.name : undefined;
+
 /** Replaces the item with the same id, or adds it at the end. */
 export const upsert = <Item extends { id: string }>(items: Item[], item: Item) =>
   items.some(({ id }) => id === item.id)

@@ -1,5 +1,4 @@
-import { monthOf } from '@/domain/calendar';
-import { isAllowed } from '@/domain/limits';
+import { isAllowed, otherMonthCount } from '@/domain/limits';
 import { summariseMonth, type MonthChoice, type MonthSheet } from '@/domain/month';
 import { RuleError } from '@/domain/ruleError';
 import { loadLogo } from '@/services/logos';
@@ -20,14 +19,12 @@ export const useMonthChoice = createViewStore<Partial<MonthChoice>>({});
 export const useMonthView = createViewStore<{ view: 'days' | 'clients' }>({ view: 'days' });
 
 export function chooseMonth(month: string): void {
-  const isCurrent = month === monthOf(refreshToday());
-  withinLimit('otherMonths', isCurrent ? 0 : 1, () =>
-    useMonthChoice.setState({ month: isCurrent ? undefined : month }),
-  );
+  const count = otherMonthCount(month, refreshToday());
+  withinLimit('otherMonths', count, () => useMonthChoice.setState({ month: count > 0 ? month : undefined }));
 }
 
 export function assertMonthOpen(month: string): void {
-  if (month !== monthOf(refreshToday()) && !isAllowed('otherMonths', isPro()))
+  if (!isAllowed('otherMonths', isPro(), otherMonthCount(month, refreshToday())))
     throw new RuleError('monthLocked');
 }
 

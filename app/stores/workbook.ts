@@ -1,4 +1,4 @@
-import { monthOf } from '@/domain/calendar';
+import { otherMonthCount } from '@/domain/limits';
 import type { MonthChoice } from '@/domain/month';
 import { shareWorkbook } from '@/platform/workbookFile';
 import { monthWorkbook } from '@/services/excel/monthWorkbook';
@@ -10,7 +10,7 @@ import { currentSetup, refreshToday } from './session';
 import { withinLimit } from './upgrade';
 
 export const shareMonthWorkbook = (choice: MonthChoice) =>
-  withinLimit('otherMonths', choice.month === monthOf(refreshToday()) ? 0 : 1, () =>
+  withinLimit('otherMonths', otherMonthCount(choice.month, refreshToday()), () =>
     runAction(async () => {
       await ensureDraftsSaved();
       const { fileName, bytes } = await monthWorkbook(await loadMonth(choice), currentSetup());

@@ -14,7 +14,7 @@ import { SPACE } from '@/constants/tokens';
 import { absenceEffect } from '@/domain/absences';
 import { monthOf } from '@/domain/calendar';
 import { ABSENCE_KINDS } from '@/domain/enums';
-import { isAllowed } from '@/domain/limits';
+import { isAllowed, otherMonthCount } from '@/domain/limits';
 import { dayCount } from '@/domain/monthLabels';
 import { RuleError } from '@/domain/ruleError';
 import type { Absence } from '@/domain/schemas';
@@ -51,9 +51,8 @@ export function AbsenceForm({ navigation, route: { params } }: RouteProps<'Absen
   const [tried, setTried] = useState(false);
   const change = (patch: Partial<Absence>) => setAbsence({ ...absence, ...patch });
   const { technicianId, kind, from, to, halfDays } = absence;
-  const reachesLockedMonth = useSession(
-    ({ pro, today }) =>
-      !isAllowed('otherMonths', pro) && [from, to].some((day) => monthOf(day) !== monthOf(today)),
+  const reachesLockedMonth = useSession(({ pro, today }) =>
+    [from, to].some((day) => !isAllowed('otherMonths', pro, otherMonthCount(monthOf(day), today))),
   );
 
   const others = useStoredQuery(['absences'], () => loadCollection('absences')).data ?? [];

@@ -14,7 +14,7 @@ import { formatDuration } from '@/domain/formats';
 import { monthTitle } from '@/domain/labels';
 import { entriesOf } from '@/domain/month';
 import type { Report } from '@/domain/schemas';
-import { technicianName } from '@/domain/setup';
+import { companyNameIfSeveral, technicianName } from '@/domain/setup';
 import { sumMinutes } from '@/domain/totals';
 import { makeStyles } from '@/hooks/usePalette';
 import { useStoredQuery } from '@/hooks/useStoredQuery';
@@ -69,7 +69,7 @@ export function ClientScreen({ navigation, route }: RouteProps<'Client'>) {
   const ticked = reports.filter(isTicked);
   const allTicked = ticked.length === reports.length;
   const summed = ticked.length > 0 ? ticked : reports;
-  const company = companies.length > 1 && companies.find(({ id }) => id === companyId)?.name;
+  const company = companyNameIfSeveral(companies, companyId);
   // Undo goes along back to Monthly, but not into a report or a PDF.
   useEffect(() => navigation.addListener('blur', () => dismissToast(MONTH_CHANGE)), [navigation]);
 

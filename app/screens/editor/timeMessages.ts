@@ -5,6 +5,7 @@ import { formatClock, formatDay } from '@/domain/formats';
 import { reportNumber } from '@/domain/numbering';
 import { breakReadings, clockReadings } from '@/domain/parsing';
 import type { TimeEntry } from '@/domain/schemas';
+import { companyNameIfSeveral } from '@/domain/setup';
 import { normalizeTimes, validateEntry, type TimeField } from '@/domain/timeEntry';
 import type { TimeHints } from '@/domain/timeHints';
 import type { Translate } from '@/locales';
@@ -52,8 +53,7 @@ function errorsAt(fields: readonly TimeField[], { t, entry, change }: RowContext
 
 function overlapText(t: Translate, overlap: NonNullable<TimeHints['overlap']>): string {
   if (overlap === 'here') return t('hint.overlapHere');
-  const { companies } = currentSetup();
-  const company = companies.length > 1 && companies.find(({ id }) => id === overlap.companyId)?.name;
+  const company = companyNameIfSeveral(currentSetup().companies, overlap.companyId);
   const number = reportNumber(overlap);
   return company ? t('hint.overlapCompany', { number, company }) : t('hint.overlapOther', { number });
 }

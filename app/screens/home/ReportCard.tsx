@@ -14,6 +14,7 @@ import { siteLine } from '@/domain/clients';
 import { formatShortHours } from '@/domain/formats';
 import { dayTitle, reportReference, reportTitle } from '@/domain/labels';
 import type { MatchReason } from '@/domain/matchReasons';
+import { companyNameIfSeveral } from '@/domain/setup';
 import { makeStyles, usePalette } from '@/hooks/usePalette';
 import { useAppLanguage, useTranslate } from '@/hooks/useTranslate';
 import type { ListedReport } from '@/stores/reportList';
@@ -69,7 +70,7 @@ export const ReportCard = memo(function ReportCard({
   const t = useTranslate();
   const styles = useStyles();
   const companies = useSession((session) => session.setup?.companies) ?? [];
-  const company = companies.length > 1 && companies.find(({ id }) => id === report.companyId);
+  const company = companyNameIfSeveral(companies, report.companyId);
   const site = siteLine(report);
   return (
     <AppPressable
@@ -97,9 +98,9 @@ export const ReportCard = memo(function ReportCard({
                 {site}
               </AppText>
             )}
-            {company && (
+            {!!company && (
               <AppText variant="small" tone="secondary">
-                {company.name}
+                {company}
               </AppText>
             )}
           </FlexItem>

@@ -9,6 +9,7 @@ import { oneLine } from '@/domain/formats';
 import { reportNumber } from '@/domain/numbering';
 import { findRunningJob } from '@/domain/runningJob';
 import type { Report } from '@/domain/schemas';
+import { companyNameIfSeveral } from '@/domain/setup';
 import { useStoredQuery } from '@/hooks/useStoredQuery';
 import { useTranslate } from '@/hooks/useTranslate';
 import { loadOpenEnded, stopRunningJob } from '@/stores/runningJobs';
@@ -34,7 +35,7 @@ function RunningCard({ report, onOpen }: { report: Report; onOpen: () => unknown
   const title = oneLine(report.clientName) || `${t('field.number')} ${reportNumber(report)}`;
   const working = technicians.filter(({ id }) => job.entries.some((entry) => entry.technicianId === id));
   const detail = [
-    companies.length > 1 && companies.find(({ id }) => id === report.companyId)?.name,
+    companyNameIfSeveral(companies, report.companyId),
     technicians.length > 1 && working.map(({ name }) => name).join(', '),
   ].filter(Boolean);
   return (

@@ -12,8 +12,9 @@ import { BottomSheet } from '@/components/Overlays';
 import { ProBadge, type Lock } from '@/components/ProBadge';
 import { FlexItem, Fill, HStack } from '@/components/Stack';
 import { SPACE } from '@/constants/tokens';
-import { monthOf, shiftMonth } from '@/domain/calendar';
+import { shiftMonth } from '@/domain/calendar';
 import { monthName, monthTitle } from '@/domain/labels';
+import { otherMonthCount } from '@/domain/limits';
 import { makeStyles } from '@/hooks/usePalette';
 import { useTranslate } from '@/hooks/useTranslate';
 import { chooseMonth } from '@/stores/month';
@@ -29,8 +30,8 @@ const useStyles = makeStyles(() => ({
 }));
 
 function useMonthLock(): (month: string) => Lock {
-  const thisMonth = useSession((session) => monthOf(session.today));
-  return (month) => ({ limit: 'otherMonths', count: month === thisMonth ? 0 : 1 });
+  const today = useSession((session) => session.today);
+  return (month) => ({ limit: 'otherMonths', count: otherMonthCount(month, today) });
 }
 
 function StepButton({ direction, month }: { direction: 'previous' | 'next'; month: string }) {

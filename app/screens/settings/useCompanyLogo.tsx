@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { ActionButton } from '@/components/ActionButton';
@@ -6,6 +5,7 @@ import { Card } from '@/components/Card';
 import { PaperImage } from '@/components/PaperImage';
 import { RuleError } from '@/domain/ruleError';
 import type { Company } from '@/domain/schemas';
+import { useLogo } from '@/hooks/useLogo';
 import { useTranslate } from '@/hooks/useTranslate';
 import { pickLogo } from '@/platform/images';
 import { recordError } from '@/services/errorLog';
@@ -16,10 +16,7 @@ export function useCompanyLogo({ logoUri }: Company) {
   const t = useTranslate();
   const [chosen, setChosen] = useState<{ png?: string }>();
   const [picking, setPicking] = useState<Promise<string | undefined>>();
-  const stored = useQuery({
-    queryKey: ['logo', logoUri],
-    queryFn: async () => (await loadLogo(logoUri)) ?? null,
-  }).data;
+  const stored = useLogo(logoUri);
   const shown = chosen ? chosen.png : stored;
 
   async function choose() {

@@ -1,5 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
-
 import { ActionButton } from '@/components/ActionButton';
 import { AppText } from '@/components/AppText';
 import { BlockCards } from '@/components/BlockCards';
@@ -9,17 +7,13 @@ import { FullScreenModal, ScrollBody } from '@/components/ScreenLayout';
 import { isBlank } from '@/domain/formats';
 import { reportReference } from '@/domain/labels';
 import type { Report, ReportContext } from '@/domain/schemas';
+import { useLogo } from '@/hooks/useLogo';
 import { useTranslate } from '@/hooks/useTranslate';
-import { loadLogo } from '@/services/logos';
 import type { Block } from '@/services/pdf/document';
 
 function Letterhead({ company, template }: ReportContext) {
   const t = useTranslate();
-  const { data: logo } = useQuery({
-    queryKey: ['letterheadLogo', company.logoUri],
-    queryFn: async () => (await loadLogo(company.logoUri)) ?? null,
-    gcTime: 0,
-  });
+  const logo = useLogo(company.logoUri);
   const sender = [company.address.trim(), company.uid && `${t('field.uid')} ${company.uid}`].filter(Boolean);
   return (
     <Card>

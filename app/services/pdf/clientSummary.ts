@@ -9,7 +9,7 @@ import { sumEntries, type Totals } from '@/domain/totals';
 import { translator, type Translate } from '@/locales';
 
 import type { Column, SheetBlock, SheetTable, StyledRow } from './document';
-import { hoursCells, hoursColumns, totalsTable } from './sharedBlocks';
+import { figureColumn, hoursCells, hoursColumns, titleColumn, totalsTable } from './sharedBlocks';
 
 export interface ClientReports {
   reports: Report[];
@@ -25,7 +25,7 @@ function reportTable({ reports, contextFor }: ClientReports, totals: Totals, t: 
     { label: t('field.date') },
     { label: t('report.word') },
     ...(hasOrders ? [{ label: t('pdf.orderReference') }] : []),
-    { label: t('pdf.signature'), role: 'title' },
+    titleColumn(t('pdf.signature')),
   ];
   function durations(summed: Report[]): string[] {
     const { byRate, minutes } = sumEntries(entriesOf(summed));
@@ -64,7 +64,7 @@ function reportTable({ reports, contextFor }: ClientReports, totals: Totals, t: 
   return {
     kind: 'table',
     heading: t('count.reports', { count: reports.length }),
-    columns: [...textColumns, ...hourLabels.map((label): Column => ({ label, align: 'right' }))],
+    columns: [...textColumns, ...hourLabels.map(figureColumn)],
     rows,
   };
 }
@@ -74,11 +74,7 @@ function functionTable({ reports, contextFor }: ClientReports, language: Languag
   return {
     kind: 'table',
     heading: t('clients.byFunction'),
-    columns: [
-      { label: t('field.function'), role: 'title' },
-      { label: t('field.rate'), align: 'right' },
-      ...hoursColumns(t),
-    ],
+    columns: [titleColumn(t('field.function')), figureColumn(t('field.rate')), ...hoursColumns(t)],
     rows: sumByFunction(reports, contextFor).flatMap(({ name, totals }) =>
       totals.byRate.map((hours, index) => ({
         continues: index > 0,
@@ -102,8 +98,8 @@ function materialTable({ reports, contextFor }: ClientReports, language: Languag
     kind: 'table',
     heading: t('block.materials'),
     columns: [
-      { label: t('field.description'), role: 'title' },
-      { label: t('field.quantity'), align: 'right' },
+      titleColumn(t('field.description')),
+      figureColumn(t('field.quantity')),
       { label: t('field.unit') },
     ],
     rows: sumMaterials(printing, language).map((sum) => [

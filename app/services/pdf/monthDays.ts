@@ -21,13 +21,12 @@ import { sumMinutes } from '@/domain/totals';
 import type { Translate } from '@/locales';
 
 import type { Column, SheetTable, StyledRow } from './document';
-import { timeCells } from './sharedBlocks';
+import { figureColumn, timeCells, titleColumn } from './sharedBlocks';
 
 export const DRAFT_MARK = '*';
 export const isDraft = (report: Report) => shownStatus(report) === 'draft';
 
 export const durationOrBlank = (minutes: number) => (minutes > 0 ? formatDuration(minutes) : '');
-export const figureColumn = (label: string): Column => ({ label, align: 'right' });
 
 /** One report's finished rows in time order, such as "22:00–02:00 +1". */
 export function clockTimes(entries: TimeEntry[]): string[] {
@@ -43,7 +42,7 @@ export function dayTable(sheet: Timesheet, companies: Company[], t: Translate): 
   const namesCompanies = sheet.companies.length > 1;
   const columns: Column[] = [
     { label: t('field.date') },
-    { label: t('field.client'), role: 'title' },
+    titleColumn(t('field.client')),
     ...(namesCompanies ? [{ label: t('field.company') }] : []),
     { label: t('field.number') },
     { label: t('month.times') },

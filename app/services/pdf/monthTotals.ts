@@ -20,13 +20,12 @@ import type { Setup } from '@/domain/schemas';
 import { technicianName } from '@/domain/setup';
 import { translator, type Translate } from '@/locales';
 
-import type { Column, SheetBlock, SheetTable } from './document';
-import { durationOrBlank, figureColumn } from './monthDays';
-import { hoursCells, hoursColumns, totalsTable } from './sharedBlocks';
+import type { SheetBlock, SheetTable } from './document';
+import { durationOrBlank } from './monthDays';
+import { figureColumn, hoursCells, hoursColumns, titleColumn, totalsTable } from './sharedBlocks';
 
 // The sums of the monthly PDF. What does not apply to a sheet comes as an empty list.
 
-const titleColumn = (label: string): Column => ({ label, role: 'title' });
 const totalLabel = ({ gaps }: Timesheet, t: Translate) =>
   t(hasGaps(gaps) ? 'month.partialTotal' : 'field.total');
 

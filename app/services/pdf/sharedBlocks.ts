@@ -10,6 +10,9 @@ import { translator, type Translate } from '@/locales';
 
 import type { Column, TableBlock } from './document';
 
+export const titleColumn = (label: string): Column => ({ label, role: 'title' });
+export const figureColumn = (label: string): Column => ({ label, align: 'right' });
+
 export const timeColumns = (t: Translate): Column[] => [
   { label: t('field.start'), role: 'detail' },
   { label: t('field.end'), role: 'detail' },
