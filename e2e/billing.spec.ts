@@ -7,8 +7,9 @@ import { contextOf } from '@/domain/signing';
 import { clientDocument } from '@/services/pdf/clientDocument';
 
 import { readWorkbook } from '../tests/billing/readWorkbook';
-import { backupText, MANAGER, MONTH, sampleMonth } from '../tests/billing/sampleMonth';
+import { MANAGER, MONTH, sampleMonth } from '../tests/billing/sampleMonth';
 import { LOGO } from '../tests/pdf/samples';
+import { backupJson } from '../tests/support/backupJson';
 import { control, tap, taps } from './support/app';
 import { expectSoundPrint, inBothEngines } from './support/printing';
 import { startRestored } from './support/tourSteps';
@@ -16,7 +17,7 @@ import { startRestored } from './support/tourSteps';
 const hoursOf = (rows, column) => `${Math.round((sumBy(rows, column) * 100) / 60) / 100} h`;
 
 async function openClients(page) {
-  await startRestored(page, 'en', backupText(sampleMonth()));
+  await startRestored(page, 'en', backupJson(sampleMonth()));
   await taps(page, 'tab-monthly', 'month-view-clients');
 }
 

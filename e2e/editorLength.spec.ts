@@ -1,15 +1,8 @@
 import { expect, test } from '@playwright/test';
 
-import { control, tap, until } from './support/app';
+import { control, editorHeight, tap, until } from './support/app';
 import { busyFirmBackup, CLIENTS, openReportOf } from './support/editorSamples';
 import { buyPro, startRestored } from './support/tourSteps';
-
-const scrollHeight = (page) =>
-  control(page, 'report-body').evaluate((body) => {
-    let scroller = body;
-    while (getComputedStyle(scroller).overflowY !== 'auto') scroller = scroller.parentElement;
-    return scroller.scrollHeight;
-  });
 
 /** What the time and material suggestions on show add to the screen. */
 const suggestionsHeight = (page) =>
@@ -42,7 +35,7 @@ for (const language of ['en', 'de', 'fr', 'it']) {
       await expect(control(page, 'task')).toHaveCount(19);
 
       // Cards with several closed rows put their suggestions away. They count all the same.
-      const height = (await scrollHeight(page)) - (await suggestionsHeight(page)) + allSuggestions;
+      const height = (await editorHeight(page)) - (await suggestionsHeight(page)) + allSuggestions;
       info.annotations.push({ type: 'height', description: `${height} pt` });
       expect(height).toBeGreaterThan(844);
       expect(height).toBeLessThanOrEqual(limit);

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { control, fill, tap } from './support/app';
+import { control, editorHeight, fill, tap } from './support/app';
 import { backupWithCallOut } from './support/callOut';
 import { buyPro, startRestored } from './support/tourSteps';
 
@@ -16,10 +16,7 @@ async function openCallOut(page, size = {}) {
 test('a crew of six with two blocks each scrolls through at most 2300 pt', async ({ page }, info) => {
   await openCallOut(page, { people: 6 });
   await expect(control(page, 'time-row')).toHaveCount(12);
-  const height = await control(page, 'report-body').evaluate((body) => {
-    while (body.scrollHeight <= body.clientHeight) body = body.parentElement;
-    return body.scrollHeight;
-  });
+  const height = await editorHeight(page);
   info.annotations.push({ type: 'height', description: `${height} pt` });
   expect(height).toBeLessThanOrEqual(2300);
 });

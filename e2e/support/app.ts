@@ -2,10 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import { expect } from '@playwright/test';
 
-import { BACKUP_FORMAT } from '@/services/backup/format';
-import { CURRENT_FORMAT } from '@/services/formats/migrations';
-
 import { monthOfReports, sampleSetup } from '../../tests/pdf/samples';
+import { backupJson } from '../../tests/support/backupJson';
 
 /** Screens lower in the stack stay in the page, hidden. */
 export const control = (page, id) => page.getByTestId(id).filter({ visible: true });
@@ -55,6 +53,13 @@ export async function writeReport(page, client = 'Favre') {
   await control(page, 'time-rate').selectOption('150');
 }
 
+export const editorHeight = (page) =>
+  control(page, 'report-body').evaluate((body) => {
+    let scroller = body;
+    while (getComputedStyle(scroller).overflowY !== 'auto') scroller = scroller.parentElement;
+    return scroller.scrollHeight;
+  });
+
 export async function addMaterial(page) {
   await tap(page, 'add-material');
   await type(page, 'material-name', 'Copper pipe');
@@ -95,8 +100,7 @@ export async function exportBackup(page) {
 export function backupOf(count, month = undefined, language = 'en') {
   const setup = sampleSetup(language);
   const reports = monthOfReports(setup, count, month);
-  const head = { format: BACKUP_FORMAT, version: CURRENT_FORMAT, exportedAt: new Date().toISOString() };
-  return JSON.stringify({ ...head, ...setup, reports });
+  return backupJson({ setup, reports, exportedAt: new Date().toISOString() });
 }
 
 /** The files that each page was given. */

@@ -1,6 +1,4 @@
-import { BACKUP_FORMAT } from '@/services/backup/format';
-import { CURRENT_FORMAT } from '@/services/formats/migrations';
-
+import { backupJson } from '../../tests/support/backupJson';
 import { generator } from '../../tests/support/generate';
 
 const NAMES = ['Anna Muster', 'Luca Bianchi', 'Maria Beispiel-Muster', 'Beat Zünd', 'Noé Favre', 'Ana Kovač'];
@@ -34,6 +32,5 @@ export function backupWithCallOut({ language = 'de', people = 1, blocks = 2, mat
       })),
     }),
   ];
-  const head = { format: BACKUP_FORMAT, version: CURRENT_FORMAT, exportedAt: '2027-01-26T08:00:00Z' };
-  return JSON.stringify({ ...head, ...own, settings: { ...setup.settings, language }, reports });
+  return backupJson({ setup: own, settings: { ...setup.settings, language }, reports });
 }

@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { withoutSignature } from '@/domain/signing';
-import { BACKUP_FORMAT } from '@/services/backup/format';
-import { CURRENT_FORMAT } from '@/services/formats/migrations';
 
 import { allTicked, draft, sampleSetup, signed } from '../../tests/pdf/samples';
+import { backupJson } from '../../tests/support/backupJson';
 import { control, until } from './app';
 
 export const CLIENTS = {
@@ -72,8 +71,7 @@ export function busyFirmBackup(language, hidden = []) {
       timeEntries: [entry(luca, '07:00', '10:30', 30), entry(luca, '18:00', '19:30', 0, 150)],
     }),
   ].map((report, index) => ({ ...report, number: index + 137 }));
-  const head = { format: BACKUP_FORMAT, version: CURRENT_FORMAT, exportedAt: new Date().toISOString() };
-  return JSON.stringify({ ...head, ...setup, reports });
+  return backupJson({ setup, reports, exportedAt: new Date().toISOString() });
 }
 
 /** From Home to the client's latest report. */

@@ -3,7 +3,8 @@ import { useFeedback } from '@/stores/feedback';
 import { repository, useSession } from '@/stores/session';
 
 import { importFile, setUpPhone } from '../stores/phone';
-import { backupText, MANAGER, MONTH, sampleMonth } from './sampleMonth';
+import { backupJson } from '../support/backupJson';
+import { MANAGER, MONTH, sampleMonth } from './sampleMonth';
 
 export const NOW = new Date(2027, 0, 26, 10);
 
@@ -12,7 +13,7 @@ export async function restoreSampleMonth(change = (_sample) => {}) {
   const sample = sampleMonth();
   change(sample);
   await setUpPhone();
-  await importFile(backupText(sample));
+  await importFile(backupJson(sample));
   expect(useFeedback.getState().toast.message).toMatch(/restored/);
   const ids = (...positions) => positions.map((position) => sample.reports[position - 1].id);
   const manager = (narrowed = {}) => ({

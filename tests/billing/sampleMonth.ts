@@ -1,8 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { BACKUP_FORMAT } from '@/services/backup/format';
-import { CURRENT_FORMAT } from '@/services/formats/migrations';
-
 import { draft, sampleSetup, signed } from '../pdf/samples';
 
 export const MONTH = '2027-01';
@@ -97,12 +94,3 @@ export function sampleMonth(language = 'en') {
   ];
   return { setup, reports, absences };
 }
-
-export const backupText = ({ setup, ...lists }) =>
-  JSON.stringify({
-    format: BACKUP_FORMAT,
-    version: CURRENT_FORMAT,
-    exportedAt: '2027-01-26T08:00:00.000Z',
-    ...setup,
-    ...lists,
-  });

@@ -1,9 +1,10 @@
-import { backupText, sampleMonth } from '../../../tests/billing/sampleMonth';
+import { sampleMonth } from '../../../tests/billing/sampleMonth';
+import { backupJson } from '../../../tests/support/backupJson';
 import { control, fill, openSetting, tap, taps, until } from '../app';
 import { startRestored } from '../tourSteps';
 
 export async function clientsTour(page, language, visit) {
-  await startRestored(page, language, backupText(sampleMonth(language)));
+  await startRestored(page, language, backupJson(sampleMonth(language)));
   await taps(page, 'tab-monthly', 'month-view-clients');
   await until(page, 'no-client-row');
   await visit('clients');
