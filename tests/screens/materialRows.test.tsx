@@ -71,6 +71,19 @@ test.each([
   expect(allById('upgrade-screen')).toHaveLength(0);
 });
 
+test.each(['kupferrohr grün', ' Kupferrohr  grün', 'Kupferrohr grün'.normalize('NFD')])(
+  'a material that the report holds as "%s" is not suggested again',
+  async (name) => {
+    for (const known of ['Kupferrohr grün', 'Dichtung'])
+      addMaterial((await writeReport()).id, { name: known, unit: 'm' });
+    addMaterial((await writeReport({ date: '2027-01-27' })).id, { name, unit: 'm' });
+    await putAway();
+    await launch();
+    await tap(allById('report-row')[0]);
+    expect(byId('material-suggestion')).toHaveTextContent(/Dichtung/);
+  },
+);
+
 test('on free Undo replaces the empty line that was added since', async () => {
   await openReportOf(1, 1);
   await tap('material-row', 'remove-material', 'add-material', 'undo');

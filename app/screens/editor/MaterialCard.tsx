@@ -2,6 +2,7 @@ import { Card } from '@/components/Card';
 import { AddRow } from '@/components/Rows';
 import { longColumn } from '@/components/Stack';
 import { SuggestionChips } from '@/components/SuggestionChips';
+import { clientKey } from '@/domain/clientKey';
 import { isBlank } from '@/domain/formats';
 import { isUnfinishedMaterial } from '@/domain/material';
 import { MAX_SUGGESTIONS, type Suggestions } from '@/domain/suggestions';
@@ -21,10 +22,10 @@ export function MaterialCard({ suggestions }: { suggestions: Suggestions }) {
     lines: report.materials,
     openId: activeRowId,
   }));
-  const used = new Set(lines.map(({ name }) => name.trim().toLowerCase()));
+  const used = new Set(lines.map(({ name }) => clientKey(name)));
   const offered = suggestions
     .matchMaterials('', used.size + MAX_SUGGESTIONS)
-    .filter(({ name }) => !used.has(name.toLowerCase()))
+    .filter(({ name }) => !used.has(clientKey(name)))
     .slice(0, MAX_SUGGESTIONS);
   const lock = { limit: 'materials', count: lines.length + 1 } as const;
   const fillsOpenLine = lines.some(({ id, name }) => id === openId && isBlank(name));
