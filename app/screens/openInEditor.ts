@@ -21,11 +21,15 @@ const prefetchForm = ({ id, date }: Report) =>
   ]);
 
 /** Loads first, so that the editor is drawn once and no chip or hint moves a field under the finger. */
+export async function prepareEditor(id: string): Promise<void> {
+  const report = await openReport(id);
+  if (!isSigned(report)) await pTimeout(prefetchForm(report), { milliseconds: MAX_WAIT_MS, message: false });
+}
+
 export async function openInEditor(
   navigation: TabProps['navigation'],
   { id }: { id: string },
 ): Promise<void> {
-  const report = await openReport(id);
-  if (!isSigned(report)) await pTimeout(prefetchForm(report), { milliseconds: MAX_WAIT_MS, message: false });
+  await prepareEditor(id);
   navigation.navigate('Editor', { reportId: id });
 }

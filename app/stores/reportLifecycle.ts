@@ -57,7 +57,7 @@ function repetitionToast({ copy, handOver, leftOutIds }: Repetition): Toast {
 }
 
 /** The source need not be open. `onOpened` hears the copy's id, also where the copy had to wait for Pro. */
-export async function repeatForToday(id: string, onOpened: (copyId: string) => void): Promise<void> {
+export async function repeatForToday(id: string, onOpened: (copyId: string) => unknown): Promise<void> {
   if (!(await flushDraft(id))) throw new RuleError('notSaved');
   const options = { date: refreshToday(), now: new Date(), activeIds: activeIds(), newId };
   const source = await loadReport(id);
@@ -67,7 +67,7 @@ export async function repeatForToday(id: string, onOpened: (copyId: string) => v
     withinLimit('technicians', copy.technicianIds.length, async () => {
       addDraft(copy);
       updateDraft(copy.id, { repeatedFrom: source });
-      onOpened(copy.id);
+      await onOpened(copy.id);
       if (await flushDraft(copy.id)) showToast(repetitionToast(repetition));
     }),
   );

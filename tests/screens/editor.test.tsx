@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { buyPro } from '@/stores/purchase';
+import { addMaterial } from '@/stores/rowEdits';
 import { useSession } from '@/stores/session';
 
+import { moveToNewPhone } from '../stores/editorSteps';
 import { currentReport, MORNING, setUpPhone, sign, writeReport } from '../stores/phone';
 import { allById, launch, tap, wait } from './user';
 
@@ -26,6 +29,18 @@ test('Repeat for today copies a signed report without number, signature or ticks
     timeEntries: [MORNING],
   });
   expect(currentReport().signaturePng).toBeUndefined();
+});
+
+test('Repeat of a report beyond the free limits opens the copy once Pro is bought', async () => {
+  await buyPro();
+  const { id } = await writeReport({ date: '2027-01-20' });
+  for (const name of ['Pipe', 'Seal']) addMaterial(id, { name, unit: 'm' });
+  await moveToNewPhone();
+  await launch();
+  await tap('report-row', 'report-menu', 'repeat-report', 'upgrade-buy');
+  await wait(500);
+  expect(screen.getByRole('heading', { name: /0002/ })).toBeOnTheScreen();
+  expect(allById('material-row')).toHaveLength(2);
 });
 
 test('signing offers only this client’s signers, and switches only this report’s language', async () => {

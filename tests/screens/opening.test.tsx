@@ -1,4 +1,4 @@
-import { act, fireEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { closeDrafts, deleteReport } from '@/stores/draft';
 import { repository } from '@/stores/session';
@@ -36,6 +36,18 @@ test('a stored report has its overlap hint in the first picture, and never one t
   expect(allById('time-hint')).toEqual([]);
 });
 
+test.each([
+  ['Home', () => fireEvent(allById('report-row')[0], 'longPress')],
+  ['the report', () => tap(allById('report-row')[0], 'report-menu')],
+])('a copy made from %s has its overlap hint in the first picture', async (_, openMenu) => {
+  await openMenu();
+  await wait();
+  await tapToFirstPicture('repeat-report');
+  expect(byId('time-hint')).toHaveTextContent(/000[12]/);
+  await wait();
+  expect(repository().reports.count).toBe(3);
+});
+
 describe('where the other reports are slow to read', () => {
   beforeEach(() => {
     const { reports } = repository();
@@ -53,6 +65,24 @@ describe('where the other reports are slow to read', () => {
     expect(allById('time-hint')).toEqual([]);
     await wait(3000);
     expect(byId('time-hint')).toHaveTextContent(/0001/);
+  });
+
+  test('leaving while a copy is on its way keeps the copy and stays on Home', async () => {
+    await tap(allById('report-row')[0], 'report-menu');
+    await tapToFirstPicture('repeat-report');
+    await tap('back');
+    await wait(3000);
+    expect(allById('client-name')).toEqual([]);
+    expect(allById('report-row')).toHaveLength(3);
+  });
+
+  test('a copy on its way does not replace the report that is being signed', async () => {
+    await tap(allById('report-row')[0], 'report-menu');
+    await tapToFirstPicture('repeat-report');
+    await tapToFirstPicture('sign');
+    await wait(3000);
+    await tap('back');
+    expect(screen.getByRole('heading', { name: /0002/ })).toBeOnTheScreen();
   });
 
   test('a double tap on New report still starts one report', async () => {

@@ -18,6 +18,7 @@ import { getDraft } from '@/stores/draft';
 import { showToast } from '@/stores/feedback';
 import { readyToClose, readyToIssue } from '@/stores/reportLifecycle';
 
+import { prepareEditor } from '../openInEditor';
 import type { RouteProps } from '../routes';
 import { DraftForm } from './DraftForm';
 import { EarlierVersions } from './EarlierVersions';
@@ -78,6 +79,10 @@ function OpenReport({ navigation }: RouteProps<'Editor'>) {
     if (await readyToIssue(id)) showToCustomer(route);
     else if (getDraft(id).validationIssue?.kind === 'client') scroller.current?.scrollTo({ y: 0 });
   }
+  async function showCopy(reportId: string) {
+    await prepareEditor(reportId);
+    if (navigation.isFocused()) navigation.setParams({ reportId });
+  }
   async function finish() {
     Keyboard.dismiss();
     if (await readyToClose(id)) navigation.goBack();
@@ -88,13 +93,7 @@ function OpenReport({ navigation }: RouteProps<'Editor'>) {
       title={title}
       subtitle={<StatusLine />}
       onBack={navigation.goBack}
-      action={
-        <ReportMenu
-          title={title}
-          onRepeated={(reportId) => navigation.setParams({ reportId })}
-          onDeleted={navigation.goBack}
-        />
-      }
+      action={<ReportMenu title={title} onRepeated={showCopy} onDeleted={navigation.goBack} />}
       footer={
         <EditorFooter
           short={short}

@@ -22,7 +22,7 @@ const optionsOf = (records: { id: string; name: string }[], testID: string) =>
 
 interface ReportMenuProps {
   title: string;
-  onRepeated: (copyId: string) => void;
+  onRepeated: (copyId: string) => unknown;
   onDeleted: () => void;
 }
 

@@ -91,8 +91,7 @@ function ReportHistory({ navigation }: TabProps) {
               testID: 'repeat-report',
               icon: 'copy-outline',
               label: t('editor.repeat'),
-              onPress: () =>
-                repeatForToday(menuReport.id, (reportId) => navigation.navigate('Editor', { reportId })),
+              onPress: () => repeatForToday(menuReport.id, open),
             },
           ]}
         />
