@@ -61,6 +61,8 @@ module.exports = defineConfig([
   LAYERS.flatMap((folders, depth) =>
     depth === 0 ? [] : folders.map((folder) => layerRules(folder, LAYERS.slice(0, depth).flat())),
   ),
+  // A package that only another one brings along can vanish with any update.
+  { rules: { 'import/no-extraneous-dependencies': ['error', { devDependencies: ['!**/app/**'] }] } },
   {
     files: ['app/**'],
     rules: {

@@ -1,5 +1,6 @@
 import CRC32 from 'crc-32';
 
+import type { Size } from './ink';
 import { pngSchema } from './schemas';
 
 const HEADER = '\x89PNG\r\n\x1a\n';
@@ -7,6 +8,13 @@ const PADDING = /^[^=]*={0,2}$/;
 
 const int32At = (bytes: string, at: number) =>
   [0, 1, 2, 3].reduce((value, offset) => (value << 8) | bytes.charCodeAt(at + offset), 0);
+
+/** A PNG gives its size in bytes 16 to 23, which end with the 32nd character of its base64. */
+export function pngSize(png: string): Size {
+  const header = atob(png.slice(0, 32).replace(/=/g, '').padEnd(32, 'A'));
+  const pixelsAt = (at: number) => int32At(header, at) >>> 0 || 1;
+  return { width: pixelsAt(16), height: pixelsAt(20) };
+}
 
 /** Whether a base64 PNG is whole, by the checksum that each of its chunks carries. */
 export function isIntactPng(png: unknown): png is string {

@@ -12,7 +12,7 @@ import { pngChunk } from '../support/generate';
 
 const NOW = new Date('2027-01-26T15:30:00Z');
 
-function drawPng(width, height, isInk) {
+export function drawPng(width, height, isInk) {
   const header = Buffer.from([0, 0, 0, 0, 0, 0, 0, 0, 8, 0, 0, 0, 0]);
   header.writeUInt32BE(width);
   header.writeUInt32BE(height, 4);

@@ -4,7 +4,7 @@ import { renderHtml } from '@/services/pdf/renderHtml';
 import { pdfName } from '@/services/pdf/sharedBlocks';
 
 import { linesOf, pagesOf } from './pages';
-import { documentOf, LOGO, materials, sampleSetup, signed } from './samples';
+import { documentOf, drawPng, LOGO, materials, sampleSetup, signed } from './samples';
 
 const { template, companies } = sampleSetup();
 const HEAD = { title: 'Timesheet', reference: 'March 2027', blocks: [] };
@@ -48,6 +48,15 @@ test('a logo on a hundred sheets is in the file once', () => {
   const html = render(...range(100).map(() => ({ company: companies[0], logoPng: LOGO })));
   expect(html.split(LOGO)).toHaveLength(2);
   expect(html.match(/<img class="logo"/g)).toHaveLength(100);
+});
+
+test.each([
+  [600, 150],
+  [130, 520],
+])('a logo of %i × %i pixels keeps its proportions', (pixelsWide, pixelsHigh) => {
+  const html = render({ company: companies[0], logoPng: drawPng(pixelsWide, pixelsHigh, () => true) });
+  const [, width, height] = html.match(/<img class="logo"[^>]*width:([\d.]+)px;height:([\d.]+)px/);
+  expect(width / height).toBeCloseTo(pixelsWide / pixelsHigh);
 });
 
 test.each([true, false])('a sheet without a company opens with its title (compact: %s)', (compact) => {

@@ -1,18 +1,11 @@
-import { toByteArray } from 'base64-js';
-
 import type { Size } from '@/domain/ink';
+import { pngSize } from '@/domain/png';
 
 import type { Sheet } from './document';
 import { pngUrl, type RowCell } from './markup';
 
 /** The logo, as large as fits `limit`. */
 export type LogoCell = (png: string, limit: Size) => RowCell;
-
-/** A PNG gives its size in bytes 16 to 23, which end with the 32nd character of its base64. */
-function pixelSize(png: string): Size {
-  const header = new DataView(toByteArray(png.slice(0, 32).replace(/=/g, '').padEnd(32, 'A')).buffer);
-  return { width: header.getUint32(16) || 1, height: header.getUint32(20) || 1 };
-}
 
 /** A logo that several sheets bear goes into the stylesheet once, since a copy on each could fill the memory. */
 export function prepareLogos(sheets: Sheet[]): { logoRules: string; logoCell: LogoCell } {
@@ -23,7 +16,7 @@ export function prepareLogos(sheets: Sheet[]): { logoRules: string; logoCell: Lo
   return {
     logoRules: shared.map((png, index) => `[data-logo="${index}"]{content:url(${pngUrl(png)})}`).join('\n'),
     logoCell(png, limit) {
-      const pixels = pixelSize(png);
+      const pixels = pngSize(png);
       const scale = Math.min(limit.width / pixels.width, limit.height / pixels.height);
       const width = pixels.width * scale;
       const height = pixels.height * scale;
