@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
+import path from 'node:path';
 
 import { expect, test } from '@playwright/test';
 import unescape from 'lodash/unescape';
@@ -20,7 +21,18 @@ async function printWithWebKit(_page, html, file) {
   writeFileSync(`${file}.html`, html);
   // Two xvfb-run that search from the same number can pick the same display.
   const display = 100 + (process.pid % 1000) * 10;
-  outputOf('xvfb-run', '-n', `${display}`, '-a', process.env.PRINT_WEBKIT, `${file}.html`, file);
+  const fonts = `FONTCONFIG_FILE=${path.join(__dirname, 'fonts.conf')}`;
+  outputOf(
+    'env',
+    fonts,
+    'xvfb-run',
+    '-n',
+    `${display}`,
+    '-a',
+    process.env.PRINT_WEBKIT,
+    `${file}.html`,
+    file,
+  );
   return file;
 }
 
