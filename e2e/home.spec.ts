@@ -8,6 +8,7 @@ import { translator } from '@/locales';
 import { backupText, variedHistory } from '../tests/support/variedHistory';
 import { control, pdfPages, tap, type, until } from './support/app';
 import { captionOf, cardsInView, scrollToReport } from './support/homeList';
+import { settle } from './support/tour';
 import { buyPro, startRestored } from './support/tourSteps';
 
 const history = variedHistory(1500);
@@ -64,6 +65,19 @@ test('the list reaches the last report and is never blank at rest, with the mont
     await expectRowsUnderTheirMonth();
   }
   await expect(control(page, 'pinned-month')).toHaveCount(0);
+});
+
+test('dragged to its end, the list loads more but does not scroll on by itself', async ({ page }) => {
+  const list = control(page, 'report-list');
+  for (let drag = 0; drag < 4; drag++) {
+    const end = await list.evaluate((element) => {
+      element.scrollTop = element.scrollHeight;
+      return { top: element.scrollTop, height: element.scrollHeight };
+    });
+    await expect.poll(() => list.evaluate((element) => element.scrollHeight)).toBeGreaterThan(end.height);
+    await settle(page);
+    expect(await list.evaluate((element) => element.scrollTop)).toBe(end.top);
+  }
 });
 
 test('coming back keeps the search and the place, also after a long time', async ({ page }) => {

@@ -22,7 +22,8 @@ export function cardsInView(list) {
 async function scrollUntil(list, { caption, date }) {
   const dateOf = (row) => /\d\d\.\d\d\.\d{4}/.exec(row.textContent)[0].split('.').reverse().join('-');
   let most = 0;
-  for (;;) {
+  const deadline = performance.now() + 180_000;
+  while (performance.now() < deadline) {
     const rows = [...list.querySelectorAll('[data-testid="report-row"]')];
     const wanted = rows.find((row) => row.textContent.includes(caption));
     most = Math.max(most, rows.length);
@@ -37,4 +38,5 @@ async function scrollUntil(list, { caption, date }) {
       await new Promise(requestAnimationFrame);
     }
   }
+  throw new Error(`The list did not reach ${caption}`);
 }

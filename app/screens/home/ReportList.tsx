@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
-import { FlatList, Keyboard, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { FlatList, Keyboard, Platform, ScrollView, View, type ScrollViewProps } from 'react-native';
 
 import { contentWidth } from '@/components/Stack';
 import { SPACE } from '@/constants/tokens';
@@ -28,6 +28,9 @@ const useStyles = makeStyles(() => ({
   // No `gap` or vertical padding: at an offset that lies in no item, the list mounts from its first and goes blank.
   content: { ...contentWidth, paddingHorizontal: SPACE.md },
 }));
+
+/** A browser would keep the list's end in view while rows load above it, and so scroll through the whole history. */
+const unanchored = Platform.select<object>({ web: { overflowAnchor: 'none' } });
 
 /**
  * A browser reports the end of a scroll late. If another screen covers the list by then, the report says
@@ -101,6 +104,7 @@ export function ReportList({ query, additions, header, onOverview, ...actions }:
         onScroll={updateMonth}
         onMomentumScrollEnd={updateMonth}
         onContentSizeChange={updateMonth}
+        style={unanchored}
         contentContainerStyle={styles.content}
         ListFooterComponent={TabListEnd}
         renderItem={({ item: after, index }) => (
