@@ -2,7 +2,7 @@ import { LANGUAGES } from '@/constants/languages';
 import { STANDARD_LAYOUT } from '@/domain/setup';
 import { renderHtml } from '@/services/pdf/renderHtml';
 import { reportBlocks } from '@/services/pdf/reportBlocks';
-import { confirmedBlocks, reportDocument } from '@/services/pdf/reportDocument';
+import { reportDocument } from '@/services/pdf/reportDocument';
 
 import { crewJob, LONG_WORDS, shift } from './crew';
 import { linesOf, pagesOf } from './pages';
@@ -194,9 +194,9 @@ test('a block that the layout hides is kept apart from those that print', () => 
   const setup = sampleSetup();
   setup.template.layout = { ...STANDARD_LAYOUT, hidden: ['materials', 'notes'] };
   const report = signed(setup);
-  const headings = (blocksOf) =>
-    blocksOf(report, report.frozen, 'en').flatMap(({ heading }) => heading ?? []);
-  expect(headings(confirmedBlocks)).toEqual(['Working time']);
-  expect(headings((...source) => reportBlocks(...source).hidden)).toEqual(['Material']);
+  const blocks = reportBlocks(report, report.frozen, 'en');
+  const headings = (listed) => listed.flatMap(({ heading }) => heading ?? []);
+  expect(headings(blocks.printed)).toEqual(['Working time']);
+  expect(headings(blocks.hidden)).toEqual(['Material']);
   expect(printed(report, setup)).not.toContain('Copper pipe');
 });

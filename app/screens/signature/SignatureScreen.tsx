@@ -18,7 +18,7 @@ import { useMeasured } from '@/hooks/useMeasured';
 import { LanguageOverride, useDisplayLanguage, useTranslate } from '@/hooks/useTranslate';
 import type { MessageKey } from '@/locales';
 import { haptics } from '@/platform/haptics';
-import { confirmedBlocks } from '@/services/pdf/reportDocument';
+import { reportBlocks } from '@/services/pdf/reportBlocks';
 import { useDrafts } from '@/stores/draft';
 import { showToast } from '@/stores/feedback';
 import { signReport } from '@/stores/reportLifecycle';
@@ -72,7 +72,7 @@ function SignatureForm({ report, navigation }: { report: Report; navigation: Nav
   const setup = useSession(setupOf);
   const pro = useSession((session) => session.pro);
   const context = useMemo(() => contextOf(report, setup, pro), [report, setup, pro]);
-  const blocks = useMemo(() => confirmedBlocks(report, context, language), [report, context, language]);
+  const blocks = useMemo(() => reportBlocks(report, context, language).printed, [report, context, language]);
 
   const pad = useRef<PadHandle>(null);
   const [drawing] = useState(createDrawing);

@@ -16,7 +16,7 @@ import { unitIn } from '@/domain/units';
 import { translator, type Translate } from '@/locales';
 
 import type { Block, Column, Fact, FactsBlock } from './document';
-import { timeCells, timeColumns, totalsTable } from './sharedBlocks';
+import { timeCells, timeColumns, titleColumn, totalsTable } from './sharedBlocks';
 
 interface ReportSource {
   report: Report;
@@ -70,7 +70,7 @@ const BODY_BLOCKS: Record<LayoutBlock, (source: ReportSource) => Block[]> = {
       {
         kind: 'table',
         heading: t('block.time'),
-        columns: [{ label: t('field.technician'), role: 'title' }, ...functionColumn, ...timeColumns(t)],
+        columns: [titleColumn(t('field.technician')), ...functionColumn, ...timeColumns(t)],
         rows: lines.map(({ name, label, cells }) => [name, ...(hasFunctions ? [label] : []), ...cells]),
       },
       totalsTable(sumEntries(timeEntries), language, t('field.total')),
@@ -83,7 +83,7 @@ const BODY_BLOCKS: Record<LayoutBlock, (source: ReportSource) => Block[]> = {
         kind: 'table',
         heading: t('block.materials'),
         columns: [
-          { label: t('field.description'), role: 'title' },
+          titleColumn(t('field.description')),
           { label: t('field.quantity'), role: 'figure', align: 'right' },
           { label: t('field.unit'), role: 'figure' },
         ],

@@ -15,10 +15,6 @@ export interface ReportPrintOptions {
   superseded?: boolean;
 }
 
-/** All that the customer confirms. */
-export const confirmedBlocks = (report: Report, context: ReportContext, language: Language): Block[] =>
-  reportBlocks(report, context, language).printed;
-
 function signatureLines(report: Report, t: Translate): SignatureLine[] {
   if (!isSigned(report)) return [{ caption: t('pdf.placeAndDate') }, { caption: t('pdf.nameAndSignature') }];
   const { frozen, signaturePng, signerName } = report;
@@ -57,7 +53,7 @@ export function reportSheet(
     stamp: superseded ? t('pdf.superseded') : unsigned,
     blocks: [
       ...notice,
-      ...confirmedBlocks(report, context, language),
+      ...reportBlocks(report, context, language).printed,
       { kind: 'signature', sentence: t('sign.sentence'), lines: signatureLines(report, t) },
     ],
   };

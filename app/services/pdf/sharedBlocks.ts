@@ -58,7 +58,7 @@ export function totalsTable(totals: Totals, language: Language, totalLabel: stri
   return {
     kind: 'table',
     summary: true,
-    columns: [{ label: rates.length > 0 ? t('field.rate') : '', role: 'title' }, ...hoursColumns(t)],
+    columns: [titleColumn(rates.length > 0 ? t('field.rate') : ''), ...hoursColumns(t)],
     rows: rates.map((hours) => [formatRate(hours.rate), ...hoursCells(hours, language)]),
     total: [
       only ? t('pdf.totalAt', { total: totalLabel, rate: formatRate(only.rate) }) : totalLabel,
